@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+export const idSchema = z.uuid();
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An instant in ISO 8601. */
+export const timestampSchema = z.iso.datetime({ offset: true });
+
+/** A calendar date as `YYYY-MM-DD`. PostgreSQL has no year 0, so the range is bounded. */
+export const localDateSchema = z.iso
+  .date('Enter a valid date.')
+  .refine((date) => date >= '1970-01-01', 'Enter a date from 1970 on.');
+
+export const latSchema = z.number().min(-90).max(90);
+export const lngSchema = z.number().min(-180).max(180);
+
+/** A number in a query string. Unlike `z.coerce.number()`, it rejects the empty string. */
+export const queryNumberSchema = z.string().trim().min(1).transform(Number).pipe(z.number());
+
+export const pageQuerySchema = z.object({ cursor: z.string().max(500).optional() });
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export function createPageSchema<Item>(itemSchema: z.ZodType<Item>): z.ZodType<Page<Item>> {
+  return z.object({ items: z.array(itemSchema), nextCursor: z.string().nullable() });
+}
+
+export interface RequestOptions {
+  cursor?: string;
+  signal?: AbortSignal;
+}
