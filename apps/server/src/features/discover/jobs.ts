@@ -1,0 +1,3 @@
+import type { JobDefinition } from '../../infrastructure/job-queue.ts';
+
+export const discoverJobs: JobDefinition[] = [];

@@ -1,0 +1,6 @@
+import { Router } from 'express';
+import type { Context } from '../../infrastructure/context.ts';
+
+export function createOverviewAdminRouter(_context: Context): Router {
+  return Router();
+}

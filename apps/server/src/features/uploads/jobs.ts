@@ -1,0 +1,10 @@
+import type { JobDefinition } from '../../infrastructure/job-queue.ts';
+import { purgeUnattachedUploads } from './service.ts';
+
+export const purgeUploadsJob: JobDefinition = {
+  name: 'purge-uploads',
+  cron: '30 * * * *',
+  run: purgeUnattachedUploads,
+};
+
+export const uploadsJobs: JobDefinition[] = [purgeUploadsJob];

@@ -1,0 +1,10 @@
+const SHUTDOWN_TIMEOUT_MS = 40_000;
+
+/** Resolves on SIGINT or SIGTERM. The process exits with status 1 if it is still running `SHUTDOWN_TIMEOUT_MS` later. */
+export async function waitForShutdownSignal(): Promise<void> {
+  await new Promise((resolve) => {
+    process.on('SIGINT', resolve);
+    process.on('SIGTERM', resolve);
+  });
+  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+}
