@@ -62,6 +62,7 @@ export async function up(database: Knex): Promise<void> {
       -- When the reconciliation job next asks the payment backend about this row.
       reconcile_at timestamptz(3),
       constraint payment_has_business check ((type = 'payment') = (business_id is not null)),
+      constraint payment_has_payee check ((type = 'payment') = (payee_id is not null)),
       constraint donation_has_cause check ((type = 'donation') = (cause_id is not null)),
       constraint success_has_time check ((status in ('succeeded', 'refunded')) = (succeeded_at is not null)),
       constraint failure_has_reason check ((status = 'failed') = (failure_reason is not null)),
@@ -81,6 +82,7 @@ export async function up(database: Knex): Promise<void> {
     create index on transactions (created_at, id) where type = 'donation';
     create index on transactions (created_at, id) where refund_requested_at is not null and refunded_at is null;
     create index on transactions (reconcile_at) where reconcile_at is not null;
+    create index on transactions (payee_id) where status = 'pending';
 
     create table ledger_verifications (
       id uuid primary key default gen_random_uuid(),
