@@ -1,0 +1,14 @@
+import type { ApiClient } from '@halal/contracts/client';
+import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
+import { getApiClient } from './session.ts';
+
+export type Query<Data> = SWRResponse<Data, unknown>;
+
+/** `key` must hold every value that `fetchData` depends on. With a null `key`, nothing is fetched. */
+export function useQuery<Data>(
+  key: unknown[] | null,
+  fetchData: (client: ApiClient) => Promise<Data>,
+  options?: SWRConfiguration<Data>,
+): Query<Data> {
+  return useSWR<Data, unknown>(key, () => fetchData(getApiClient()), options);
+}

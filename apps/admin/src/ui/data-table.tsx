@@ -1,0 +1,140 @@
+import { Box, Button, Group, Skeleton, Table, Text, VisuallyHidden } from '@mantine/core';
+import { ChevronLeft, ChevronRight } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link, useLocation } from 'react-router';
+import type { PagedQuery } from '../api/use-paged-query.ts';
+import classes from './data-table.module.css';
+import { formatCount } from './format.ts';
+import { Card } from './page.tsx';
+import { QueryView } from './states.tsx';
+
+const SKELETON_ROW_IDS = ['1', '2', '3', '4', '5', '6', '7', '8'];
+
+export interface Column<Row> {
+  header: string;
+  render: (row: Row) => ReactNode;
+  /** `compact` does not wrap. `numeric` also aligns to the end, and so does `actions`, whose header is hidden. */
+  kind?: 'compact' | 'numeric' | 'actions';
+}
+
+const CELL_CLASSES = { compact: classes.compact, numeric: classes.numeric, actions: classes.numeric };
+
+interface DataTableProps<Row> {
+  label: string;
+  columns: Column<Row>[];
+  rows: Row[];
+  /** Makes the whole row a link, named by its first cell. */
+  getRowLink?: (row: Row) => string;
+}
+
+export function DataTable<Row extends { id: string }>({ label, columns, rows, getRowLink }: DataTableProps<Row>): ReactNode {
+  const { state } = useLocation();
+
+  function renderCell(row: Row, column: Column<Row>): ReactNode {
+    const link = column === columns[0] && getRowLink?.(row);
+    if (!link) return column.render(row);
+    // A link to a drawer keeps the scroll position and the paging history of the table beneath it.
+    const drawerProps = link.startsWith('?') && { state, preventScrollReset: true };
+    return (
+      <Link to={link} className={classes.rowLink} {...drawerProps}>
+        {column.render(row)}
+      </Link>
+    );
+  }
+
+  return (
+    <div className={classes.scrollArea}>
+      <Table aria-label={label} className={classes.table} borderColor="var(--color-border)" horizontalSpacing="sm">
+        <Table.Thead>
+          <Table.Tr h={38}>
+            {columns.map(({ header, kind }) => (
+              <Table.Th key={header} scope="col" className={kind && CELL_CLASSES[kind]}>
+                {kind === 'actions' ? <VisuallyHidden>{header}</VisuallyHidden> : header}
+              </Table.Th>
+            ))}
+          </Table.Tr>
+        </Table.Thead>
+        <Table.Tbody>
+          {rows.map((row) => (
+            <Table.Tr key={row.id} className={classes.row}>
+              {columns.map((column) => (
+                <Table.Td key={column.header} className={column.kind && CELL_CLASSES[column.kind]}>
+                  {renderCell(row, column)}
+                </Table.Td>
+              ))}
+            </Table.Tr>
+          ))}
+        </Table.Tbody>
+      </Table>
+    </div>
+  );
+}
+
+function TableSkeleton<Row>({ label, columns }: Pick<DataTableProps<Row>, 'label' | 'columns'>): ReactNode {
+  const skeletonColumns = columns.map((column, index) => ({
+    ...column,
+    render: () => <Skeleton h={12} w={index === 0 ? 220 : 80} display="inline-block" />,
+  }));
+  return <DataTable label={label} columns={skeletonColumns} rows={SKELETON_ROW_IDS.map((id) => ({ id }))} />;
+}
+
+interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
+  list: PagedQuery<Row>;
+  emptyState: ReactNode;
+  title?: string;
+  toolbar?: ReactNode;
+}
+
+/** A card with a server-paged table, in its loading, empty, error or loaded state. */
+export function PagedTable<Row extends { id: string }>({ list, emptyState, title, toolbar, ...tableProps }: PagedTableProps<Row>): ReactNode {
+  const { query, showPreviousPage, showNextPage } = list;
+  return (
+    <Card title={title} isFlush>
+      {toolbar && (
+        <Group px="lg" py="sm" gap="sm" justify="space-between">
+          {toolbar}
+        </Group>
+      )}
+      <QueryView query={query} skeleton={<TableSkeleton {...tableProps} />}>
+        {({ items }) => (items.length > 0 ? <DataTable rows={items} {...tableProps} /> : emptyState)}
+      </QueryView>
+      {(showPreviousPage || showNextPage) && (
+        <Group className={classes.footer} gap="xs">
+          <Text c="dimmed" flex={1}>
+            {query.data && `${formatCount(query.data.items.length, 'result')} on this page`}
+          </Text>
+          <Button variant="default" size="xs" leftSection={<ChevronLeft size={14} />} disabled={!showPreviousPage} onClick={showPreviousPage}>
+            Previous
+          </Button>
+          <Button variant="default" size="xs" rightSection={<ChevronRight size={14} />} disabled={!showNextPage} onClick={showNextPage}>
+            Next
+          </Button>
+        </Group>
+      )}
+    </Card>
+  );
+}
+
+interface TitleCellProps {
+  title: ReactNode;
+  caption?: ReactNode;
+  leading?: ReactNode;
+}
+
+export function TitleCell({ title, caption, leading }: TitleCellProps): ReactNode {
+  return (
+    <Group gap="sm" wrap="nowrap">
+      {leading}
+      <Box miw={120} maw={400} style={{ overflowWrap: 'anywhere' }}>
+        <Text fw={600} lineClamp={2}>
+          {title}
+        </Text>
+        {caption && (
+          <Text size="xs" c="dimmed" lineClamp={1}>
+            {caption}
+          </Text>
+        )}
+      </Box>
+    </Group>
+  );
+}

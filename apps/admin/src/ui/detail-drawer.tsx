@@ -1,0 +1,20 @@
+import { Drawer } from '@mantine/core';
+import { useModals } from '@mantine/modals';
+import type { ReactNode } from 'react';
+import { useDrawerState } from '../api/use-url-state.ts';
+
+interface DetailDrawerProps {
+  title: string;
+  children: (id: string) => ReactNode;
+}
+
+/** Shows the row that the query string's `open` names beside its table. */
+export function DetailDrawer({ title, children }: DetailDrawerProps): ReactNode {
+  const { openId, closeDrawer } = useDrawerState();
+  const hasOpenDialog = useModals().modals.length > 0;
+  return (
+    <Drawer opened={openId !== null} onClose={closeDrawer} closeOnEscape={!hasOpenDialog} title={title} size={560} zIndex={150}>
+      {openId && children(openId)}
+    </Drawer>
+  );
+}

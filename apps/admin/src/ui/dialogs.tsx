@@ -1,0 +1,92 @@
+import type { ApiClient } from '@halal/contracts/client';
+import { Button, Group, Stack, Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import type { ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useAction, type ActionRunner } from '../api/use-action.ts';
+import { ErrorAlert } from './states.tsx';
+
+interface DialogButtonProps {
+  confirmLabel: string;
+  isDestructive?: boolean;
+}
+
+interface ConfirmationProps extends DialogButtonProps {
+  message: ReactNode;
+  successMessage?: string;
+  action: (client: ApiClient) => Promise<unknown>;
+}
+
+function DialogFooter({ confirmLabel, isDestructive, runner }: DialogButtonProps & { runner: ActionRunner }): ReactNode {
+  return (
+    <>
+      {runner.errorMessage && <ErrorAlert>{runner.errorMessage}</ErrorAlert>}
+      <Group justify="flex-end" gap="xs" mt={4}>
+        <Button variant="default" onClick={() => modals.closeAll()}>
+          Cancel
+        </Button>
+        <Button type="submit" color={isDestructive ? 'danger' : 'brand'} loading={runner.isRunning}>
+          {confirmLabel}
+        </Button>
+      </Group>
+    </>
+  );
+}
+
+function Confirmation({ message, successMessage, action, ...buttonProps }: ConfirmationProps): ReactNode {
+  const runner = useAction('inline');
+  return (
+    <form
+      onSubmit={async (event) => {
+        event.preventDefault();
+        if (await runner.run(action, successMessage)) modals.closeAll();
+      }}
+    >
+      <Stack>
+        <Text>{message}</Text>
+        <DialogFooter runner={runner} {...buttonProps} />
+      </Stack>
+    </form>
+  );
+}
+
+/** Asks before running `action`. The dialog stays open, with the reason, when the server refuses. */
+export function openConfirmation({ title, ...props }: ConfirmationProps & { title: string }): void {
+  modals.open({ title, children: <Confirmation {...props} /> });
+}
+
+/** Opens a dialog around a `DialogForm`. A click outside does not close it, which would discard typed text. */
+export function openFormDialog(title: string, form: ReactNode, size: 'md' | 'lg' = 'md'): void {
+  modals.open({ title, children: form, size, closeOnClickOutside: false });
+}
+
+interface DialogFormProps<Input extends FieldValues, Output> extends DialogButtonProps {
+  form: UseFormReturn<Input, unknown, Output>;
+  description?: ReactNode;
+  successMessage: string;
+  action: (client: ApiClient, values: Output) => Promise<unknown>;
+  children: ReactNode;
+}
+
+export function DialogForm<Input extends FieldValues, Output>({
+  form,
+  description,
+  successMessage,
+  action,
+  children,
+  ...buttonProps
+}: DialogFormProps<Input, Output>): ReactNode {
+  const runner = useAction('inline');
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await runner.run((client) => action(client, values), successMessage)) modals.closeAll();
+  });
+  return (
+    <form noValidate onSubmit={submitForm}>
+      <Stack>
+        {description && <Text c="dimmed">{description}</Text>}
+        {children}
+        <DialogFooter runner={runner} {...buttonProps} />
+      </Stack>
+    </form>
+  );
+}

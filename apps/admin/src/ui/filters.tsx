@@ -1,0 +1,86 @@
+import { CloseButton, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
+import { useDebouncedCallback } from '@mantine/hooks';
+import { Search } from 'lucide-react';
+import { useState, type ReactNode } from 'react';
+import { findOptionValue, toSelectData, type Options } from './options.ts';
+
+const SEARCH_DEBOUNCE_MS = 250;
+const MAX_SEARCH_LENGTH = 100;
+
+interface SearchFilterProps {
+  label: string;
+  value: string | undefined;
+  onChange: (value: string) => void;
+}
+
+export function SearchFilter({ label, value = '', onChange }: SearchFilterProps): ReactNode {
+  // Holds what was typed until the debounce ends. Otherwise the field shows `value`, so "Clear filters" empties it.
+  const [draft, setDraft] = useState<string | null>(null);
+  const reportChange = useDebouncedCallback(onChange, SEARCH_DEBOUNCE_MS);
+
+  function changeText(text: string): void {
+    setDraft(text);
+    reportChange(text);
+  }
+
+  const text = draft ?? value;
+  return (
+    <TextInput
+      role="searchbox"
+      aria-label={label}
+      placeholder={label}
+      radius="xl"
+      flex="1 1 220px"
+      maw={360}
+      maxLength={MAX_SEARCH_LENGTH}
+      leftSection={<Search size={16} />}
+      rightSection={text && <CloseButton size="sm" radius="xl" aria-label="Clear search" onClick={() => changeText('')} />}
+      value={text}
+      onChange={(event) => changeText(event.currentTarget.value)}
+      onBlur={() => {
+        reportChange.flush();
+        setDraft(null);
+      }}
+    />
+  );
+}
+
+interface SegmentFilterProps<Value extends string> {
+  label: string;
+  options: Options<Value>;
+  value: Value;
+  onChange: (value: Value | undefined) => void;
+}
+
+export function SegmentFilter<Value extends string>({ label, options, value, onChange }: SegmentFilterProps<Value>): ReactNode {
+  return (
+    <SegmentedControl
+      aria-label={label}
+      radius="xl"
+      maw="100%"
+      style={{ overflowX: 'auto' }}
+      withItemsBorders={false}
+      data={toSelectData(options)}
+      value={value}
+      onChange={(selected) => onChange(findOptionValue(options, selected))}
+    />
+  );
+}
+
+interface SelectFilterProps<Value extends string> extends Omit<SegmentFilterProps<Value>, 'value'> {
+  /** The option that removes the filter, such as "Any status". */
+  anyLabel: string;
+  value: Value | undefined;
+}
+
+export function SelectFilter<Value extends string>({ label, anyLabel, options, value, onChange }: SelectFilterProps<Value>): ReactNode {
+  return (
+    <NativeSelect
+      aria-label={label}
+      radius="xl"
+      data={[{ value: '', label: anyLabel }, ...toSelectData(options)]}
+      value={value ?? ''}
+      onChange={(event) => onChange(findOptionValue(options, event.currentTarget.value))}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+.footer {
+  position: sticky;
+  bottom: 0;
+  z-index: 2;
+  padding-block: var(--mantine-spacing-sm);
+  border-top: 1px solid var(--color-border);
+  background: var(--color-background);
+}
+
+/* Keeps a focused field from being scrolled to behind the footer. */
+html:has(.footer) {
+  scroll-padding-bottom: 96px;
+}

@@ -1,0 +1,32 @@
+body {
+  background: var(--color-background);
+  font-size: var(--mantine-font-size-sm);
+  overflow-wrap: break-word;
+}
+
+:focus-visible {
+  outline-color: var(--color-brand);
+}
+
+.lucide {
+  flex: none;
+}
+
+.mantine-Modal-title,
+.mantine-Drawer-title {
+  min-width: 0;
+  font-size: var(--mantine-font-size-xl);
+  font-weight: 700;
+  line-height: 1.3;
+}
+
+.mantine-InputWrapper-label {
+  margin-bottom: 4px;
+  font-size: 0.8125rem;
+  font-weight: 600;
+}
+
+.mantine-Badge-root {
+  flex: none;
+  min-width: max-content;
+}

@@ -1,0 +1,18 @@
+.card {
+  min-width: 0;
+  overflow: clip;
+  border: 1px solid var(--color-border);
+  border-radius: var(--mantine-radius-lg);
+  background: var(--color-surface);
+}
+
+.columns {
+  display: grid;
+  gap: var(--mantine-spacing-lg);
+  align-items: start;
+  grid-template-columns: minmax(0, 1fr);
+
+  @media (min-width: 68em) {
+    grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+  }
+}

@@ -1,0 +1,85 @@
+import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
+import { ChevronLeft } from 'lucide-react';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import classes from './page.module.css';
+
+interface PageProps {
+  title: string;
+  description?: ReactNode;
+  badge?: ReactNode;
+  parent?: { label: string; to: string };
+  actions?: ReactNode;
+  children: ReactNode;
+}
+
+export function Page({ title, description, badge, parent, actions, children }: PageProps): ReactNode {
+  return (
+    <Stack gap="lg">
+      <title>{`${title} · Halal Directory`}</title>
+      <div>
+        {parent && (
+          <Anchor component={Link} to={parent.to} display="inline-flex" mb={8} style={{ alignItems: 'center' }}>
+            <ChevronLeft size={16} />
+            {parent.label}
+          </Anchor>
+        )}
+        <Group justify="space-between" align="flex-start">
+          <Box flex="1 1 320px" miw={0}>
+            <Group gap="sm">
+              <Title miw={0} dir="auto">
+                {title}
+              </Title>
+              {badge}
+            </Group>
+            {description && (
+              <Text c="dimmed" mt={4}>
+                {description}
+              </Text>
+            )}
+          </Box>
+          {actions && <Group gap="xs">{actions}</Group>}
+        </Group>
+      </div>
+      {children}
+    </Stack>
+  );
+}
+
+interface CardProps {
+  title?: string;
+  description?: string;
+  actions?: ReactNode;
+  /** For content that runs to the card's edges, such as a table. */
+  isFlush?: boolean;
+  children: ReactNode;
+}
+
+export function Card({ title, description, actions, isFlush = false, children }: CardProps): ReactNode {
+  return (
+    <section className={classes.card} aria-label={title}>
+      {title && (
+        <Group justify="space-between" wrap="nowrap" px="lg" pt="md" pb={isFlush ? 'sm' : 0} mih={44}>
+          <Box miw={0}>
+            <Title order={2}>{title}</Title>
+            {description && <Text c="dimmed">{description}</Text>}
+          </Box>
+          {actions}
+        </Group>
+      )}
+      <Box p={isFlush ? 0 : 'lg'} pt={title && !isFlush ? 'sm' : undefined}>
+        {children}
+      </Box>
+    </section>
+  );
+}
+
+/** A wide and a narrow column of cards, which stack on a small screen. */
+export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
+  return (
+    <div className={classes.columns}>
+      <Stack gap="lg">{main}</Stack>
+      <Stack gap="lg">{side}</Stack>
+    </div>
+  );
+}
