@@ -8,6 +8,9 @@ export async function up(database: Knex): Promise<void> {
     alter table businesses add column review_reason text;
     create index on businesses (created_at, id) where review_reason is not null;
 
+    -- The duplicate rule also covers businesses that the directory's index leaves out.
+    create index on businesses using gist (position) where status <> 'approved';
+
     -- The id that a data source uses for a listing.
     create table business_source_ids (
       source text not null,

@@ -39,6 +39,8 @@ export function usePagedQuery<Item>(
   return {
     query,
     showPreviousPage: cursor ? () => showPage(previousCursors) : undefined,
-    showNextPage: nextCursor ? () => showPage([...previousCursors, ...(cursor ? [cursor] : []), nextCursor]) : undefined,
+    showNextPage: nextCursor
+      ? () => showPage([...previousCursors, ...(cursor ? [cursor] : []), nextCursor])
+      : undefined,
   };
 }

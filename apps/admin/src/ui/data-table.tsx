@@ -27,7 +27,12 @@ interface DataTableProps<Row> {
   getRowLink?: (row: Row) => string;
 }
 
-export function DataTable<Row extends { id: string }>({ label, columns, rows, getRowLink }: DataTableProps<Row>): ReactNode {
+export function DataTable<Row extends { id: string }>({
+  label,
+  columns,
+  rows,
+  getRowLink,
+}: DataTableProps<Row>): ReactNode {
   const { state } = useLocation();
 
   function renderCell(row: Row, column: Column<Row>): ReactNode {
@@ -86,7 +91,13 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
 }
 
 /** A card with a server-paged table, in its loading, empty, error or loaded state. */
-export function PagedTable<Row extends { id: string }>({ list, emptyState, title, toolbar, ...tableProps }: PagedTableProps<Row>): ReactNode {
+export function PagedTable<Row extends { id: string }>({
+  list,
+  emptyState,
+  title,
+  toolbar,
+  ...tableProps
+}: PagedTableProps<Row>): ReactNode {
   const { query, showPreviousPage, showNextPage } = list;
   return (
     <Card title={title} isFlush>
@@ -103,10 +114,22 @@ export function PagedTable<Row extends { id: string }>({ list, emptyState, title
           <Text c="dimmed" flex={1}>
             {query.data && `${formatCount(query.data.items.length, 'result')} on this page`}
           </Text>
-          <Button variant="default" size="xs" leftSection={<ChevronLeft size={14} />} disabled={!showPreviousPage} onClick={showPreviousPage}>
+          <Button
+            variant="default"
+            size="xs"
+            leftSection={<ChevronLeft size={14} />}
+            disabled={!showPreviousPage}
+            onClick={showPreviousPage}
+          >
             Previous
           </Button>
-          <Button variant="default" size="xs" rightSection={<ChevronRight size={14} />} disabled={!showNextPage} onClick={showNextPage}>
+          <Button
+            variant="default"
+            size="xs"
+            rightSection={<ChevronRight size={14} />}
+            disabled={!showNextPage}
+            onClick={showNextPage}
+          >
             Next
           </Button>
         </Group>

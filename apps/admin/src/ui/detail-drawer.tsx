@@ -13,7 +13,14 @@ export function DetailDrawer({ title, children }: DetailDrawerProps): ReactNode 
   const { openId, closeDrawer } = useDrawerState();
   const hasOpenDialog = useModals().modals.length > 0;
   return (
-    <Drawer opened={openId !== null} onClose={closeDrawer} closeOnEscape={!hasOpenDialog} title={title} size={560} zIndex={150}>
+    <Drawer
+      opened={openId !== null}
+      onClose={closeDrawer}
+      closeOnEscape={!hasOpenDialog}
+      title={title}
+      size={560}
+      zIndex={150}
+    >
       {openId && children(openId)}
     </Drawer>
   );

@@ -17,7 +17,11 @@ interface ConfirmationProps extends DialogButtonProps {
   action: (client: ApiClient) => Promise<unknown>;
 }
 
-function DialogFooter({ confirmLabel, isDestructive, runner }: DialogButtonProps & { runner: ActionRunner }): ReactNode {
+function DialogFooter({
+  confirmLabel,
+  isDestructive,
+  runner,
+}: DialogButtonProps & { runner: ActionRunner }): ReactNode {
   return (
     <>
       {runner.errorMessage && <ErrorAlert>{runner.errorMessage}</ErrorAlert>}

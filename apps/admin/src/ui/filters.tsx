@@ -34,7 +34,9 @@ export function SearchFilter({ label, value = '', onChange }: SearchFilterProps)
       maw={360}
       maxLength={MAX_SEARCH_LENGTH}
       leftSection={<Search size={16} />}
-      rightSection={text && <CloseButton size="sm" radius="xl" aria-label="Clear search" onClick={() => changeText('')} />}
+      rightSection={
+        text && <CloseButton size="sm" radius="xl" aria-label="Clear search" onClick={() => changeText('')} />
+      }
       value={text}
       onChange={(event) => changeText(event.currentTarget.value)}
       onBlur={() => {
@@ -52,7 +54,12 @@ interface SegmentFilterProps<Value extends string> {
   onChange: (value: Value | undefined) => void;
 }
 
-export function SegmentFilter<Value extends string>({ label, options, value, onChange }: SegmentFilterProps<Value>): ReactNode {
+export function SegmentFilter<Value extends string>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentFilterProps<Value>): ReactNode {
   return (
     <SegmentedControl
       aria-label={label}
@@ -73,7 +80,13 @@ interface SelectFilterProps<Value extends string> extends Omit<SegmentFilterProp
   value: Value | undefined;
 }
 
-export function SelectFilter<Value extends string>({ label, anyLabel, options, value, onChange }: SelectFilterProps<Value>): ReactNode {
+export function SelectFilter<Value extends string>({
+  label,
+  anyLabel,
+  options,
+  value,
+  onChange,
+}: SelectFilterProps<Value>): ReactNode {
   return (
     <NativeSelect
       aria-label={label}

@@ -103,12 +103,23 @@ export function QueryView<Data>({ query, skeleton = <DetailSkeleton />, children
   }
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request')) {
     return (
-      <EmptyState icon={SearchX} tone="neutral" title="Not found" description="The link may be incomplete or out of date." />
+      <EmptyState
+        icon={SearchX}
+        tone="neutral"
+        title="Not found"
+        description="The link may be incomplete or out of date."
+      />
     );
   }
   return (
     <div role="alert">
-      <EmptyState icon={CloudOff} tone="danger" title="This didn't load" description={getErrorMessage(error)} action={retryButton} />
+      <EmptyState
+        icon={CloudOff}
+        tone="danger"
+        title="This didn't load"
+        description={getErrorMessage(error)}
+        action={retryButton}
+      />
     </div>
   );
 }

@@ -61,7 +61,12 @@ const resolveVariantColors: VariantColorsResolver = (input) => {
   const border = '1px solid transparent';
   switch (input.variant) {
     case 'filled':
-      return { background: strong, hover: `color-mix(in srgb, ${strong} 88%, black)`, color: 'var(--color-on-fill)', border };
+      return {
+        background: strong,
+        hover: `color-mix(in srgb, ${strong} 88%, black)`,
+        color: 'var(--color-on-fill)',
+        border,
+      };
     case 'light':
       return { background: soft, hover: `color-mix(in srgb, ${soft} 94%, ${strong})`, color: strong, border };
     case 'subtle':
@@ -90,8 +95,30 @@ export const theme = createTheme({
   colors: {
     ...Object.fromEntries(TONES.map((tone) => [tone, colorsTuple(`var(--color-${tone})`)])),
     // Mantine's components take their borders and fills from these two scales.
-    gray: ['#FAF8F3', '#F4F1EA', '#EFECE4', '#E6E2D8', '#D3CEC0', '#8A948E', '#59655F', '#414D47', '#29342F', '#14201C'],
-    dark: ['#F1F4F1', '#CBD4CF', '#A3B0AA', '#76837D', '#37443E', '#29342F', '#1D2724', '#18211E', '#131B18', '#0E1513'],
+    gray: [
+      '#FAF8F3',
+      '#F4F1EA',
+      '#EFECE4',
+      '#E6E2D8',
+      '#D3CEC0',
+      '#8A948E',
+      '#59655F',
+      '#414D47',
+      '#29342F',
+      '#14201C',
+    ],
+    dark: [
+      '#F1F4F1',
+      '#CBD4CF',
+      '#A3B0AA',
+      '#76837D',
+      '#37443E',
+      '#29342F',
+      '#1D2724',
+      '#18211E',
+      '#131B18',
+      '#0E1513',
+    ],
   },
   variantColorResolver: resolveVariantColors,
   cursorType: 'pointer',
@@ -103,7 +130,12 @@ export const theme = createTheme({
     Button: { defaultProps: { radius: 'xl' } },
     Checkbox: { defaultProps: { radius: 'xs', iconColor: 'var(--color-on-fill)' } },
     Drawer: {
-      defaultProps: { position: 'right', padding: 'lg', overlayProps: OVERLAY_PROPS, closeButtonProps: { 'aria-label': 'Close' } },
+      defaultProps: {
+        position: 'right',
+        padding: 'lg',
+        overlayProps: OVERLAY_PROPS,
+        closeButtonProps: { 'aria-label': 'Close' },
+      },
     },
     Modal: {
       defaultProps: {

@@ -1,4 +1,9 @@
-import { requestCodeBodySchema, requestSignInCode, verifyCodeBodySchema, verifySignInCode } from '@halal/contracts/auth';
+import {
+  requestCodeBodySchema,
+  requestSignInCode,
+  verifyCodeBodySchema,
+  verifySignInCode,
+} from '@halal/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Button, Center, Flex, Group, Stack, Text, Title } from '@mantine/core';
 import { useEffect, useState, type ReactNode } from 'react';
@@ -47,8 +52,11 @@ function CodeStep({ email, onBack }: { email: string; onBack: () => void }): Rea
   });
   useEffect(() => setFocus('code'), [setFocus]);
 
-  const submitForm = handleSubmit((body) => runner.run(async (client) => setSession(await verifySignInCode(client, body))));
-  const resendCode = (): Promise<boolean> => runner.run((client) => requestSignInCode(client, { email }), 'A new code is on its way.');
+  const submitForm = handleSubmit((body) =>
+    runner.run(async (client) => setSession(await verifySignInCode(client, body))),
+  );
+  const resendCode = (): Promise<boolean> =>
+    runner.run((client) => requestSignInCode(client, { email }), 'A new code is on its way.');
 
   return (
     <form noValidate onSubmit={submitForm}>

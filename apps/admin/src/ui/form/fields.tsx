@@ -40,12 +40,21 @@ export function TextField<Values extends FieldValues, Output>({
     error: fieldState.error?.message,
     inputWrapperOrder: INPUT_ORDER,
     'data-autofocus': hasInitialFocus,
-    onChange: ({ target }: { target: { value: string } }) => field.onChange(isOptional && target.value === '' ? null : target.value),
+    onChange: ({ target }: { target: { value: string } }) =>
+      field.onChange(isOptional && target.value === '' ? null : target.value),
   };
-  return type === 'multiline' ? <Textarea rows={4} resize="vertical" {...sharedProps} /> : <TextInput type={type} {...sharedProps} />;
+  return type === 'multiline' ? (
+    <Textarea rows={4} resize="vertical" {...sharedProps} />
+  ) : (
+    <TextInput type={type} {...sharedProps} />
+  );
 }
 
-export function NumberField<Values extends FieldValues, Output>({ control, name, ...inputProps }: FieldProps<Values, Output>): ReactNode {
+export function NumberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <NumberInput
@@ -66,7 +75,13 @@ interface SelectFieldProps<Values extends FieldValues, Output> extends FieldProp
   nullLabel?: string;
 }
 
-export function SelectField<Values extends FieldValues, Output>({ control, name, options, nullLabel, ...inputProps }: SelectFieldProps<Values, Output>): ReactNode {
+export function SelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  options,
+  nullLabel,
+  ...inputProps
+}: SelectFieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   return (
     <NativeSelect
@@ -82,7 +97,11 @@ export function SelectField<Values extends FieldValues, Output>({ control, name,
 }
 
 /** For a `boolean | null` value, where null means unknown. */
-export function YesNoField<Values extends FieldValues, Output>({ control, name, label }: FieldProps<Values, Output>): ReactNode {
+export function YesNoField<Values extends FieldValues, Output>({
+  control,
+  name,
+  label,
+}: FieldProps<Values, Output>): ReactNode {
   const { field } = useController({ control, name });
   return (
     <NativeSelect
@@ -95,12 +114,20 @@ export function YesNoField<Values extends FieldValues, Output>({ control, name, 
   );
 }
 
-export function CheckboxField<Values extends FieldValues, Output>({ control, name, ...inputProps }: FieldProps<Values, Output>): ReactNode {
+export function CheckboxField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, Output>): ReactNode {
   const { field } = useController({ control, name });
   return <Checkbox {...inputProps} ref={field.ref} checked={field.value} onChange={field.onChange} />;
 }
 
-export function TagsField<Values extends FieldValues, Output>({ control, name, ...inputProps }: FieldProps<Values, Output>): ReactNode {
+export function TagsField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...inputProps
+}: FieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
   // The error of one tag is stored at its index.
   const error = [fieldState.error].flat().find(Boolean);

@@ -40,11 +40,19 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
                 <Image src={getThumbnailPath(path)} alt={`Photo ${index + 1}`} w={120} h={96} radius="md" />
                 <Group pos="absolute" top={4} right={4} gap={4}>
                   {index > 0 && (
-                    <ActionIcon {...buttonProps} aria-label={`Make photo ${index + 1} the cover`} onClick={() => onChange([path, ...otherPaths])}>
+                    <ActionIcon
+                      {...buttonProps}
+                      aria-label={`Make photo ${index + 1} the cover`}
+                      onClick={() => onChange([path, ...otherPaths])}
+                    >
                       <Star size={14} />
                     </ActionIcon>
                   )}
-                  <ActionIcon {...buttonProps} aria-label={`Remove photo ${index + 1}`} onClick={() => onChange(otherPaths)}>
+                  <ActionIcon
+                    {...buttonProps}
+                    aria-label={`Remove photo ${index + 1}`}
+                    onClick={() => onChange(otherPaths)}
+                  >
                     <X size={14} />
                   </ActionIcon>
                 </Group>
@@ -60,9 +68,19 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
       )}
       {paths.length < maxCount && (
         <Group gap="sm">
-          <FileButton multiple accept="image/jpeg,image/png,image/webp" resetRef={resetInputRef} onChange={uploadPhotos}>
+          <FileButton
+            multiple
+            accept="image/jpeg,image/png,image/webp"
+            resetRef={resetInputRef}
+            onChange={uploadPhotos}
+          >
             {(buttonProps) => (
-              <Button {...buttonProps} variant="default" leftSection={<ImagePlus size={16} />} loading={runner.isRunning}>
+              <Button
+                {...buttonProps}
+                variant="default"
+                leftSection={<ImagePlus size={16} />}
+                loading={runner.isRunning}
+              >
                 Add photo
               </Button>
             )}

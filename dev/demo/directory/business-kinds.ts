@@ -1,0 +1,221 @@
+import type { Category } from '@halal/contracts/businesses';
+import type { PhotoTheme } from '../photos/themes.ts';
+
+/** One fictional business is generated for each of the comma-separated `names`. */
+export interface BusinessKind {
+  category: Category;
+  cuisines: string[];
+  themes: PhotoTheme[];
+  names: string;
+}
+
+export const BUSINESS_KINDS: BusinessKind[] = [
+  {
+    category: 'restaurant',
+    cuisines: ['turkish', 'kebab'],
+    themes: ['restaurant-adana', 'restaurant-kofta', 'restaurant-beef', 'restaurant-hummus'],
+    names: `Ember Ocakbaşı, Anatolian Hearth, İlkim Döner, Galata Mangal, Two Bridges Kebab, Pide Yard, Kaya's Table,
+      Sumac & Smoke, Little Antep, Marmara Charcoal House, Lale Sofrası, The Copper Skewer, Emre's Lahmacun,
+      Taurus Mountain Grill, Kapadokya Kitchen, Bosphorus Ferry, Zeytin Dalı, Ottoman Lantern`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['malay'],
+    themes: ['restaurant-nasi', 'restaurant-satay', 'restaurant-grilled'],
+    names: `Dapur Melati, Pandan Leaf, Kampung Corner, Warung Mak Yah, Sambal Street, Satay Senja, Rumah Rendang,
+      Ipoh Junction, Kelapa Kitchen, Laksa Lane, Selera Kita, Bunga Raya Canteen, Roti Terbang, Straits & Lime`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['pakistani'],
+    themes: ['restaurant-nihari', 'restaurant-biryani', 'restaurant-samosa', 'restaurant-kofta'],
+    names: `Ravi Karahi, Anarkali Dhaba, Nihari Nights, Khyber Coals, The Painted Truck, Ammi's Handi, Clifton Chaat,
+      Shalimar Tawa, Multan Spice Room, Tandoor Junction, Chapli & Chai, Indus Table, Mehfil Dining, Dera 47`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['bangladeshi', 'curry'],
+    themes: ['restaurant-biryani', 'restaurant-grilled', 'restaurant-samosa'],
+    names: `Surma River Kitchen, Old Dhaka Kacchi, Shatkora, Nani's Bhorta Bar, Padma Fish House, Rickshaw Canteen,
+      Mustard & Hilsa, Paanch Phoron, Bhaat Ghor, Sylhet Tea Garden, Monsoon Thali, Fuchka Club`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['indian', 'curry'],
+    themes: ['restaurant-biryani', 'restaurant-samosa', 'restaurant-nihari'],
+    names: `Saffron House, Charminar Biryani, Nawab's Courtyard, Malabar Porch, Dum Pot, Cardamom Club, Lucknow Lane,
+      The Tiffin Carrier, Clove & Curry Leaf, Deccan Dastarkhwan, Peacock Gate, Haleem Hall`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['lebanese', 'middle eastern'],
+    themes: ['restaurant-falafel', 'restaurant-fattoush', 'restaurant-hummus'],
+    names: `Cedar & Thyme, Beit Teta, Byblos Mezze, Hamra Shawarma, Za'atar Window, Tabbouleh Terrace, Layla's Falafel,
+      Corniche Kitchen, Pomegranate Room, Saj Brothers, Jasmine of Sham, Bekaa Valley Grill, Toum`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['moroccan'],
+    themes: ['restaurant-lamb', 'restaurant-kofta', 'restaurant-fattoush'],
+    names: `Dar Zitoun, Blue Door Tagine, Atlas Couscous, Riad Amber, Preserved Lemon, Fez Medina Kitchen,
+      Harira House, Tangier Steps`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['persian'],
+    themes: ['restaurant-kofta', 'restaurant-beef', 'restaurant-lamb'],
+    names: 'Barberry, Tahdig Table, Naranj Garden, Caspian Coals, Rumi’s Kitchen, Walnut & Rose, Darband Chelow',
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['somali'],
+    themes: ['restaurant-lamb', 'restaurant-biryani', 'restaurant-grilled'],
+    names: "Hooyo's Kitchen, Bariis & Banana, Berbera Shore, Xawaash House, Sambuus Stop, Jubba Dining Room",
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['uyghur', 'noodles'],
+    themes: ['restaurant-satay', 'restaurant-samosa', 'restaurant-beef'],
+    names: 'Kashgar Noodle House, Laghman Lab, Tarim Oasis, Silk Caravan, Turpan Vine, Big Plate Chicken',
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['burger', 'chicken'],
+    themes: ['restaurant-chicken', 'restaurant-beef'],
+    names: `Ali's Grill, Smash Republic, Bun & Ember, Crispy Crescent, Wing Works, Brisket Brothers, Patty Parade,
+      Hot Coop, Stack Sixty, The Buttermilk Bird, Peri Harbour, Midnight Sliders, Char Yard, Double Decker Diner`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['italian', 'pizza'],
+    themes: ['restaurant-vegetable', 'restaurant-fattoush'],
+    names: "Forno Noor, Basil & Stone, Slice of Palermo, Dough Society, Zaid's Pizzeria, Trattoria Samira, Crust Lane",
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['afghan'],
+    themes: ['restaurant-lamb', 'restaurant-kofta', 'restaurant-samosa'],
+    names: `Pamir Pulao, Kabul Kite, Mantu Room, Herat Courtyard, Bolani Bar, Hindu Kush Charcoal, Lapis Table,
+      Bamyan Valley, Chopan Fire, Ashak & Mint, Panjshir Tandoor, The Blue Minaret`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['indonesian'],
+    themes: ['restaurant-satay', 'restaurant-nasi', 'restaurant-grilled'],
+    names: `Padang Pagi, Java Wok, Bakso Boys, Nusantara Plate, Tempeh Town, Lombok Chilli, Ibu Sari, Soto Station,
+      Krupuk, Aceh Noodle Bar, Gado Garden`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['egyptian', 'middle eastern'],
+    themes: ['restaurant-falafel', 'restaurant-grilled', 'restaurant-hummus'],
+    names: `Koshari Cart, Felucca, Alexandria Catch, Ful Moon, Zamalek Supper Club, Hawawshi Hatch, Nubian Sun,
+      Molokhia, Dukkah Diner, Papyrus Kitchen, Feteer Factory`,
+  },
+  {
+    category: 'restaurant',
+    cuisines: ['west african'],
+    themes: ['restaurant-beef', 'restaurant-nasi', 'restaurant-grilled'],
+    names: `Suya Spot, Jollof Junction, Dakar Teranga, Kano Kitchen, Baobab Bowl, Yassa Yard, Plantain Republic,
+      Sahel Smokehouse, Banjul Benachin, Hibiscus & Ginger`,
+  },
+  {
+    category: 'cafe',
+    cuisines: ['coffee', 'breakfast'],
+    themes: ['cafe-flat-white', 'cafe-turkish', 'cafe-simit'],
+    names: `Mokha Port Coffee, Qahwa Corner, Early Bird Brunch, Café Andalus, Date & Bean, The Brass Dallah,
+      Slow Pour, Haraz Hills Roasters, Fig Tree Café, Sunday Shakshuka, Third Cup, Morning Star Espresso,
+      Courtyard Coffee, Paper Lantern Café, Cezve, Nook & Kettle`,
+  },
+  {
+    category: 'cafe',
+    cuisines: ['tea'],
+    themes: ['cafe-kashmiri', 'cafe-baklava', 'cafe-turkish'],
+    names: `Pink Chai Parlour, Karak Kiosk, Mint & Glass, Samovar Social, Chai Chapter, Teh Tarik Club,
+      The Clay Cup, Rose Petal Tearoom, Adeni Tea House, Steep Street`,
+  },
+  {
+    category: 'cafe',
+    cuisines: ['dessert'],
+    themes: ['cafe-kunefe', 'cafe-baklava'],
+    names: `Pistachio Lane, Künefe Kings, Honey & Filo, Kulfi Cart, Sugar Dome, Mishti Mahal, Orange Blossom Sweets,
+      Falooda Factory, Waffle Wharf, Nabulsi Sweets, Scoop & Saffron, Lokum Library`,
+  },
+  {
+    category: 'cafe',
+    cuisines: ['bakery'],
+    themes: ['cafe-simit', 'cafe-baklava', 'cafe-flat-white'],
+    names: `Yeşil Fırın, Sesame Ring, Nigella Bakehouse, Fajr Bakery, Crumb & Crescent, Manoushe Oven,
+      Golden Börek, The Warm Loaf`,
+  },
+  {
+    category: 'grocery',
+    cuisines: [],
+    themes: ['grocery-fruit', 'grocery-pickle'],
+    names: `Barakah Grocers, Green Crate Market, Mango Season, Spice Route Pantry, Rahman & Daughters, Souk Fresh,
+      Medjool Market, Harvest Bazaar, Five Rivers Foods, Corner Orchard, Levant Larder, Daily Basket, Sunrise Cash & Carry,
+      The Pickle Jar, Nile Valley Stores, Bismillah Food Hall, Tamarind Traders, Grain & Pulse`,
+  },
+  {
+    category: 'grocery',
+    cuisines: [],
+    themes: ['grocery-butcher', 'grocery-pickle'],
+    names: `Qureshi & Sons Butchers, Tayyib Pastures, The Honest Cleaver, Hillside Halal Meats, Prime Cut Corner,
+      Karim's Meat Market, Free Range Farm Shop, Block & Twine, Shepherd's Choice, Amanah Butchery`,
+  },
+  {
+    category: 'fashion',
+    cuisines: [],
+    themes: ['fashion-folded', 'fashion-leather'],
+    names: `Noor Modest Wear, Drape Studio, The Abaya Edit, Chiffon & Co, Layers by Lina, Hijab Atelier, Safa Silks,
+      Jamdani House, Zahra Bridal, Linen & Light, Mariam's Wardrobe, Pleat, Kaftan Gallery, Indigo Veil, Satchel & Stitch,
+      Henna Gold Jewellers, Little Eid Outfitters, Stride Modest Sport`,
+  },
+  {
+    category: 'fashion',
+    cuisines: [],
+    themes: ['fashion-tweed', 'fashion-leather'],
+    names: `Thobe & Thread, Idris Tailoring, Sherwani Row, The Kufi Maker, Cuff & Collar, Bilal Bespoke, Loom Street,
+      Dune Menswear`,
+  },
+  {
+    category: 'services',
+    cuisines: [],
+    themes: ['services-salon'],
+    names: `Sharp Line Barbers, Hamza's Chair, Private Room Hair Studio, Hot Towel Club, Argan Ladies' Salon,
+      Fade District, Mehndi by Mina, The Beard Room, Rosewater Spa, Clipper & Comb`,
+  },
+  {
+    category: 'services',
+    cuisines: [],
+    themes: ['services-travel'],
+    names: 'Safar Travel, Zamzam Journeys, Ibn Battuta Tours, Two Harams Travel, Caravan Holidays, Qibla Flights',
+  },
+  {
+    category: 'services',
+    cuisines: [],
+    themes: ['services-repair'],
+    names: `Amin Auto Care, Fixwell Phones, Spoke & Chain Cycles, Hakim Plumbing, Bright Spark Electrics,
+      Sabr Shoe Repair, Keystone Locksmiths, Trusty Laptop Clinic`,
+  },
+  {
+    category: 'other',
+    cuisines: [],
+    themes: ['other-books', 'other-ceramic'],
+    names: `Qalam Books, The Reading Lamp, House of Wisdom Bookshop, Little Scholars, Ink & Reed Calligraphy,
+      Margin Notes, Maktaba East, Story Tent`,
+  },
+  {
+    category: 'other',
+    cuisines: [],
+    themes: ['other-ceramic', 'other-flowers'],
+    names: `Zellige Home, Oud & Amber, Iznik Pottery Studio, The Lantern Shop, Kilim Corner, Attar Alley,
+      Eid Gift Company, Brass & Cedar`,
+  },
+  {
+    category: 'other',
+    cuisines: [],
+    themes: ['other-flowers'],
+    names: 'Warda Florist, Tulip & Twine, Jannah Gardens, Stem Stories, Yasmin in Bloom, The Potted Palm',
+  },
+];
