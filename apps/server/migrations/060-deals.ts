@@ -15,6 +15,8 @@ export async function up(database: Knex): Promise<void> {
       code text,
       photo text,
       is_published boolean not null default false,
+      -- An administrator unpublished it, and its content has not changed since.
+      is_taken_down boolean not null default false,
       -- When users who favorited the business were notified.
       announced_at timestamptz(3),
       created_at timestamptz(3) not null,
@@ -22,5 +24,6 @@ export async function up(database: Knex): Promise<void> {
     );
     create index on deals (business_id, created_at, id);
     create index on deals (ends_on) where is_published;
+    create index on deals (ends_on) where is_published and announced_at is null;
   `);
 }

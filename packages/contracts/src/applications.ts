@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import type { ApiClient } from './client.ts';
+import { createPageSchema, idSchema, timestampSchema, type Page, type RequestOptions } from './common.ts';
+import { contactSchema, halalClaimSchema, identitySchema, locationSchema } from './listings.ts';
+import { openingHoursSchema } from './opening-hours.ts';
+import { payoutDetailsSchema } from './payout-details.ts';
+import { evidenceListSchema, reviewStatusSchema } from './reviews.ts';
+
+/** What the listing will show once approved. The keys are those of `BusinessProfile`. */
+export const applicationDetailsSchema = z.object({
+  ...identitySchema.shape,
+  ...locationSchema.shape,
+  ...contactSchema.shape,
+  ...halalClaimSchema.shape,
+  hours: openingHoursSchema.nullable(),
+});
+export type ApplicationDetails = z.infer<typeof applicationDetailsSchema>;
+
+export const evidenceSchema = z.object({
+  ownershipEvidence: evidenceListSchema.min(1, 'Add a document that shows you run this business.'),
+  halalEvidence: evidenceListSchema,
+});
+export type Evidence = z.infer<typeof evidenceSchema>;
+
+export const resubmissionBodySchema = evidenceSchema.extend({
+  details: applicationDetailsSchema,
+  payoutDetails: payoutDetailsSchema,
+});
+export type ResubmissionBody = z.infer<typeof resubmissionBodySchema>;
+
+export const applicationBodySchema = resubmissionBodySchema.extend({
+  /** The listing that the applicant claims, or null for a business that is not listed yet. */
+  claimedBusinessId: idSchema.nullable(),
+});
+export type ApplicationBody = z.infer<typeof applicationBodySchema>;
+
+export const applicationSchema = z.object({
+  id: idSchema,
+  businessId: idSchema,
+  isClaim: z.boolean(),
+  status: reviewStatusSchema,
+  details: applicationDetailsSchema,
+  ownershipEvidence: z.array(z.string()),
+  halalEvidence: z.array(z.string()),
+  /** Null after the decision, which moves the payout details to the business or erases them. */
+  maskedPayoutAccount: z.string().nullable(),
+  reviewerNote: z.string().nullable(),
+  submittedAt: timestampSchema,
+  reviewStartedAt: timestampSchema.nullable(),
+  decidedAt: timestampSchema.nullable(),
+});
+export type Application = z.infer<typeof applicationSchema>;
+const applicationPageSchema = createPageSchema(applicationSchema);
+
+export function listMyApplications(
+  client: ApiClient,
+  { cursor, signal }: RequestOptions = {},
+): Promise<Page<Application>> {
+  return client.request(applicationPageSchema, { method: 'GET', path: '/applications', query: { cursor }, signal });
+}
+
+export function getMyApplication(client: ApiClient, id: string): Promise<Application> {
+  return client.request(applicationSchema, { method: 'GET', path: `/applications/${id}` });
+}
+
+export function submitApplication(client: ApiClient, body: ApplicationBody): Promise<Application> {
+  return client.request(applicationSchema, { method: 'POST', path: '/applications', body });
+}
+
+export function resubmitApplication(client: ApiClient, id: string, body: ResubmissionBody): Promise<Application> {
+  return client.request(applicationSchema, { method: 'PUT', path: `/applications/${id}`, body });
+}
