@@ -18,7 +18,6 @@ export async function up(database: Knex): Promise<void> {
       -- Whether the listing editor shows it: it is open, or was rejected and is neither dismissed nor replaced.
       is_shown_to_owner boolean not null,
       created_at timestamptz(3) not null,
-      review_started_at timestamptz(3),
       decided_at timestamptz(3),
       constraint payout_details_only_while_open
         check ((encrypted_payout_details is not null) = (kind = 'payout' and status in ('submitted', 'inReview')))

@@ -1,0 +1,71 @@
+import type { Application, ApplicationDetails } from '@halal/contracts/applications';
+import type { ReviewStatus } from '@halal/contracts/reviews';
+import type { Context } from '../../infrastructure/context.ts';
+import type { Database, DatabaseTransaction } from '../../infrastructure/database.ts';
+import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
+import { lockBusiness } from '../businesses/access.ts';
+import type { BusinessRow } from '../businesses/rows.ts';
+import { formatMaskedPayoutAccount, readPayoutDetails } from '../listings/reviews.ts';
+
+export interface ApplicationRow {
+  id: string;
+  user_id: string;
+  business_id: string;
+  is_claim: boolean;
+  status: ReviewStatus;
+  details: ApplicationDetails;
+  ownership_evidence: string[];
+  halal_evidence: string[];
+  encrypted_payout_details: string | null;
+  reviewer_note: string | null;
+  created_at: Date;
+  review_started_at: Date | null;
+  decided_at: Date | null;
+}
+
+export interface LockedApplication {
+  application: ApplicationRow;
+  business: BusinessRow;
+}
+
+/** With `user_id`, another user's application counts as missing. */
+interface ApplicationKey {
+  id: string;
+  user_id?: string;
+}
+
+export function toApplication(context: Context, row: ApplicationRow): Application {
+  return {
+    id: row.id,
+    businessId: row.business_id,
+    isClaim: row.is_claim,
+    status: row.status,
+    details: row.details,
+    ownershipEvidence: row.ownership_evidence,
+    halalEvidence: row.halal_evidence,
+    maskedPayoutAccount: row.encrypted_payout_details && formatMaskedPayoutAccount(readPayoutDetails(context, row)),
+    reviewerNote: row.reviewer_note,
+    submittedAt: row.created_at.toISOString(),
+    reviewStartedAt: row.review_started_at?.toISOString() ?? null,
+    decidedAt: row.decided_at?.toISOString() ?? null,
+  };
+}
+
+export async function getApplicationRow(database: Database, key: ApplicationKey): Promise<ApplicationRow> {
+  const row = await database<ApplicationRow>('applications').where(key).first();
+  if (!row) throw new NotFoundError('Application', key.id);
+  return row;
+}
+
+/** The business's lock guards all its applications, so that two competing claims cannot both be approved. */
+export async function lockApplication(transaction: DatabaseTransaction, key: ApplicationKey): Promise<LockedApplication> {
+  const business = await lockBusiness(transaction, (await getApplicationRow(transaction, key)).business_id);
+  return { business, application: await getApplicationRow(transaction, key) };
+}
+
+export function assertClaimable(business: BusinessRow): void {
+  if (business.owner_id !== null) throw new ConflictError('listing_has_owner', `Business ${business.id} has an owner`);
+  if (business.status !== 'approved') {
+    throw new ConflictError('listing_unavailable', `Business ${business.id} is not in the directory`);
+  }
+}
