@@ -7,7 +7,7 @@ import { editBusiness } from '../businesses/writes.ts';
 import { assertAwaitingDecision, readPayoutDetails, toHalalColumns } from '../listings/reviews.ts';
 import { ensureMerchantCode } from '../merchant-codes/codes.ts';
 import { createNotification } from '../notifications/service.ts';
-import { setPayoutAccount } from '../settlements/payout-accounts.ts';
+import { setPayoutAccount } from '../settlements/payees.ts';
 import { findCompetingClaims } from './admin-queries.ts';
 import { assertClaimable, lockApplication, type ApplicationRow, type LockedApplication } from './rows.ts';
 

@@ -6,6 +6,7 @@ import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.t
 import { lockBusiness } from '../businesses/access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { formatMaskedPayoutAccount, readPayoutDetails } from '../listings/reviews.ts';
+import { maskPayoutDetails } from '../settlements/payout-details.ts';
 
 export interface ApplicationRow {
   id: string;
@@ -35,6 +36,7 @@ interface ApplicationKey {
 }
 
 export function toApplication(context: Context, row: ApplicationRow): Application {
+  const payoutDetails = row.encrypted_payout_details && readPayoutDetails(context, row);
   return {
     id: row.id,
     businessId: row.business_id,
@@ -43,7 +45,7 @@ export function toApplication(context: Context, row: ApplicationRow): Applicatio
     details: row.details,
     ownershipEvidence: row.ownership_evidence,
     halalEvidence: row.halal_evidence,
-    maskedPayoutAccount: row.encrypted_payout_details && formatMaskedPayoutAccount(readPayoutDetails(context, row)),
+    maskedPayoutAccount: payoutDetails ? formatMaskedPayoutAccount(maskPayoutDetails(payoutDetails)) : null,
     reviewerNote: row.reviewer_note,
     submittedAt: row.created_at.toISOString(),
     reviewStartedAt: row.review_started_at?.toISOString() ?? null,

@@ -13,7 +13,7 @@ import { getBusiness, lockBusiness } from '../businesses/access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { editBusiness } from '../businesses/writes.ts';
 import { createNotification } from '../notifications/service.ts';
-import { setPayoutAccount } from '../settlements/payout-accounts.ts';
+import { setPayoutAccount } from '../settlements/payees.ts';
 import { assertAwaitingDecision, filterByReviewStatus, readPayoutDetails, toHalalColumns } from './reviews.ts';
 import { loadCurrentValues, toListingChange, type ListingChangeRow } from './rows.ts';
 

@@ -1,11 +1,10 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
-import type { UploadRow } from '../uploads/service.ts';
 
 /**
  * Removes a user's traces from the directory, before their account is deleted. Their listings stay, without an owner,
- * payments, deals or the photos that they uploaded. Applications and listing changes cascade with the user row.
+ * payments, deals or the photos that they uploaded. The caller then detaches the uploads that no listing shows.
  */
 export async function releaseOwnedBusinesses(
   _context: Context,
@@ -37,5 +36,4 @@ export async function releaseOwnedBusinesses(
     .whereIn('id', transaction('applications').where({ user_id: userId, is_claim: false }).select('business_id'))
     .whereIn('status', ['pending', 'rejected'])
     .delete();
-  await transaction<UploadRow>('uploads').where({ user_id: userId }).update({ is_attached: false });
 }

@@ -1,5 +1,5 @@
 import type { HalalClaim } from '@halal/contracts/listings';
-import type { PayoutDetails } from '@halal/contracts/payout-details';
+import type { MaskedPayoutDetails, PayoutDetails } from '@halal/contracts/payout-details';
 import {
   isAwaitingDecision,
   OPEN_REVIEW_STATUSES,
@@ -13,7 +13,7 @@ import { BadRequestError, ConflictError, NotFoundError } from '../../infrastruct
 import { recordAuditEntry } from '../audit/service.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import type { BusinessChanges } from '../businesses/writes.ts';
-import { decryptPayoutDetails, maskPayoutDetails } from '../settlements/payout-details.ts';
+import { decryptPayoutDetails } from '../settlements/payout-details.ts';
 
 // The review rules that listing changes share with applications.
 
@@ -34,8 +34,7 @@ export function filterByReviewStatus(query: Knex.QueryBuilder, tableName: string
   if (status) query.whereIn(`${tableName}.status`, status === 'open' ? OPEN_REVIEW_STATUSES : [status]);
 }
 
-export function formatMaskedPayoutAccount(details: PayoutDetails): string {
-  const { accountHolder, maskedAccountNumber } = maskPayoutDetails(details);
+export function formatMaskedPayoutAccount({ accountHolder, maskedAccountNumber }: MaskedPayoutDetails): string {
   return `${accountHolder} ${maskedAccountNumber}`;
 }
 

@@ -2,7 +2,7 @@ import type { ListingChange, ListingChangeKind, ReviewedValues } from '@halal/co
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
-import { findPayoutDetails } from '../settlements/payout-accounts.ts';
+import { findMaskedPayoutAccount } from '../settlements/payees.ts';
 import { formatMaskedPayoutAccount } from './reviews.ts';
 
 export interface ListingChangeRow {
@@ -41,7 +41,7 @@ export async function loadMaskedPayoutAccount(
   database: Database,
   business: BusinessRow,
 ): Promise<string | null> {
-  const details = await findPayoutDetails(context, database, business);
+  const details = await findMaskedPayoutAccount(context, database, business);
   return details ? formatMaskedPayoutAccount(details) : null;
 }
 

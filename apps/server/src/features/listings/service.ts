@@ -7,7 +7,7 @@ import { lockBusiness } from '../businesses/access.ts';
 import type { OwnerAccess } from '../businesses/owner-access.ts';
 import { toBusinessProfile, type BusinessRow } from '../businesses/rows.ts';
 import { editBusiness } from '../businesses/writes.ts';
-import { encryptPayoutDetails } from '../settlements/payout-details.ts';
+import { encryptPayoutDetails, maskPayoutDetails } from '../settlements/payout-details.ts';
 import { attachUploads, detachUploads, replaceUploads } from '../uploads/service.ts';
 import { formatMaskedPayoutAccount } from './reviews.ts';
 import { loadCurrentValues, loadMaskedPayoutAccount, toListingChange, type ListingChangeRow } from './rows.ts';
@@ -47,7 +47,7 @@ function toProposalColumns(
 ): Pick<ListingChangeRow, 'new_values' | 'evidence' | 'encrypted_payout_details'> {
   if (body.kind === 'payout') {
     return {
-      new_values: { maskedPayoutAccount: formatMaskedPayoutAccount(body.values) },
+      new_values: { maskedPayoutAccount: formatMaskedPayoutAccount(maskPayoutDetails(body.values)) },
       evidence: [],
       encrypted_payout_details: encryptPayoutDetails(context, body.values),
     };

@@ -27,6 +27,11 @@ export interface NewUpload {
   content: Buffer;
 }
 
+async function deleteUploadFiles({ fileStorage }: Context, path: string): Promise<void> {
+  await fileStorage.deleteFile(path);
+  await fileStorage.deleteFile(getThumbnailPath(path));
+}
+
 /** Stores a file and returns its path. It is purged unless `attachUploads` is called for it. */
 export async function storeUpload(context: Context, { userId, purpose, content }: NewUpload): Promise<string> {
   const isPdf = purpose === 'evidence' && content.subarray(0, PDF_SIGNATURE.length).equals(PDF_SIGNATURE);
@@ -37,8 +42,16 @@ export async function storeUpload(context: Context, { userId, purpose, content }
   await context
     .database<UploadRow>('uploads')
     .insert({ path, user_id: userId, purpose, created_at: context.clock.now() });
-  await context.fileStorage.writeFile(path, encoded?.image ?? content);
-  if (encoded) await context.fileStorage.writeFile(getThumbnailPath(path), encoded.thumbnail);
+  try {
+    await context.fileStorage.writeFile(path, encoded?.image ?? content);
+    if (encoded) await context.fileStorage.writeFile(getThumbnailPath(path), encoded.thumbnail);
+  } catch (error) {
+    // On a full disk, partial files would hold the space that a retry needs until the purge.
+    await deleteUploadFiles(context, path).catch((deletionError: unknown) =>
+      context.logger.warn({ err: deletionError }, 'Partial upload is left for the purge job'),
+    );
+    throw error;
+  }
   return path;
 }
 
@@ -85,9 +98,6 @@ export async function purgeUnattachedUploads(context: Context): Promise<void> {
       .whereRaw('(created_at < ? or user_id is null)', [cutoffTime])
       .delete()
       .returning('path');
-    for (const { path } of rows) {
-      await context.fileStorage.deleteFile(path);
-      await context.fileStorage.deleteFile(getThumbnailPath(path));
-    }
+    for (const { path } of rows) await deleteUploadFiles(context, path);
   });
 }
