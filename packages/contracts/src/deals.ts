@@ -1,7 +1,14 @@
 import { DEAL_STATES, type DealState } from '@halal/domain/deals';
 import { z } from 'zod';
 import type { ApiClient } from './client.ts';
-import { createPageSchema, idSchema, localDateSchema, pageQuerySchema, type Page, type RequestOptions } from './common.ts';
+import {
+  createPageSchema,
+  idSchema,
+  localDateSchema,
+  pageQuerySchema,
+  type Page,
+  type RequestOptions,
+} from './common.ts';
 import { photoPathSchema } from './uploads.ts';
 
 export const MAX_DEAL_DESCRIPTION_LENGTH = 500;
@@ -16,7 +23,12 @@ export const dealBodySchema = z
       .max(MAX_DEAL_DESCRIPTION_LENGTH, `Use at most ${MAX_DEAL_DESCRIPTION_LENGTH} characters.`),
     startsOn: localDateSchema,
     endsOn: localDateSchema,
-    code: z.string().trim().min(1, 'Enter a code, or leave this empty.').max(24, 'Use at most 24 characters.').nullable(),
+    code: z
+      .string()
+      .trim()
+      .min(1, 'Enter a code, or leave this empty.')
+      .max(24, 'Use at most 24 characters.')
+      .nullable(),
     photo: photoPathSchema.nullable(),
     isPublished: z.boolean(),
   })

@@ -18,7 +18,11 @@ import { payoutDetailsSchema } from './payout-details.ts';
 import { certificateSchema, evidenceListSchema, REVIEW_STATUSES } from './reviews.ts';
 import { photoPathSchema } from './uploads.ts';
 
-export const identitySchema = z.object({ name: businessNameSchema, category: categorySchema, cuisines: cuisinesSchema });
+export const identitySchema = z.object({
+  name: businessNameSchema,
+  category: categorySchema,
+  cuisines: cuisinesSchema,
+});
 export type Identity = z.infer<typeof identitySchema>;
 
 export const locationSchema = z.object({ address: addressSchema, lat: latSchema, lng: lngSchema });

@@ -17,7 +17,9 @@ interface SummaryRow extends ApplicationRow {
 }
 
 function selectSummaryRows(database: Database): Knex.QueryBuilder {
-  return database('applications').join('users', 'users.id', 'user_id').select('applications.*', 'display_name', 'email');
+  return database('applications')
+    .join('users', 'users.id', 'user_id')
+    .select('applications.*', 'display_name', 'email');
 }
 
 function toSummary(context: Context, row: SummaryRow): ApplicationSummary {

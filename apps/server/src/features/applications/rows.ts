@@ -60,7 +60,10 @@ export async function getApplicationRow(database: Database, key: ApplicationKey)
 }
 
 /** The business's lock guards all its applications, so that two competing claims cannot both be approved. */
-export async function lockApplication(transaction: DatabaseTransaction, key: ApplicationKey): Promise<LockedApplication> {
+export async function lockApplication(
+  transaction: DatabaseTransaction,
+  key: ApplicationKey,
+): Promise<LockedApplication> {
   const business = await lockBusiness(transaction, (await getApplicationRow(transaction, key)).business_id);
   return { business, application: await getApplicationRow(transaction, key) };
 }

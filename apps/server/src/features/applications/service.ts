@@ -101,7 +101,10 @@ export function resubmitApplication(
     await assertNotApplied(transaction, userId, { claimedBusinessId: business_id, details: body.details });
     const { application, business } = await lockApplication(transaction, { id });
     if (application.status !== 'rejected') {
-      throw new ConflictError('already_decided', `Application ${id} has status=${application.status}; expected rejected`);
+      throw new ConflictError(
+        'already_decided',
+        `Application ${id} has status=${application.status}; expected rejected`,
+      );
     }
 
     // An administrator may have listed the business since the rejection, which turns the application into a claim.

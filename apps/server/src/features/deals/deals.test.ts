@@ -1,5 +1,13 @@
 import { listBusinessDeals, takeDownDeal } from '@halal/contracts/admin-deals';
-import { createDeal, deleteDeal, getDeal, listDeals, publishDeal, unpublishDeal, updateDeal } from '@halal/contracts/deals';
+import {
+  createDeal,
+  deleteDeal,
+  getDeal,
+  listDeals,
+  publishDeal,
+  unpublishDeal,
+  updateDeal,
+} from '@halal/contracts/deals';
 import { getBusinessDetail } from '@halal/contracts/discover';
 import { DEAL_STATES } from '@halal/domain/deals';
 import { DAY_MS, MINUTE_MS } from '@halal/domain/time';

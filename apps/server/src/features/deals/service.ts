@@ -116,7 +116,9 @@ export async function updateDeal(
   assertNotEnded(body.endsOn, today);
   return await context.database.transaction(async (transaction) => {
     const deal = await lockDeal(transaction, { id: dealId, business_id: business.id });
-    const isContentChanged = (['title', 'description', 'code', 'photo'] as const).some((key) => body[key] !== deal[key]);
+    const isContentChanged = (['title', 'description', 'code', 'photo'] as const).some(
+      (key) => body[key] !== deal[key],
+    );
     if (body.isPublished && !isContentChanged) assertNotTakenDown(deal);
 
     await replaceUploads(transaction, userId, listPhotoPaths(deal), listPhotoPaths(body));

@@ -56,7 +56,10 @@ export async function getChangeRow(database: Database, id: string): Promise<Revi
   return row;
 }
 
-export async function listChanges(context: Context, { status, cursor }: ReviewQuery): Promise<Page<ListingChangeReview>> {
+export async function listChanges(
+  context: Context,
+  { status, cursor }: ReviewQuery,
+): Promise<Page<ListingChangeReview>> {
   const query = selectReviewRows(context.database);
   filterByReviewStatus(query, 'listing_changes', status);
   return mapPage(await fetchNewestFirst<ReviewRow>(query, 'listing_changes', cursor), toReview);

@@ -173,7 +173,10 @@ describe('full disk', () => {
 
   test('ENOSPC answers 503, and a retry succeeds once there is space', async () => {
     failNextWriteWithEnospc();
-    await expect(uploadBytes(PDF_BYTES, 'evidence')).rejects.toMatchObject({ status: 503, code: 'storage_unavailable' });
+    await expect(uploadBytes(PDF_BYTES, 'evidence')).rejects.toMatchObject({
+      status: 503,
+      code: 'storage_unavailable',
+    });
 
     const evidencePath = await uploadBytes(PDF_BYTES, 'evidence');
 
