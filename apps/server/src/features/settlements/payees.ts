@@ -24,6 +24,13 @@ export function findPayee(database: Database, businessId: string, ownerId: strin
   return database<PayeeRow>('payees').where({ business_id: businessId, owner_id: ownerId }).first();
 }
 
+export async function findCurrentPayee(
+  database: Database,
+  business: Pick<BusinessRow, 'id' | 'owner_id'>,
+): Promise<PayeeRow | undefined> {
+  return business.owner_id === null ? undefined : findPayee(database, business.id, business.owner_id);
+}
+
 /** Returns the id of the payee of a new payment to `business`, or undefined if it has no owner. */
 export async function ensurePayee(
   database: Database,
@@ -78,7 +85,7 @@ export async function findMaskedPayoutAccount(
   database: Database,
   business: Pick<BusinessRow, 'id' | 'owner_id'>,
 ): Promise<MaskedPayoutDetails | null> {
-  const payee = business.owner_id === null ? undefined : await findPayee(database, business.id, business.owner_id);
+  const payee = await findCurrentPayee(database, business);
   if (!payee?.encrypted_payout_details) return null;
   return maskPayoutDetails(decryptPayoutDetails(context, payee.encrypted_payout_details));
 }

@@ -1,3 +1,4 @@
+import type { AdminSettlement } from '@halal/contracts/admin-settlements';
 import type { Settlement, SettlementLine, SettlementLineKind, SettlementStatus } from '@halal/contracts/settlements';
 import type { LocalDate } from '@halal/domain/time';
 
@@ -80,5 +81,19 @@ export function toSettlementLine(row: SettlementLineDetailRow): SettlementLine {
     netMinor: row.gross_minor - row.fee_minor,
     feeBasisPoints: row.fee_basis_points,
     createdAt: row.created_at.toISOString(),
+  };
+}
+
+export function canWriteOff(row: SettlementDetailRow): boolean {
+  return row.status === 'open' && row.net_minor < 0 && row.owner_id === null;
+}
+
+export function toAdminSettlement(row: SettlementDetailRow, currency: string): AdminSettlement {
+  return {
+    ...toSettlement(row, currency),
+    isPayeeDeparted: row.owner_id === null,
+    hasPayoutDetails: row.encrypted_payout_details !== null,
+    canWriteOff: canWriteOff(row),
+    exportedAt: row.exported_at?.toISOString() ?? null,
   };
 }
