@@ -1,14 +1,7 @@
 import { z } from 'zod';
 import { businessStatusSchema, businessSummarySchema } from './businesses.ts';
 import type { ApiClient } from './client.ts';
-import {
-  createPageSchema,
-  idSchema,
-  localDateSchema,
-  pageQuerySchema,
-  timestampSchema,
-  type Page,
-} from './common.ts';
+import { createPageSchema, idSchema, localDateSchema, pageQuerySchema, timestampSchema, type Page } from './common.ts';
 
 export const ownedBusinessSchema = businessSummarySchema.extend({
   status: businessStatusSchema,

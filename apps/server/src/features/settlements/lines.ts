@@ -26,11 +26,16 @@ async function appendLine(
   const now = context.clock.now();
   const settlement = await ensureOpenSettlement(transaction, payee, now);
 
-  const increments =
-    line.kind === 'payment' ? { payment_count: 1 } : { refund_count: 1, refunded_minor: -line.gross_minor };
+  const isRefund = line.kind === 'refund';
   await transaction('settlements')
     .where({ id: settlement.id })
-    .increment({ gross_minor: line.gross_minor, fee_minor: line.fee_minor, ...increments });
+    .increment({
+      gross_minor: line.gross_minor,
+      fee_minor: line.fee_minor,
+      refunded_minor: isRefund ? -line.gross_minor : 0,
+      payment_count: isRefund ? 0 : 1,
+      refund_count: isRefund ? 1 : 0,
+    });
   const rows = await transaction<SettlementLineRow>('settlement_lines')
     .insert({ ...line, settlement_id: settlement.id, created_at: now })
     .returning('*');

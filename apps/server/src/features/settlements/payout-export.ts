@@ -69,7 +69,8 @@ export async function revealPayoutDetails(
   settlementId: string,
 ): Promise<PayoutDetails> {
   const settlement = await getSettlementRow(context.database, settlementId);
-  if (settlement.encrypted_payout_details === null) throw new NotFoundError('Payout account of payee', settlement.payee_id);
+  if (settlement.encrypted_payout_details === null)
+    throw new NotFoundError('Payout account of payee', settlement.payee_id);
 
   await recordAuditEntry(context, context.database, {
     adminId,

@@ -1,4 +1,5 @@
 import { formatDecimalAmount } from '@halal/domain/money';
+import { formatMinuteOfDay } from '@halal/domain/opening-hours';
 import { getLocalTime } from '@halal/domain/time';
 import type { Context } from '../../infrastructure/context.ts';
 import type { CsvRow } from '../../infrastructure/csv.ts';
