@@ -24,6 +24,10 @@ export async function up(database: Knex): Promise<void> {
 
     create index businesses_position_index on businesses using gist (position) where status = 'approved';
     create index businesses_point_index on businesses using gist (point(lng, lat)) where status = 'approved';
-    create index businesses_search_index on businesses using gin (search_words) where status = 'approved';
+    create index businesses_owned_position_index on businesses using gist (position)
+      where status = 'approved' and owner_id is not null;
+    -- With fastupdate, every search after an import would scan the list of pending entries.
+    create index businesses_search_index on businesses using gin (search_words) with (fastupdate = off)
+      where status = 'approved';
   `);
 }

@@ -43,7 +43,10 @@ export const areaQuerySchema = originQuerySchema.extend({
 });
 export type AreaQuery = z.infer<typeof areaQuerySchema>;
 
-export const searchQuerySchema = originQuerySchema.extend({ query: z.string().trim().min(1).max(MAX_SEARCH_LENGTH) });
+export const searchQuerySchema = originQuerySchema
+  .partial({ lat: true, lng: true })
+  .extend({ query: z.string().trim().min(1).max(MAX_SEARCH_LENGTH) })
+  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), 'lat and lng must be given together');
 export type SearchQuery = z.infer<typeof searchQuerySchema>;
 
 const queryLatSchema = queryNumberSchema.pipe(latSchema);

@@ -1,0 +1,80 @@
+import { idSchema, localDateSchema, type Page } from '@halal/contracts/common';
+import type { AreaQuery, LimitedTimeDeal, LiveDeal } from '@halal/contracts/discover';
+import { LIMITED_TIME_DAY_COUNT } from '@halal/domain/deals';
+import { addDays, getLocalDate, type LocalDate } from '@halal/domain/time';
+import { z } from 'zod';
+import type { Context } from '../../infrastructure/context.ts';
+import { queryRows } from '../../infrastructure/database.ts';
+import { buildPage, decodeCursor, mapPage, PAGE_SIZE } from '../../infrastructure/paging.ts';
+import type { BusinessRow } from '../businesses/rows.ts';
+import { buildAreaBindings, buildListingCondition, LOCAL_DATE_SQL } from './conditions.ts';
+import { SUMMARY_COLUMNS_SQL, toNearbyBusiness } from './rows.ts';
+
+const DEAL_COLUMNS_SQL = 'deals.id as deal_id, title, description, starts_on, ends_on, code, photo';
+const IS_LIVE_SQL = `
+  status = 'approved' and owner_id is not null and is_published and ${LOCAL_DATE_SQL} between starts_on and ends_on`;
+
+const dealKeySchema = z.tuple([localDateSchema, idSchema]);
+
+interface LiveDealRow {
+  deal_id: string;
+  title: string;
+  description: string;
+  starts_on: LocalDate;
+  ends_on: LocalDate;
+  code: string | null;
+  photo: string | null;
+}
+
+function toLiveDeal(row: LiveDealRow): LiveDeal {
+  return {
+    id: row.deal_id,
+    title: row.title,
+    description: row.description,
+    startsOn: row.starts_on,
+    endsOn: row.ends_on,
+    code: row.code,
+    photo: row.photo,
+  };
+}
+
+/** Returns the business's live deals, the soonest to end first. */
+export async function listLiveDeals({ database, clock }: Context, businessId: string): Promise<LiveDeal[]> {
+  const rows = await queryRows<LiveDealRow>(
+    database,
+    `select ${DEAL_COLUMNS_SQL}
+     from deals join businesses on businesses.id = business_id
+     where business_id = :businessId and ${IS_LIVE_SQL}
+     order by ends_on, deals.id`,
+    { businessId, now: clock.now() },
+  );
+  return rows.map(toLiveDeal);
+}
+
+/** Pages the live deals within the radius that end within `LIMITED_TIME_DAY_COUNT` days, the soonest to end first. */
+export async function listLimitedTimeDeals(context: Context, query: AreaQuery): Promise<Page<LimitedTimeDeal>> {
+  const now = context.clock.now();
+  const after = query.cursor === undefined ? undefined : decodeCursor(dealKeySchema, query.cursor);
+  const rows = await queryRows<BusinessRow & LiveDealRow>(
+    context.database,
+    `select ${DEAL_COLUMNS_SQL}, ${SUMMARY_COLUMNS_SQL}
+     from deals join businesses on businesses.id = business_id
+     where :listingCondition and position <@ :areaBounds and position <-> :origin <= :radius
+       and ${IS_LIVE_SQL} and ends_on <= ${LOCAL_DATE_SQL} + ${LIMITED_TIME_DAY_COUNT}
+       and ends_on >= :earliestLocalDate
+       ${after ? 'and (ends_on, deals.id) > (:afterEndsOn, :afterId)' : ''}
+     order by ends_on, deals.id
+     limit ${PAGE_SIZE + 1}`,
+    {
+      ...buildAreaBindings(context.database, query),
+      listingCondition: buildListingCondition(context, query),
+      now,
+      // Unlike the local date, this bound is the same for every row, so the index on ends_on can skip ended deals.
+      earliestLocalDate: addDays(getLocalDate(now, 'UTC'), -1),
+      afterEndsOn: after?.[0] ?? null,
+      afterId: after?.[1] ?? null,
+    },
+  );
+  const page = buildPage(rows, (row) => [row.ends_on, row.deal_id]);
+  return mapPage(page, (row) => ({ ...toLiveDeal(row), business: toNearbyBusiness(row, query, now) }));
+}
