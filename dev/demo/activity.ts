@@ -3,20 +3,22 @@ import { recordTrendEvent, type TrendEventKind } from '@halal/server/features/tr
 import { recomputeTrendScores, TREND_WINDOW_MS } from '@halal/server/features/trending/scores';
 import type { Context } from '@halal/server/infrastructure/context';
 import { queryRows } from '@halal/server/infrastructure/database';
+import type { DemoAccounts } from './accounts.ts';
 
 const ACTIVE_BUSINESS_COUNT = 60;
 const MAX_EVENT_COUNT = 16;
 const EVENT_KINDS: TrendEventKind[] = ['visit', 'favorite', 'reaction'];
 
 /** Adds a week of fictional activity by anonymous users, and computes the scores so that Trending is full at once. */
-export async function seedActivity(context: Context): Promise<void> {
+export async function seedActivity(context: Context, accounts: DemoAccounts): Promise<void> {
   const { database, clock } = context;
   // The hash spreads the activity over the city, the same way in every run.
   const businesses = await queryRows<BusinessRow>(
     database,
     `select * from businesses where status = 'approved'
-     order by photos = '{}', name <> 'Olive Grill', md5(name)
+     order by photos = '{}', owner_id is distinct from :ownerId, md5(name)
      limit ${ACTIVE_BUSINESS_COUNT}`,
+    { ownerId: accounts.owner.id },
   );
 
   for (const [rank, business] of businesses.entries()) {

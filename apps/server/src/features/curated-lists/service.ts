@@ -26,7 +26,10 @@ export function changeCuratedLists<Result>(
 /** Throws if `orderedIds` is not a permutation of `currentIds`, as after another administrator's change. */
 export function assertCompleteOrder(parameterName: string, orderedIds: string[], currentIds: string[]): void {
   if (orderedIds.length === currentIds.length && currentIds.every((id) => orderedIds.includes(id))) return;
-  throw new ConflictError('stale_order', `${parameterName} must hold each of the ${currentIds.length} current ids once`);
+  throw new ConflictError(
+    'stale_order',
+    `${parameterName} must hold each of the ${currentIds.length} current ids once`,
+  );
 }
 
 export function getNextSortOrder(rows: { sort_order: number }[]): number {

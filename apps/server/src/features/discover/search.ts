@@ -117,7 +117,12 @@ async function findPageRows(context: Context, query: SearchQuery, words: string[
 
   const rows: MatchRow[] = [];
   if (!hasPassedGoodMatches) {
-    const goodRows = await findMatches(context, { query, nameCondition: goodCondition, after, rowCount: PAGE_SIZE + 1 });
+    const goodRows = await findMatches(context, {
+      query,
+      nameCondition: goodCondition,
+      after,
+      rowCount: PAGE_SIZE + 1,
+    });
     rows.push(...goodRows.map((row): MatchRow => ({ ...row, quality: 'good' })));
   }
   if (rows.length > PAGE_SIZE) return rows;
