@@ -4,7 +4,7 @@ import { Router } from 'express';
 import type { Context } from '../../infrastructure/context.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateUser } from '../auth/authentication.ts';
-import { getOwnedBusiness } from '../businesses/access.ts';
+import { authenticateOwner } from '../businesses/owner-access.ts';
 import { getPayment, listPayments } from './received-payments.ts';
 import { listBusinessesOfOwner, loadDashboard } from './service.ts';
 
@@ -20,21 +20,18 @@ export function createDashboardRouter(context: Context): Router {
   });
 
   router.get('/owner/businesses/:id/dashboard', async (request, response) => {
-    const user = await authenticateUser(context, request);
-    const business = await getOwnedBusiness(database, user.id, parseInput(idParamsSchema, request.params).id);
+    const { business } = await authenticateOwner(context, request);
     response.json(await loadDashboard(context, business));
   });
 
   router.get('/owner/businesses/:id/payments', async (request, response) => {
-    const user = await authenticateUser(context, request);
-    const business = await getOwnedBusiness(database, user.id, parseInput(idParamsSchema, request.params).id);
+    const { business } = await authenticateOwner(context, request);
     response.json(await listPayments(database, business, parseInput(receivedPaymentsQuerySchema, request.query)));
   });
 
   router.get('/owner/businesses/:id/payments/:transactionId', async (request, response) => {
-    const user = await authenticateUser(context, request);
-    const { id, transactionId } = parseInput(paymentParamsSchema, request.params);
-    const business = await getOwnedBusiness(database, user.id, id);
+    const { business } = await authenticateOwner(context, request);
+    const { transactionId } = parseInput(paymentParamsSchema, request.params);
     response.json(await getPayment(database, business, transactionId));
   });
 

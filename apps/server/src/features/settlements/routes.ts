@@ -6,7 +6,7 @@ import { sendCsv } from '../../infrastructure/csv.ts';
 import { mapPage } from '../../infrastructure/paging.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateUser } from '../auth/authentication.ts';
-import { getOwnedBusiness } from '../businesses/access.ts';
+import { authenticateOwner } from '../businesses/owner-access.ts';
 import { getFeeBasisPoints } from './fee-rates.ts';
 import { findMaskedPayoutAccount } from './payees.ts';
 import { getOwnedSettlement, listLines, listOwnedSettlements } from './queries.ts';
@@ -18,8 +18,7 @@ export function createSettlementsRouter(context: Context): Router {
   const { database, config } = context;
 
   router.get('/owner/businesses/:id/payout-terms', async (request, response) => {
-    const user = await authenticateUser(context, request);
-    const business = await getOwnedBusiness(database, user.id, parseInput(idParamsSchema, request.params).id);
+    const { business } = await authenticateOwner(context, request);
     const terms: PayoutTerms = {
       feeBasisPoints: await getFeeBasisPoints(database),
       payoutAccount: await findMaskedPayoutAccount(context, database, business),
@@ -28,10 +27,9 @@ export function createSettlementsRouter(context: Context): Router {
   });
 
   router.get('/owner/businesses/:id/settlements', async (request, response) => {
-    const user = await authenticateUser(context, request);
-    const business = await getOwnedBusiness(database, user.id, parseInput(idParamsSchema, request.params).id);
+    const { userId, business } = await authenticateOwner(context, request);
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    const page = await listOwnedSettlements(database, user.id, business.id, cursor);
+    const page = await listOwnedSettlements(database, userId, business.id, cursor);
     response.json(mapPage(page, (row) => toSettlement(row, config.CURRENCY)));
   });
 
