@@ -31,7 +31,7 @@ export async function deleteAccount(context: Context, { user, code, ipAddress }:
     // Locks in the order of `finalizeTransaction` (transaction, payee, user), so that the two cannot deadlock.
     await transaction('transactions').where({ user_id: user.id }).update({ user_id: null, idempotency_key: null });
     await releasePayees(transaction, user.id);
-    await releaseOwnedBusinesses(context, transaction, user.id);
+    await releaseOwnedBusinesses(transaction, user.id);
     await detachPersonalUploads(transaction, user.id);
     await transaction('users').where({ id: user.id }).delete();
     await context.jobQueue.enqueueJob(purgeUploadsJob, {}, transaction);

@@ -55,7 +55,11 @@ test('every column that refers to a user has a deletion rule', async () => {
 
 test.each([
   ['a foreign key without on delete', 'writer uuid references users', 'reviews.writer'],
-  ['on delete set null on a not null column', 'writer uuid not null references users on delete set null', 'reviews.writer'],
+  [
+    'on delete set null on a not null column',
+    'writer uuid not null references users on delete set null',
+    'reviews.writer',
+  ],
   ['a user id without a foreign key', 'author_id uuid', 'reviews.author_id'],
 ])('the deletion rule check reports %s', async (_description, columnDefinition, expectedColumn) => {
   const transaction = await server.database.transaction();
@@ -79,7 +83,10 @@ test('only users and sign_in_codes store an e-mail address', async () => {
 
 test('every table that refers to a user is exported or exempt', async () => {
   const userTables = new Set((await listUserReferences(server.database)).map((column) => column.table_name));
-  const handledTables = new Set([...EXPORT_SECTIONS.map((section) => section.tableName), ...Object.keys(EXPORT_EXEMPTIONS)]);
+  const handledTables = new Set([
+    ...EXPORT_SECTIONS.map((section) => section.tableName),
+    ...Object.keys(EXPORT_EXEMPTIONS),
+  ]);
 
   expect([...userTables.difference(handledTables)]).toEqual([]);
 });
