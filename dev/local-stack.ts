@@ -1,15 +1,20 @@
+import { systemClock } from '@halal/domain/time';
 import { closeContext, createContext } from '@halal/server/create-context';
 import { loadConfig, type Environment } from '@halal/server/infrastructure/config';
 import type { Context } from '@halal/server/infrastructure/context';
-import { startHttpListener } from '@halal/server/infrastructure/http-listener';
+import { startHttpListener, type HttpListener } from '@halal/server/infrastructure/http-listener';
 import type { MailMessage } from '@halal/server/infrastructure/mailer';
 import { createServer } from '@halal/server/server';
 import { startMailbox, type Mailbox } from './mailbox.ts';
+import { PAYMENT_BACKEND_CREDENTIALS } from './payment-backend/credentials.ts';
+import { restoreCharge } from './payment-backend/restore-charge.ts';
+import { startPaymentBackend, type FakePaymentBackend } from './payment-backend/server.ts';
 
-const LOCAL_SETTINGS: Environment = {
+export const LOCAL_SETTINGS: Environment = {
   SECRET_KEY: 'local-secret-key-for-development-and-tests',
   MAIL_FROM: 'Halal Directory <hello@example.com>',
   CURRENCY: 'GBP',
+  ...PAYMENT_BACKEND_CREDENTIALS,
 };
 
 export interface LocalStackOptions {
@@ -29,6 +34,7 @@ export interface LocalStack {
   apiUrl: string;
   context: Context;
   mailbox: Mailbox;
+  paymentBackend: FakePaymentBackend;
   close: () => Promise<void>;
 }
 
@@ -42,17 +48,31 @@ export async function startLocalStack({
   onMail,
 }: LocalStackOptions): Promise<LocalStack> {
   const mailbox = await startMailbox(port === 0 ? 0 : port + 1, onMail);
-  const config = loadConfig({ ...LOCAL_SETTINGS, ...environment, SMTP_URL: mailbox.smtpUrl });
-  const context = { ...(await createContext(config, overrides?.logger)), ...overrides };
+  const paymentBackend = await startPaymentBackend({
+    port: port === 0 ? 0 : port + 2,
+    lanAddress,
+    clock: overrides?.clock ?? systemClock,
+    getCallbackUrl: () => `http://127.0.0.1:${listener.port}/callbacks/payments`,
+    restoreCharge: (reference) => restoreCharge(context.database, reference),
+  });
+  const fakeUrls = { SMTP_URL: mailbox.smtpUrl, PAYMENT_BACKEND_URL: paymentBackend.url };
+  const config = loadConfig({ ...LOCAL_SETTINGS, ...environment, ...fakeUrls });
+  const context: Context = { ...(await createContext(config, overrides?.logger)), ...overrides };
   await prepare?.(context);
-  const listener = await startHttpListener(createServer(context), port, lanAddress ? undefined : '127.0.0.1');
+  const listener: HttpListener = await startHttpListener(
+    createServer(context),
+    port,
+    lanAddress ? undefined : '127.0.0.1',
+  );
 
   return {
     apiUrl: `http://${lanAddress ?? '127.0.0.1'}:${listener.port}`,
     context,
     mailbox,
+    paymentBackend,
     async close() {
       await listener.close();
+      await paymentBackend.close();
       await closeContext(context);
       await mailbox.close();
     },

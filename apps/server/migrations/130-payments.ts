@@ -52,7 +52,7 @@ export async function up(database: Knex): Promise<void> {
       checkout_url text,
       confirmation_code text,
       confirmation_date date,
-      points_awarded integer not null default 0 check (points_awarded >= 0),
+      points_awarded bigint not null default 0 check (points_awarded >= 0),
       badge_key text,
       refund_reason text check (refund_reason in ('owner', 'admin', 'chargeback', 'lateSuccess')),
       created_at timestamptz(3) not null,

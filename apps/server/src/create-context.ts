@@ -4,21 +4,26 @@ import type { Config } from './infrastructure/config.ts';
 import type { Context } from './infrastructure/context.ts';
 import { connectDatabase, migrateDatabase } from './infrastructure/database.ts';
 import { createDiskStorage } from './infrastructure/file-storage.ts';
+import { createHttpPaymentProvider } from './infrastructure/http-payment-provider.ts';
 import { connectJobQueue } from './infrastructure/job-queue.ts';
 import { createLogger } from './infrastructure/logger.ts';
 import { createSmtpMailer } from './infrastructure/mailer.ts';
+import { assertValidAmountLimits, recordCurrency } from './infrastructure/payment-settings.ts';
 import { jobDefinitions } from './jobs.ts';
 
 /** Connects the production adapters and migrates the database. */
 export async function createContext(config: Config, logger = createLogger(config.LOG_LEVEL)): Promise<Context> {
+  assertValidAmountLimits(config);
   const database = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await migrateDatabase(database);
+  await recordCurrency(database, config.CURRENCY);
   return {
     config,
     logger,
     database,
     clock: systemClock,
     jobQueue: await connectJobQueue(config.DATABASE_URL, jobDefinitions, logger),
+    paymentProvider: createHttpPaymentProvider(config),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     fileStorage: createDiskStorage(config.UPLOAD_DIRECTORY),
     geocoder: createGazetteerGeocoder(),

@@ -32,7 +32,7 @@ function postCharge(client: ApiClient, path: string, body: object, idempotencyKe
 
 /**
  * Nothing was charged after 400 `amount_out_of_range`, 404 `merchant_code_not_found`, 409 `merchant_not_accepting`,
- * 409 `fixed_amount_mismatch`, 429 `rate_limited` or 503 `payment_backend_unavailable`: retry with a new key.
+ * 409 `fixed_amount_mismatch` or 503 `payment_backend_unavailable`: retry with a new key.
  * After a network error or any other 5xx the outcome is unknown: retry with the same key.
  */
 export function createPayment(

@@ -1,7 +1,12 @@
+import { MAX_SUPPORTED_AMOUNT_MINOR } from '@halal/domain/money';
 import { z } from 'zod';
 import { StartupError } from './startup-error.ts';
 
+/** Clients wait slightly longer than this for a payment's response. */
+const MAX_BACKEND_TIMEOUT_MS = 30_000;
+
 const positiveIntegerSchema = z.coerce.number().int().positive();
+const amountSettingSchema = positiveIntegerSchema.max(MAX_SUPPORTED_AMOUNT_MINOR);
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -14,6 +19,14 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().min(1),
   UPLOAD_DIRECTORY: z.string().min(1),
   CURRENCY: z.enum(Intl.supportedValuesOf('currency'), 'expected an ISO 4217 code such as GBP'),
+  MIN_AMOUNT_MINOR: amountSettingSchema.optional(),
+  MAX_AMOUNT_MINOR: amountSettingSchema.optional(),
+  PAYMENT_BACKEND_URL: z.url({ protocol: /^https?$/ }),
+  PAYMENT_BACKEND_API_KEY: z.string().regex(/^[!-~]+$/, 'expected printable ASCII characters without spaces'),
+  PAYMENT_BACKEND_TIMEOUT_MS: positiveIntegerSchema.max(MAX_BACKEND_TIMEOUT_MS).default(MAX_BACKEND_TIMEOUT_MS),
+  PAYMENT_CALLBACK_SECRET: z
+    .string()
+    .regex(/^whsec_[A-Za-z0-9+/]{32,}={0,2}$/, 'expected "whsec_" and at least 24 bytes in base64'),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

@@ -6,6 +6,7 @@ import type { Geocoder } from './geocoder.ts';
 import type { JobQueue } from './job-queue.ts';
 import type { Logger } from './logger.ts';
 import type { Mailer } from './mailer.ts';
+import type { PaymentProvider } from './payment-provider.ts';
 
 /** Everything that services and jobs depend on. An entry point builds it once. */
 export interface Context {
@@ -17,4 +18,5 @@ export interface Context {
   mailer: Mailer;
   fileStorage: FileStorage;
   geocoder: Geocoder;
+  paymentProvider: PaymentProvider;
 }

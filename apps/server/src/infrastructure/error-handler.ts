@@ -1,6 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
-import { HttpError } from './http-errors.ts';
+import { isTransientDatabaseError } from './database-errors.ts';
+import { HttpError, ServiceUnavailableError } from './http-errors.ts';
 import type { Logger } from './logger.ts';
 
 /** The shape of the 4xx errors that Express and its body parser throw. */
@@ -12,6 +13,9 @@ const expressClientErrorSchema = z.object({
 
 function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
+  if (isTransientDatabaseError(error)) {
+    return new ServiceUnavailableError('database_unavailable', 'The database is unavailable; retry the request', error);
+  }
 
   const clientError = expressClientErrorSchema.safeParse(error).data;
   if (!clientError) return new HttpError(500, 'internal_error', 'Internal server error', { cause: error });

@@ -5,12 +5,13 @@ import type {
   TransactionStatus,
   TransactionType,
 } from '@halal/contracts/transactions';
-import { MINUTE_MS, type LocalDate } from '@halal/domain/time';
+import { MINUTE_MS, SECOND_MS, type LocalDate } from '@halal/domain/time';
 import { getOnlyRow, type Database, type DatabaseTransaction } from '../../infrastructure/database.ts';
 import { NotFoundError } from '../../infrastructure/http-errors.ts';
 
 const CHARGE_LIFETIME_MS = 15 * MINUTE_MS;
 const STALE_AGE_MS = CHARGE_LIFETIME_MS + 15 * MINUTE_MS;
+const RECONCILE_DELAY_MS = 30 * SECOND_MS;
 
 export interface TransactionRow {
   id: string;
@@ -47,6 +48,11 @@ export function getChargeExpiryTime(row: TransactionRow): Date {
 /** A pending transaction created before this time is stale: reconciliation should have finalized it. */
 export function getStaleCutoffTime(now: Date): Date {
   return new Date(now.getTime() - STALE_AGE_MS);
+}
+
+/** Leaves a request to the payment backend time to finish before reconciliation asks about it. */
+export function getNextReconcileTime(now: Date): Date {
+  return new Date(now.getTime() + RECONCILE_DELAY_MS);
 }
 
 export function isRefundPending(row: TransactionRow): boolean {
