@@ -1,4 +1,4 @@
-import { KnexTimeoutError } from 'knex';
+import knex from 'knex';
 import pg from 'pg';
 
 const UNIQUE_VIOLATION = '23505';
@@ -20,7 +20,7 @@ const DRIVER_MESSAGE_PATTERN = /(Connection terminated( unexpectedly)?|is not qu
 
 /** Returns true when a retry may succeed. Other adapters wrap their socket errors, so a bare one is the database's. */
 export function isTransientDatabaseError(error: unknown): boolean {
-  if (error instanceof KnexTimeoutError) return true;
+  if (error instanceof knex.KnexTimeoutError) return true;
   if (error instanceof pg.DatabaseError) return TRANSIENT_SQL_STATE_PATTERN.test(error.code ?? '');
   if (!(error instanceof Error)) return false;
   if ('code' in error) return SOCKET_ERROR_CODES.includes(String(error.code));
