@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 // Files named *.test.tsx render React Native and run under Jest instead.
 export default defineConfig({
   test: {
-    include: ['{apps,packages,dev,test}/**/*.test.ts'],
+    include: ['{apps,packages,dev,scripts,test}/**/*.test.ts'],
     globalSetup: 'test/harness/template-database.ts',
     testTimeout: 60_000,
     hookTimeout: 120_000,

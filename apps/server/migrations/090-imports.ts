@@ -16,6 +16,10 @@ export async function up(database: Knex): Promise<void> {
       source text not null,
       source_id text not null,
       business_id uuid not null references businesses on delete cascade,
+      -- As the source last gave them, to tell a changed business from another one that reuses the id.
+      name text not null,
+      lat double precision not null,
+      lng double precision not null,
       primary key (source, source_id)
     );
     create index on business_source_ids (business_id);

@@ -50,14 +50,6 @@ function areWordsSimilar(first: string, second: string): boolean {
   return Math.max(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH && differsByOneEdit(first, second);
 }
 
-function haveDifferentTrades(firstWords: string[], secondWords: string[]): boolean {
-  const firstTrades = firstWords.flatMap((word) => TRADES_BY_WORD.get(word) ?? []);
-  const secondTrades = secondWords.flatMap((word) => TRADES_BY_WORD.get(word) ?? []);
-  return (
-    firstTrades.length > 0 && secondTrades.length > 0 && !firstTrades.some((trade) => secondTrades.includes(trade))
-  );
-}
-
 /** Whether all of `words` occur in `otherWords`, and make up at least half of them. */
 function isMainPartOf(words: string[], otherWords: string[]): boolean {
   return (
@@ -66,17 +58,40 @@ function isMainPartOf(words: string[], otherWords: string[]): boolean {
   );
 }
 
+/** A name prepared for many comparisons. */
+export interface ParsedName {
+  compactName: string;
+  distinctiveWords: string[];
+  trades: string[];
+}
+
+export function parseName(name: string): ParsedName {
+  const words = splitWords(normalizeName(name));
+  return {
+    // A name of symbols alone normalizes to nothing.
+    compactName: words.join('') || name,
+    distinctiveWords: words.filter((word) => !GENERIC_WORDS.has(word)),
+    trades: words.flatMap((word) => TRADES_BY_WORD.get(word) ?? []),
+  };
+}
+
+export function areParsedNamesSimilar(first: ParsedName, second: ParsedName): boolean {
+  if (first.compactName === second.compactName) return true;
+
+  const areTradesKnown = first.trades.length > 0 && second.trades.length > 0;
+  if (areTradesKnown && !first.trades.some((trade) => second.trades.includes(trade))) return false;
+
+  const firstWords = first.distinctiveWords;
+  const secondWords = second.distinctiveWords;
+  if (firstWords.length === 0 || secondWords.length === 0) return false;
+  return (
+    areWordsSimilar(firstWords.join(''), secondWords.join('')) ||
+    isMainPartOf(firstWords, secondWords) ||
+    isMainPartOf(secondWords, firstWords)
+  );
+}
+
 /** Whether two names probably denote one business. A shared generic word, such as "halal" or "grill", is not enough. */
 export function areNamesSimilar(firstName: string, secondName: string): boolean {
-  const firstWords = splitWords(normalizeName(firstName));
-  const secondWords = splitWords(normalizeName(secondName));
-  // A name of symbols alone normalizes to nothing.
-  if (firstWords.length === 0 || secondWords.length === 0) return firstName === secondName;
-  if (firstWords.join('') === secondWords.join('')) return true;
-  if (haveDifferentTrades(firstWords, secondWords)) return false;
-
-  const first = firstWords.filter((word) => !GENERIC_WORDS.has(word));
-  const second = secondWords.filter((word) => !GENERIC_WORDS.has(word));
-  if (first.length === 0 || second.length === 0) return false;
-  return areWordsSimilar(first.join(''), second.join('')) || isMainPartOf(first, second) || isMainPartOf(second, first);
+  return areParsedNamesSimilar(parseName(firstName), parseName(secondName));
 }

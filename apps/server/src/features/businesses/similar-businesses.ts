@@ -8,39 +8,26 @@ export interface NearbyBusiness {
   distanceMeters: number;
 }
 
-/**
- * Returns, for each of `positions`, the businesses of any status within `radiusMeters`, nearest first.
- * One statement serves a whole batch of imported rows.
- */
+/** Returns the listed or pending businesses within `radiusMeters` of `center`, nearest first. */
 export async function findBusinessesAround(
   database: Database,
-  positions: Coordinates[],
+  center: Coordinates,
   radiusMeters: number,
-): Promise<NearbyBusiness[][]> {
+): Promise<NearbyBusiness[]> {
   // Each half of the union reads one partial index.
-  const rows = await queryRows<BusinessRow & { position_index: number }>(
+  const rows = await queryRows<BusinessRow>(
     database,
-    `select nearby.*, origin.number - 1 as position_index
-     from unnest(cast(:lats as float8[]), cast(:lngs as float8[])) with ordinality as origin (lat, lng, number),
-       cube_enlarge(to_position(origin.lat, origin.lng), :radiusMeters, 3) as bounds,
-       lateral (
-         select * from businesses where status = 'approved' and position <@ bounds
-         union all
-         select * from businesses where status <> 'approved' and position <@ bounds
-       ) as nearby`,
-    { lats: positions.map(({ lat }) => lat), lngs: positions.map(({ lng }) => lng), radiusMeters },
+    `select * from businesses
+     where status = 'approved' and position <@ cube_enlarge(to_position(:lat, :lng), :radiusMeters, 3)
+     union all
+     select * from businesses
+     where status = 'pending' and position <@ cube_enlarge(to_position(:lat, :lng), :radiusMeters, 3)`,
+    { lat: center.lat, lng: center.lng, radiusMeters },
   );
-  const rowsByPositionIndex = Map.groupBy(rows, (row) => row.position_index);
-  return positions.map((position, index) =>
-    (rowsByPositionIndex.get(index) ?? [])
-      .map((business) => ({ business, distanceMeters: getDistanceMeters(position, business) }))
-      .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
-      .sort((first, second) => first.distanceMeters - second.distanceMeters),
-  );
-}
-
-export function isListedOrPending(business: BusinessRow): boolean {
-  return business.status === 'approved' || business.status === 'pending';
+  return rows
+    .map((business) => ({ business, distanceMeters: getDistanceMeters(center, business) }))
+    .filter(({ distanceMeters }) => distanceMeters <= radiusMeters)
+    .toSorted((first, second) => first.distanceMeters - second.distanceMeters);
 }
 
 /** The duplicate rule: returns the listed or pending businesses within 100 m that have a similar name, nearest first. */
@@ -48,8 +35,6 @@ export async function findSimilarBusinesses(
   database: Database,
   candidate: Coordinates & { name: string },
 ): Promise<BusinessRow[]> {
-  const [nearbyBusinesses = []] = await findBusinessesAround(database, [candidate], DUPLICATE_RADIUS_METERS);
-  return nearbyBusinesses
-    .map(({ business }) => business)
-    .filter((business) => isListedOrPending(business) && areNamesSimilar(candidate.name, business.name));
+  const nearbyBusinesses = await findBusinessesAround(database, candidate, DUPLICATE_RADIUS_METERS);
+  return nearbyBusinesses.map(({ business }) => business).filter(({ name }) => areNamesSimilar(candidate.name, name));
 }
