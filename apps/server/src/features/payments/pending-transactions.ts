@@ -7,10 +7,9 @@ import { getPayableCode, MerchantNotAcceptingError } from '../merchant-codes/mer
 import { ensurePayee } from '../settlements/payees.ts';
 import { getNextReconcileTime, type TransactionRow } from './rows.ts';
 
-export type ChargeRequest = { userId: string; idempotencyKey: string | undefined; amountMinor: number } & (
-  | { type: 'payment'; qrCode: string }
-  | { type: 'donation'; causeId: string }
-);
+export type RecipientParameters = { type: 'payment'; qrCode: string } | { type: 'donation'; causeId: string };
+
+export type ChargeRequest = RecipientParameters & { userId: string; amountMinor: number; idempotencyKey?: string };
 
 export interface PreparedTransaction {
   row: TransactionRow;
