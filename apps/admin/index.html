@@ -7,7 +7,7 @@
     <meta name="robots" content="noindex" />
     <!-- The server replaces the placeholder in each response. -->
     <meta property="csp-nonce" nonce="STYLE_NONCE_PLACEHOLDER" />
-    <link rel="icon" href="/favicon.svg" type="image/svg+xml" />
+    <link rel="icon" href="/src/favicon.svg" type="image/svg+xml" />
   </head>
   <body>
     <div id="root"></div>

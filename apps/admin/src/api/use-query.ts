@@ -1,4 +1,5 @@
 import type { ApiClient } from '@halal/contracts/client';
+import { useParams } from 'react-router';
 import useSWR, { type SWRConfiguration, type SWRResponse } from 'swr';
 import { getApiClient } from './session.ts';
 
@@ -11,4 +12,14 @@ export function useQuery<Data>(
   options?: SWRConfiguration<Data>,
 ): Query<Data> {
   return useSWR<Data, unknown>(key, () => fetchData(getApiClient()), options);
+}
+
+/** Fetches the record that the route's `:id` names. */
+export function useRouteRecord<Data>(
+  name: string,
+  fetchRecord: (client: ApiClient, id: string) => Promise<Data>,
+  options?: SWRConfiguration<Data>,
+): Query<Data> {
+  const { id = '' } = useParams();
+  return useQuery([name, id], (client) => fetchRecord(client, encodeURIComponent(id)), options);
 }

@@ -68,7 +68,3 @@
   white-space: nowrap;
 }
 
-.footer {
-  padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
-  border-top: 1px solid var(--color-border);
-}

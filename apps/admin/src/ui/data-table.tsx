@@ -1,11 +1,10 @@
-import { Box, Button, Group, Skeleton, Table, Text, VisuallyHidden } from '@mantine/core';
-import { ChevronLeft, ChevronRight } from 'lucide-react';
+import { Box, Group, Skeleton, Table, Text, VisuallyHidden } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 import type { PagedQuery } from '../api/use-paged-query.ts';
 import classes from './data-table.module.css';
-import { formatCount } from './format.ts';
 import { Card } from './page.tsx';
+import { Pager } from './pager.tsx';
 import { QueryView } from './states.tsx';
 
 const SKELETON_ROW_IDS = ['1', '2', '3', '4', '5', '6', '7', '8'];
@@ -98,42 +97,17 @@ export function PagedTable<Row extends { id: string }>({
   toolbar,
   ...tableProps
 }: PagedTableProps<Row>): ReactNode {
-  const { query, showPreviousPage, showNextPage } = list;
   return (
     <Card title={title} isFlush>
       {toolbar && (
-        <Group px="lg" py="sm" gap="sm" justify="space-between">
+        <Group px="lg" py="sm" gap="sm">
           {toolbar}
         </Group>
       )}
-      <QueryView query={query} skeleton={<TableSkeleton {...tableProps} />}>
+      <QueryView query={list.query} skeleton={<TableSkeleton {...tableProps} />}>
         {({ items }) => (items.length > 0 ? <DataTable rows={items} {...tableProps} /> : emptyState)}
       </QueryView>
-      {(showPreviousPage || showNextPage) && (
-        <Group className={classes.footer} gap="xs">
-          <Text c="dimmed" flex={1}>
-            {query.data && `${formatCount(query.data.items.length, 'result')} on this page`}
-          </Text>
-          <Button
-            variant="default"
-            size="xs"
-            leftSection={<ChevronLeft size={14} />}
-            disabled={!showPreviousPage}
-            onClick={showPreviousPage}
-          >
-            Previous
-          </Button>
-          <Button
-            variant="default"
-            size="xs"
-            rightSection={<ChevronRight size={14} />}
-            disabled={!showNextPage}
-            onClick={showNextPage}
-          >
-            Next
-          </Button>
-        </Group>
-      )}
+      <Pager list={list} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ApiClient } from '@halal/contracts/client';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
 import type { ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction, type ActionRunner } from '../api/use-action.ts';
 import { ErrorAlert } from './states.tsx';
 
@@ -88,7 +88,7 @@ export function DialogForm<Input extends FieldValues, Output>({
     <form noValidate onSubmit={submitForm}>
       <Stack>
         {description && <Text c="dimmed">{description}</Text>}
-        {children}
+        <FormProvider {...form}>{children}</FormProvider>
         <DialogFooter runner={runner} {...buttonProps} />
       </Stack>
     </form>

@@ -4,8 +4,8 @@ import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
 import { findOptionValue, toSelectData, type Options } from './options.ts';
 
-const SEARCH_DEBOUNCE_MS = 250;
-const MAX_SEARCH_LENGTH = 100;
+export const SEARCH_DEBOUNCE_MS = 250;
+export const MAX_SEARCH_LENGTH = 100;
 
 interface SearchFilterProps {
   label: string;
@@ -65,6 +65,7 @@ export function SegmentFilter<Value extends string>({
       aria-label={label}
       radius="xl"
       maw="100%"
+      me="auto"
       style={{ overflowX: 'auto' }}
       withItemsBorders={false}
       data={toSelectData(options)}

@@ -30,3 +30,8 @@ body {
   flex: none;
   min-width: max-content;
 }
+
+.mantine-Combobox-option[data-combobox-selected] {
+  background: var(--color-brand-soft);
+  color: var(--color-text);
+}

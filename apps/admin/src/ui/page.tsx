@@ -1,4 +1,4 @@
-import { Anchor, Box, Group, Stack, Text, Title } from '@mantine/core';
+import { Anchor, Box, Group, Stack, Text, Title, type GroupProps } from '@mantine/core';
 import { ChevronLeft } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -82,4 +82,9 @@ export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): R
       <Stack gap="lg">{side}</Stack>
     </div>
   );
+}
+
+/** One of the stacked rows of a flush card. */
+export function CardRow(props: GroupProps): ReactNode {
+  return <Group className={classes.row} justify="space-between" wrap="nowrap" gap="sm" {...props} />;
 }

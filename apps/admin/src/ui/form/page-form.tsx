@@ -1,7 +1,7 @@
 import type { ApiClient } from '@halal/contracts/client';
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useCallback, useRef, type ReactNode } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { Link, useBeforeUnload, useBlocker, useNavigate } from 'react-router';
 import { useAction } from '../../api/use-action.ts';
 import { ErrorAlert } from '../states.tsx';
@@ -46,7 +46,7 @@ export function PageForm<Input extends FieldValues, Output>(props: PageFormProps
     <>
       <form noValidate onSubmit={(event) => form.handleSubmit(saveValues)(event)}>
         <Stack gap="lg">
-          {children}
+          <FormProvider {...form}>{children}</FormProvider>
           <Stack className={classes.footer} gap="sm">
             {runner.errorMessage && <ErrorAlert>{runner.errorMessage}</ErrorAlert>}
             <Group justify="flex-end" gap="xs">

@@ -1,0 +1,26 @@
+import { listFeedback } from '@halal/contracts/admin-feedback';
+import { Skeleton } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useQuery } from '../../api/use-query.ts';
+import { Card, CardRow } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/states.tsx';
+import { FeedbackMessage, ResolveButton } from './feedback-parts.tsx';
+
+/** Shows the newest page of reports. Older ones move up as these are resolved. */
+export function OpenReportsCard({ businessId }: { businessId: string }): ReactNode {
+  const query = useQuery(['open-reports', businessId], (client) => listFeedback(client, { businessId, status: 'open' }));
+  return (
+    <Card title="Open reports" description={query.data?.nextCursor ? 'Resolve these to see older ones.' : undefined} isFlush>
+      <QueryView query={query} skeleton={<Skeleton h={80} radius={0} />}>
+        {({ items }) =>
+          items.map((feedback) => (
+            <CardRow key={feedback.id}>
+              <FeedbackMessage feedback={feedback} />
+              <ResolveButton feedback={feedback} />
+            </CardRow>
+          ))
+        }
+      </QueryView>
+    </Card>
+  );
+}

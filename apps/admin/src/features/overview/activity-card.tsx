@@ -1,0 +1,95 @@
+import { getActivity, type Activity, type ActivityTotals } from '@halal/contracts/admin-overview';
+import { formatMoney } from '@halal/domain/money';
+import { BarChart } from '@mantine/charts';
+import { Badge, Group, SimpleGrid, Skeleton, Text, Title } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { z } from 'zod';
+import { useQuery } from '../../api/use-query.ts';
+import { useUrlFilters } from '../../api/use-url-state.ts';
+import { SegmentFilter } from '../../ui/filters.tsx';
+import { formatCount, formatDay, formatNumber } from '../../ui/format.ts';
+import { Card } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/states.tsx';
+
+const CHART_HEIGHT = 150;
+const RANGES = { '7': '7 days', '30': '30 days', '90': '90 days' };
+const filtersSchema = z.object({ days: z.enum(['7', '30', '90']).default('30') });
+
+function ChangeBadge({ current, previous }: { current: number; previous: number }): ReactNode {
+  if (previous === 0) return null;
+  const percent = Math.round(((current - previous) / previous) * 100);
+  return <Badge color={percent >= 0 ? 'brand' : 'accent'}>{`${percent >= 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}%`}</Badge>;
+}
+
+interface MetricProps {
+  activity: Activity;
+  title: string;
+  field: keyof ActivityTotals;
+  color: string;
+  formatValue: (value: number) => string;
+  countText?: string;
+}
+
+function Metric({ activity, title, field, color, formatValue, countText }: MetricProps): ReactNode {
+  const { days, totals, previousTotals } = activity;
+  const points = days.map((day) => ({ day: formatDay(day.date), [field]: day[field] }));
+  const comparisonText = `${formatValue(previousTotals[field])} the ${days.length} days before`;
+  return (
+    <div>
+      <Title order={3} fw={600}>
+        {title}
+      </Title>
+      <Group gap="xs">
+        <Text fz={24} fw={800}>
+          {formatValue(totals[field])}
+        </Text>
+        <ChangeBadge current={totals[field]} previous={previousTotals[field]} />
+      </Group>
+      <Text size="xs" c="dimmed" mb="sm">
+        {countText ? `${countText} · ${comparisonText}` : comparisonText}
+      </Text>
+      <BarChart
+        h={CHART_HEIGHT}
+        data={points}
+        dataKey="day"
+        series={[{ name: field, label: title, color }]}
+        valueFormatter={formatValue}
+        withYAxis={false}
+        tickLine="none"
+        gridAxis="x"
+        gridColor="var(--color-border)"
+        textColor="var(--color-neutral)"
+        barProps={{ radius: [3, 3, 0, 0], isAnimationActive: false }}
+        barChartProps={{ 'aria-label': `${title} per day`, barCategoryGap: '15%' }}
+        xAxisProps={{ interval: 'preserveStartEnd', minTickGap: 90 }}
+      />
+    </div>
+  );
+}
+
+export function ActivityCard(): ReactNode {
+  const { filters, setFilters } = useUrlFilters(filtersSchema);
+  const query = useQuery(['activity', filters.days], (client) => getActivity(client, Number(filters.days)), { keepPreviousData: true });
+
+  return (
+    <Card
+      title="Activity"
+      description="Per day in UTC, before refunds"
+      actions={<SegmentFilter label="Period" options={RANGES} value={filters.days} onChange={(days) => setFilters({ days })} />}
+    >
+      <QueryView query={query} skeleton={<Skeleton h={CHART_HEIGHT + 86} />}>
+        {(activity) => {
+          const { totals, currency } = activity;
+          const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, currency, { omitZeroFraction: true });
+          return (
+            <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="xl">
+              <Metric activity={activity} title="Payments" field="paymentMinor" color="var(--color-brand)" formatValue={formatAmount} countText={formatCount(totals.paymentCount, 'payment')} />
+              <Metric activity={activity} title="Donations" field="donationMinor" color="var(--color-accent-fill)" formatValue={formatAmount} countText={formatCount(totals.donationCount, 'donation')} />
+              <Metric activity={activity} title="New members" field="newMemberCount" color="var(--color-info)" formatValue={formatNumber} />
+            </SimpleGrid>
+          );
+        }}
+      </QueryView>
+    </Card>
+  );
+}
