@@ -5,6 +5,7 @@ const MESSAGES_BY_CODE: Record<string, string> = {
   already_decided: 'Someone else has already dealt with this, so nothing was changed. The page now shows what they decided.',
   business_not_approved: "That business isn't listed at the moment.",
   business_not_listed: "This business isn't listed yet. Its details come from its application.",
+  certificate_expired: 'That certificate has already expired. Choose another status, or correct the date.',
   certifier_required: 'Name the certifier of a certified business.',
   code_expired: 'That code no longer works. Ask for a new one.',
   code_incorrect: "That code isn't right. Check the e-mail and try again.",

@@ -29,7 +29,6 @@
 
 .row {
   position: relative;
-  height: 56px;
 
   &:has(.rowLink):hover {
     background: var(--color-background);

@@ -1,5 +1,5 @@
 import { Box, Group, Skeleton, Table, Text, VisuallyHidden } from '@mantine/core';
-import type { ReactNode } from 'react';
+import type { Key, ReactNode } from 'react';
 import { Link, useLocation } from 'react-router';
 import type { PagedQuery } from '../api/use-paged-query.ts';
 import classes from './data-table.module.css';
@@ -24,9 +24,10 @@ interface DataTableProps<Row> {
   rows: Row[];
   /** Makes the whole row a link, named by its first cell. */
   getRowLink?: (row: Row) => string;
+  isDense?: boolean;
 }
 
-export function DataTable<Row extends { id: string }>({
+export function DataTable<Row extends { id: Key }>({
   label,
   columns,
   rows,
@@ -60,7 +61,7 @@ export function DataTable<Row extends { id: string }>({
         </Table.Thead>
         <Table.Tbody>
           {rows.map((row) => (
-            <Table.Tr key={row.id} className={classes.row}>
+            <Table.Tr key={row.id} className={classes.row} h={isDense ? 42 : 56}>
               {columns.map((column) => (
                 <Table.Td key={column.header} className={column.kind && CELL_CLASSES[column.kind]}>
                   {renderCell(row, column)}
@@ -90,7 +91,7 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
 }
 
 /** A card with a server-paged table, in its loading, empty, error or loaded state. */
-export function PagedTable<Row extends { id: string }>({
+export function PagedTable<Row extends { id: Key }>({
   list,
   emptyState,
   title,

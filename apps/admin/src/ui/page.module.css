@@ -14,6 +14,10 @@
 
   @media (min-width: 68em) {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
+
+    &[data-even] {
+      grid-template-columns: repeat(2, minmax(0, 1fr));
+    }
   }
 }
 

@@ -74,10 +74,17 @@ export function Card({ title, description, actions, isFlush = false, children }:
   );
 }
 
-/** A wide and a narrow column of cards, which stack on a small screen. */
-export function Columns({ main, side }: { main: ReactNode; side: ReactNode }): ReactNode {
+interface ColumnsProps {
+  main: ReactNode;
+  side: ReactNode;
+  /** Without it, `main` is the wider column. */
+  isEven?: boolean;
+}
+
+/** Two columns of cards, which stack on a small screen. */
+export function Columns({ main, side, isEven }: ColumnsProps): ReactNode {
   return (
-    <div className={classes.columns}>
+    <div className={classes.columns} data-even={isEven}>
       <Stack gap="lg">{main}</Stack>
       <Stack gap="lg">{side}</Stack>
     </div>

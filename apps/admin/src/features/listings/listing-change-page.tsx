@@ -1,0 +1,77 @@
+import { approveListingChange, getListingChangeReview, rejectListingChange, revealChangePayoutDetails, startListingChangeReview, type ListingChangeReview } from '@halal/contracts/admin-listings';
+import { isAwaitingDecision } from '@halal/contracts/reviews';
+import { Anchor } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Link } from 'react-router';
+import { useRouteRecord } from '../../api/use-query.ts';
+import { openConfirmation, openFormDialog } from '../../ui/dialogs.tsx';
+import { Fact, FactList } from '../../ui/fact-list.tsx';
+import { formatDateTime } from '../../ui/format.ts';
+import { Card, Columns, Page } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/states.tsx';
+import { StatusBadge } from '../../ui/status-badge.tsx';
+import { MapLink } from '../businesses/business-facts.tsx';
+import { ComparisonTable } from '../reviews/comparison-table.tsx';
+import { EvidenceViewer, labelDocuments } from '../reviews/evidence-viewer.tsx';
+import { DecisionAlert, HalalDecisionForm, ReviewActions } from '../reviews/review-actions.tsx';
+import { REVIEW_STATUS_STYLES } from '../reviews/review-queue.tsx';
+import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
+import { CHANGE_KIND_LABELS } from './labels.ts';
+
+function openApprovalDialog({ id, kind, businessName, newValues }: ListingChangeReview): void {
+  const title = 'Approve this change?';
+  const successMessage = 'The change was approved.';
+  const message = kind === 'payout' ? `Payouts for ${businessName} go to the new account from now on.` : `${businessName} shows the new details at once.`;
+  if (kind === 'halal') {
+    openFormDialog(title, <HalalDecisionForm claim={newValues} description={message} successMessage={successMessage} approve={(client, halal) => approveListingChange(client, id, { halal })} />);
+    return;
+  }
+  openConfirmation({ title, message, successMessage, confirmLabel: 'Approve', action: (client) => approveListingChange(client, id) });
+}
+
+function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNode {
+  const { id, kind, status, owner, oldValues, newValues } = change;
+  const { lat, lng } = newValues;
+  return (
+    <Page
+      title={change.businessName}
+      description={`Change of ${CHANGE_KIND_LABELS[kind].toLowerCase()}`}
+      parent={{ label: 'Listing changes', to: '/listing-changes' }}
+      badge={<StatusBadge {...REVIEW_STATUS_STYLES[status]} />}
+      actions={<ReviewActions item={change} noun="change" startReview={startListingChangeReview} reject={rejectListingChange} onApprove={() => openApprovalDialog(change)} />}
+    >
+      <DecisionAlert item={change} />
+      <Columns
+        isEven
+        main={
+          <Card title={CHANGE_KIND_LABELS[kind]} actions={lat !== undefined && lng !== undefined && <MapLink lat={lat} lng={lng} />} isFlush>
+            <ComparisonTable oldValues={oldValues} newValues={newValues} />
+          </Card>
+        }
+        side={
+          <>
+            {kind === 'halal' && <EvidenceViewer documents={labelDocuments(change.evidence, 'Document')} />}
+            {kind === 'payout' && isAwaitingDecision(status) && <PayoutDetailsCard maskedAccount={newValues.maskedPayoutAccount} reveal={(client) => revealChangePayoutDetails(client, id)} />}
+            <Card title="Request">
+              <FactList>
+                <Fact label="Owner">{owner.displayName}</Fact>
+                <Fact label="E-mail">{owner.email}</Fact>
+                <Fact label="Sent">{formatDateTime(change.submittedAt)}</Fact>
+                <Fact label="Listing">
+                  <Anchor component={Link} to={`/businesses/${change.businessId}`}>
+                    {change.businessName}
+                  </Anchor>
+                </Fact>
+              </FactList>
+            </Card>
+          </>
+        }
+      />
+    </Page>
+  );
+}
+
+export function ListingChangePage(): ReactNode {
+  const query = useRouteRecord('listing-change', getListingChangeReview);
+  return <QueryView query={query}>{(change) => <ListingChangeView key={change.id} change={change} />}</QueryView>;
+}

@@ -1,0 +1,84 @@
+import { Box, Button, Image, Skeleton, Tabs, Text } from '@mantine/core';
+import { Download, FileText, ImageIcon } from 'lucide-react';
+import { useCallback, type ReactNode } from 'react';
+import { saveFile } from '../../api/download.ts';
+import { useQuery } from '../../api/use-query.ts';
+import { Card } from '../../ui/page.tsx';
+import { QueryView } from '../../ui/states.tsx';
+
+const VIEWER_HEIGHT = 520;
+
+export interface EvidenceDocument {
+  path: string;
+  label: string;
+}
+
+export function labelDocuments(paths: string[], label: string): EvidenceDocument[] {
+  return paths.map((path, index) => ({ path, label: paths.length > 1 ? `${label} ${index + 1}` : label }));
+}
+
+function isPdf(path: string): boolean {
+  return path.endsWith('.pdf');
+}
+
+function DocumentContent({ path, label, content }: EvidenceDocument & { content: Blob }): ReactNode {
+  const attachContent = useCallback(
+    (element: HTMLImageElement | HTMLIFrameElement) => {
+      const url = URL.createObjectURL(content);
+      element.src = url;
+      return () => URL.revokeObjectURL(url);
+    },
+    [content],
+  );
+  return (
+    <>
+      {isPdf(path) ? (
+        <Box component="iframe" ref={attachContent} title={label} w="100%" h={VIEWER_HEIGHT} bd={0} bdrs="md" display="block" />
+      ) : (
+        <Image ref={attachContent} alt={label} fit="contain" mah={VIEWER_HEIGHT} radius="md" bg="var(--color-neutral-soft)" />
+      )}
+      <Button variant="subtle" size="xs" mt="xs" leftSection={<Download size={14} />} onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}>
+        Download
+      </Button>
+    </>
+  );
+}
+
+function DocumentView(document: EvidenceDocument): ReactNode {
+  const { path } = document;
+  const query = useQuery(['evidence', path], async (client) => (await client.send({ method: 'GET', path })).blob(), {
+    // A stored file never changes, and a new Blob would reset the reader's position in it.
+    compare: (first, second) => first?.size === second?.size,
+    revalidateOnFocus: false,
+  });
+  return (
+    <QueryView query={query} skeleton={<Skeleton h={VIEWER_HEIGHT} />}>
+      {(content) => <DocumentContent {...document} content={content} />}
+    </QueryView>
+  );
+}
+
+export function EvidenceViewer({ documents }: { documents: EvidenceDocument[] }): ReactNode {
+  return (
+    <Card title="Evidence">
+      {documents.length === 0 ? (
+        <Text c="dimmed">No documents were attached.</Text>
+      ) : (
+        <Tabs defaultValue="0" keepMounted={false}>
+          <Tabs.List mb="sm" aria-label="Documents">
+            {documents.map(({ path, label }, index) => (
+              <Tabs.Tab key={label} value={String(index)} fw={600} leftSection={isPdf(path) ? <FileText size={16} /> : <ImageIcon size={16} />}>
+                {label}
+              </Tabs.Tab>
+            ))}
+          </Tabs.List>
+          {documents.map((document, index) => (
+            <Tabs.Panel key={document.label} value={String(index)}>
+              <DocumentView {...document} />
+            </Tabs.Panel>
+          ))}
+        </Tabs>
+      )}
+    </Card>
+  );
+}
