@@ -4,6 +4,7 @@ import { discoverJobs } from './features/discover/jobs.ts';
 import { importsJobs } from './features/imports/jobs.ts';
 import { ledgerJobs } from './features/ledger/jobs.ts';
 import { notificationsJobs } from './features/notifications/jobs.ts';
+import { overviewJobs } from './features/overview/jobs.ts';
 import { paymentsJobs } from './features/payments/jobs.ts';
 import { settlementsJobs } from './features/settlements/jobs.ts';
 import { trendingJobs } from './features/trending/jobs.ts';
@@ -19,6 +20,7 @@ export const jobDefinitions: JobDefinition[] = [
   ...importsJobs,
   ...ledgerJobs,
   ...notificationsJobs,
+  ...overviewJobs,
   ...paymentsJobs,
   ...settlementsJobs,
   ...trendingJobs,

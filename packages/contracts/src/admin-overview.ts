@@ -58,7 +58,12 @@ const systemHealthSchema = z.object({
   ),
   /** The newest nightly verification. `isOverdue` means that a later one should have run. */
   ledger: z
-    .object({ verifiedAt: timestampSchema, isOverdue: z.boolean(), mismatchCount: z.int(), mismatches: z.array(z.string()) })
+    .object({
+      verifiedAt: timestampSchema,
+      isOverdue: z.boolean(),
+      mismatchCount: z.int(),
+      mismatches: z.array(z.string()),
+    })
     .nullable(),
 });
 export type SystemHealth = z.infer<typeof systemHealthSchema>;

@@ -2,7 +2,8 @@ import { ApiError } from '@halal/contracts/client';
 
 const MESSAGES_BY_CODE: Record<string, string> = {
   admin_required: "This account isn't an administrator.",
-  already_decided: 'Someone else has already dealt with this, so nothing was changed. The page now shows what they decided.',
+  already_decided:
+    'Someone else has already dealt with this, so nothing was changed. The page now shows what they decided.',
   business_not_approved: "That business isn't listed at the moment.",
   business_not_listed: "This business isn't listed yet. Its details come from its application.",
   certificate_expired: 'That certificate has already expired. Choose another status, or correct the date.',

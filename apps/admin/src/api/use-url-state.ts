@@ -4,7 +4,7 @@ import type { z } from 'zod';
 /** Parameters that refer to rows of the current result, which a changed filter makes meaningless. */
 const RESULT_PARAMETERS = ['cursor', 'open'];
 
-export type FilterChanges<Filters> = { [Name in keyof Filters]?: Filters[Name] | null };
+type FilterChanges<Filters> = { [Name in keyof Filters]?: Filters[Name] | null };
 
 interface UrlFilters<Filters> {
   filters: Filters;
@@ -21,7 +21,7 @@ export function useUrlFilters<Filters extends object>(schema: z.ZodType<Filters>
     const nextParams = new URLSearchParams(window.location.search);
     for (const name of RESULT_PARAMETERS) nextParams.delete(name);
     for (const [name, value] of Object.entries(changes)) {
-      if (value) nextParams.set(name, String(value));
+      if (typeof value === 'string' && value !== '') nextParams.set(name, value);
       else nextParams.delete(name);
     }
     setSearchParams(nextParams, { replace: true });

@@ -1,7 +1,20 @@
 import type { QueueName } from '@halal/contracts/admin-overview';
 import { Badge, Stack, Text } from '@mantine/core';
 import {
-  ClipboardCheck, FileDiff, FileUp, HandHeart, Landmark, LayoutDashboard, ListOrdered, MapPinPlus, MessageSquareText, Percent, ReceiptText, ScrollText, Store, type LucideIcon,
+  ClipboardCheck,
+  FileDiff,
+  FileUp,
+  HandHeart,
+  Landmark,
+  LayoutDashboard,
+  ListOrdered,
+  MapPinPlus,
+  MessageSquareText,
+  Percent,
+  ReceiptText,
+  ScrollText,
+  Store,
+  type LucideIcon,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';

@@ -66,4 +66,3 @@
   text-align: end;
   white-space: nowrap;
 }
-

@@ -32,6 +32,7 @@ export function DataTable<Row extends { id: Key }>({
   columns,
   rows,
   getRowLink,
+  isDense,
 }: DataTableProps<Row>): ReactNode {
   const { state } = useLocation();
 
@@ -116,10 +117,11 @@ export function PagedTable<Row extends { id: Key }>({
 interface TitleCellProps {
   title: ReactNode;
   caption?: ReactNode;
+  captionLineCount?: number;
   leading?: ReactNode;
 }
 
-export function TitleCell({ title, caption, leading }: TitleCellProps): ReactNode {
+export function TitleCell({ title, caption, captionLineCount = 1, leading }: TitleCellProps): ReactNode {
   return (
     <Group gap="sm" wrap="nowrap">
       {leading}
@@ -128,7 +130,7 @@ export function TitleCell({ title, caption, leading }: TitleCellProps): ReactNod
           {title}
         </Text>
         {caption && (
-          <Text size="xs" c="dimmed" lineClamp={1}>
+          <Text size="xs" c="dimmed" lineClamp={captionLineCount}>
             {caption}
           </Text>
         )}

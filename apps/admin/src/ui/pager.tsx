@@ -14,10 +14,22 @@ export function Pager<Item>({ list }: { list: PagedQuery<Item> }): ReactNode {
       <Text c="dimmed" flex={1}>
         {query.data && `${formatCount(query.data.items.length, 'result')} on this page`}
       </Text>
-      <Button variant="default" size="xs" leftSection={<ChevronLeft size={14} />} disabled={!showPreviousPage} onClick={showPreviousPage}>
+      <Button
+        variant="default"
+        size="xs"
+        leftSection={<ChevronLeft size={14} />}
+        disabled={!showPreviousPage}
+        onClick={showPreviousPage}
+      >
         Previous
       </Button>
-      <Button variant="default" size="xs" rightSection={<ChevronRight size={14} />} disabled={!showNextPage} onClick={showNextPage}>
+      <Button
+        variant="default"
+        size="xs"
+        rightSection={<ChevronRight size={14} />}
+        disabled={!showNextPage}
+        onClick={showNextPage}
+      >
         Next
       </Button>
     </CardRow>

@@ -1,4 +1,11 @@
-import { approveApplication, getApplicationReview, rejectApplication, revealApplicationPayoutDetails, startApplicationReview, type ApplicationReview } from '@halal/contracts/admin-applications';
+import {
+  approveApplication,
+  getApplicationReview,
+  rejectApplication,
+  revealApplicationPayoutDetails,
+  startApplicationReview,
+  type ApplicationReview,
+} from '@halal/contracts/admin-applications';
 import { isAwaitingDecision } from '@halal/contracts/reviews';
 import { Alert } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -38,7 +45,12 @@ function DetailsCard({ application }: { application: ApplicationReview }): React
     );
   }
   return (
-    <Card title="Details" description="The listing as it is now, and as the applicant describes it" actions={mapLink} isFlush>
+    <Card
+      title="Details"
+      description="The listing as it is now, and as the applicant describes it"
+      actions={mapLink}
+      isFlush
+    >
       <ComparisonTable oldValues={claimedListing} newValues={details} />
     </Card>
   );
@@ -46,14 +58,25 @@ function DetailsCard({ application }: { application: ApplicationReview }): React
 
 function ApplicationView({ application }: { application: ApplicationReview }): ReactNode {
   const { id, details, applicant, status, competingClaimCount, maskedPayoutAccount } = application;
-  const documents = [...labelDocuments(application.ownershipEvidence, 'Ownership'), ...labelDocuments(application.halalEvidence, 'Halal')];
+  const documents = [
+    ...labelDocuments(application.ownershipEvidence, 'Ownership'),
+    ...labelDocuments(application.halalEvidence, 'Halal'),
+  ];
   return (
     <Page
       title={details.name}
       description={`${application.isClaim ? 'Claim' : 'Application'} by ${applicant.displayName ?? 'a member'} (${applicant.email}), sent ${formatDateTime(application.submittedAt)}`}
       parent={{ label: 'Applications', to: '/applications' }}
       badge={<StatusBadge {...REVIEW_STATUS_STYLES[status]} />}
-      actions={<ReviewActions item={application} noun="application" startReview={startApplicationReview} reject={rejectApplication} onApprove={() => openApprovalDialog(application)} />}
+      actions={
+        <ReviewActions
+          item={application}
+          noun="application"
+          startReview={startApplicationReview}
+          reject={rejectApplication}
+          onApprove={() => openApprovalDialog(application)}
+        />
+      }
     >
       <DecisionAlert item={application} />
       {isAwaitingDecision(status) && competingClaimCount > 0 && (
@@ -66,7 +89,12 @@ function ApplicationView({ application }: { application: ApplicationReview }): R
         main={
           <>
             <DetailsCard application={application} />
-            {maskedPayoutAccount && <PayoutDetailsCard maskedAccount={maskedPayoutAccount} reveal={(client) => revealApplicationPayoutDetails(client, id)} />}
+            {maskedPayoutAccount && (
+              <PayoutDetailsCard
+                maskedAccount={maskedPayoutAccount}
+                reveal={(client) => revealApplicationPayoutDetails(client, id)}
+              />
+            )}
           </>
         }
         side={<EvidenceViewer documents={documents} />}
@@ -77,5 +105,9 @@ function ApplicationView({ application }: { application: ApplicationReview }): R
 
 export function ApplicationPage(): ReactNode {
   const query = useRouteRecord('application', getApplicationReview);
-  return <QueryView query={query}>{(application) => <ApplicationView key={application.id} application={application} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(application) => <ApplicationView key={application.id} application={application} />}
+    </QueryView>
+  );
 }

@@ -15,7 +15,14 @@ const COLUMNS: Column<ApplicationSummary>[] = [
 export function ApplicationsPage(): ReactNode {
   return (
     <Page title="Applications" description="Owners who want to list a business, or claim one that is already listed.">
-      <ReviewQueue label="Applications" basePath="/applications" icon={ClipboardCheck} emptyDescription="Applications arrive here when owners send them from the app." columns={COLUMNS} listItems={listApplications} />
+      <ReviewQueue
+        label="Applications"
+        basePath="/applications"
+        icon={ClipboardCheck}
+        emptyDescription="Applications arrive here when owners send them from the app."
+        columns={COLUMNS}
+        listItems={listApplications}
+      />
     </Page>
   );
 }

@@ -1,4 +1,10 @@
-import { clearBusinessFlag, restoreBusiness, suspendBusiness, suspensionBodySchema, type AdminBusiness } from '@halal/contracts/admin-businesses';
+import {
+  clearBusinessFlag,
+  restoreBusiness,
+  suspendBusiness,
+  suspensionBodySchema,
+  type AdminBusiness,
+} from '@halal/contracts/admin-businesses';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Button, Group } from '@mantine/core';
 import { Flag, Pencil } from 'lucide-react';
@@ -24,7 +30,14 @@ function SuspensionForm({ business }: BusinessProps): ReactNode {
       successMessage="Business suspended."
       action={(client, body) => suspendBusiness(client, business.id, body)}
     >
-      <TextField control={form.control} name="reason" label="Reason" type="multiline" description="Kept in the audit log, and e-mailed to the owner if there is one." hasInitialFocus />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        type="multiline"
+        description="Kept in the audit log, and e-mailed to the owner if there is one."
+        hasInitialFocus
+      />
     </DialogForm>
   );
 }
@@ -48,7 +61,11 @@ export function BusinessActions({ business }: BusinessProps): ReactNode {
           Restore
         </Button>
       ) : (
-        <Button variant="default" c="danger" onClick={() => openFormDialog('Suspend this business?', <SuspensionForm business={business} />)}>
+        <Button
+          variant="default"
+          c="danger"
+          onClick={() => openFormDialog('Suspend this business?', <SuspensionForm business={business} />)}
+        >
           Suspend
         </Button>
       )}
@@ -66,7 +83,12 @@ export function FlagAlert({ business }: BusinessProps): ReactNode {
     <Alert color="accent" radius="lg" icon={<Flag size={18} />} title="An import flagged this listing">
       <Group justify="space-between">
         {business.reviewReason}
-        <Button variant="default" size="xs" loading={runner.isRunning} onClick={() => runner.run((client) => clearBusinessFlag(client, business.id), 'Flag cleared.')}>
+        <Button
+          variant="default"
+          size="xs"
+          loading={runner.isRunning}
+          onClick={() => runner.run((client) => clearBusinessFlag(client, business.id), 'Flag cleared.')}
+        >
           Clear flag
         </Button>
       </Group>

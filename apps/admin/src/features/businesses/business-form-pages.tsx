@@ -1,4 +1,12 @@
-import { businessBodySchema, createAdminBusiness, editAdminBusiness, getAdminBusiness, type AdminBusiness, type BusinessBody, type BusinessEditBody } from '@halal/contracts/admin-businesses';
+import {
+  businessBodySchema,
+  createAdminBusiness,
+  editAdminBusiness,
+  getAdminBusiness,
+  type AdminBusiness,
+  type BusinessBody,
+  type BusinessEditBody,
+} from '@halal/contracts/admin-businesses';
 import { MAX_BUSINESS_PHOTO_COUNT } from '@halal/contracts/businesses';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Stack } from '@mantine/core';
@@ -54,7 +62,13 @@ function BusinessFields(): ReactNode {
             <Stack>
               <HalalStatusFields />
               <FieldRow>
-                <SelectField control={control} name="menuScope" label="Halal menu" nullLabel="Unknown" options={MENU_SCOPE_LABELS} />
+                <SelectField
+                  control={control}
+                  name="menuScope"
+                  label="Halal menu"
+                  nullLabel="Unknown"
+                  options={MENU_SCOPE_LABELS}
+                />
                 <YesNoField control={control} name="servesAlcohol" label="Serves alcohol" />
                 <YesNoField control={control} name="isHandSlaughtered" label="Hand-slaughtered" />
                 <YesNoField control={control} name="hasPrayerSpace" label="Prayer space" />
@@ -68,7 +82,13 @@ function BusinessFields(): ReactNode {
       side={
         <>
           <Card title="Photos">
-            <Controller control={control} name="photos" render={({ field }) => <PhotosField paths={field.value} maxCount={MAX_BUSINESS_PHOTO_COUNT} onChange={field.onChange} />} />
+            <Controller
+              control={control}
+              name="photos"
+              render={({ field }) => (
+                <PhotosField paths={field.value} maxCount={MAX_BUSINESS_PHOTO_COUNT} onChange={field.onChange} />
+              )}
+            />
           </Card>
           <Card title="Opening hours">
             <HoursFields />
@@ -80,9 +100,13 @@ function BusinessFields(): ReactNode {
 }
 
 export function NewBusinessPage(): ReactNode {
-  const form = useForm({ resolver: zodResolver(businessBodySchema), defaultValues: BLANK_VALUES });
+  const form = useForm<BusinessBody>({ resolver: zodResolver(businessBodySchema), defaultValues: BLANK_VALUES });
   return (
-    <Page title="Add a business" description="It is listed at once. Its owner can claim it from the app." parent={{ label: 'Businesses', to: '/businesses' }}>
+    <Page
+      title="Add a business"
+      description="It is listed at once. Its owner can claim it from the app."
+      parent={{ label: 'Businesses', to: '/businesses' }}
+    >
       <PageForm
         form={form}
         submitLabel="Add business"
@@ -99,7 +123,9 @@ export function NewBusinessPage(): ReactNode {
 /** Only these are sent, so that saving does not undo what the owner has changed since the form opened. */
 function pickChangedFields(body: BusinessBody, initialValues: object = {}): BusinessEditBody {
   const initialByName = new Map(Object.entries(initialValues));
-  return Object.fromEntries(Object.entries(body).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialByName.get(name))));
+  return Object.fromEntries(
+    Object.entries(body).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(initialByName.get(name))),
+  );
 }
 
 function EditBusinessForm({ business }: { business: AdminBusiness }): ReactNode {
@@ -110,7 +136,11 @@ function EditBusinessForm({ business }: { business: AdminBusiness }): ReactNode 
     defaultValues: { ...business, halalStatus: business.isCertificateExpired ? 'certified' : business.halalStatus },
   });
   return (
-    <Page title="Edit business" description="Later imports leave what you change here alone." parent={{ label: business.name, to: businessPath }}>
+    <Page
+      title="Edit business"
+      description="Later imports leave what you change here alone."
+      parent={{ label: business.name, to: businessPath }}
+    >
       <PageForm
         form={form}
         submitLabel="Save changes"
@@ -128,5 +158,9 @@ function EditBusinessForm({ business }: { business: AdminBusiness }): ReactNode 
 }
 
 export function EditBusinessPage(): ReactNode {
-  return <QueryView query={useRouteRecord('business', getAdminBusiness)}>{(business) => <EditBusinessForm business={business} />}</QueryView>;
+  return (
+    <QueryView query={useRouteRecord('business', getAdminBusiness)}>
+      {(business) => <EditBusinessForm business={business} />}
+    </QueryView>
+  );
 }

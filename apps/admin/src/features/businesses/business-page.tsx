@@ -22,7 +22,12 @@ function PhotosCard({ photos }: Pick<AdminBusiness, 'photos'>): ReactNode {
       <SimpleGrid cols={Math.min(photos.length, 3)} spacing="xs">
         {photos.map((path, index) => (
           <a key={path} href={path} target="_blank" rel="noreferrer">
-            <Image src={photos.length > 1 ? getThumbnailPath(path) : path} alt={`Photo ${index + 1}`} radius="md" style={{ aspectRatio: 1.5 }} />
+            <Image
+              src={photos.length > 1 ? getThumbnailPath(path) : path}
+              alt={`Photo ${index + 1}`}
+              radius="md"
+              style={{ aspectRatio: 1.5 }}
+            />
           </a>
         ))}
       </SimpleGrid>

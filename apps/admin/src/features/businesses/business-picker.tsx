@@ -57,7 +57,11 @@ export function BusinessPicker({ label, excludedIds, onPick }: BusinessPickerPro
               <BusinessCell business={business} />
             </Combobox.Option>
           ))}
-          {businesses.length === 0 && <Combobox.Empty>{error ? getErrorMessage(error) : 'No other listed business has that name.'}</Combobox.Empty>}
+          {businesses.length === 0 && (
+            <Combobox.Empty>
+              {error ? getErrorMessage(error) : 'No other listed business has that name.'}
+            </Combobox.Empty>
+          )}
         </Combobox.Options>
       </Combobox.Dropdown>
     </Combobox>

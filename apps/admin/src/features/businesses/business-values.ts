@@ -1,5 +1,6 @@
 import type { BusinessProfile } from '@halal/contracts/businesses';
 import type { Coordinates } from '@halal/domain/distance';
+import { groupDays } from '@halal/domain/hours-editing';
 import { formatMinuteOfDay, type OpeningHours, type OpeningInterval } from '@halal/domain/opening-hours';
 import { formatDate, formatDateRange } from '../../ui/format.ts';
 import { CATEGORY_STYLES, formatCuisines, HALAL_STATUS_LABELS, MENU_SCOPE_LABELS, WEEKDAY_NAMES } from './labels.ts';
@@ -12,22 +13,22 @@ export function formatPosition({ lat, lng }: Coordinates): string {
 }
 
 function formatIntervals(intervals: OpeningInterval[]): string {
-  const ranges = intervals.map(({ opensAt, closesAt }) => `${formatMinuteOfDay(opensAt)}–${formatMinuteOfDay(closesAt)}`);
+  const ranges = intervals.map(
+    ({ opensAt, closesAt }) => `${formatMinuteOfDay(opensAt)}–${formatMinuteOfDay(closesAt)}`,
+  );
   return ranges.join(', ') || 'Closed';
 }
 
 /** Returns one line for each run of days with the same hours, and one for each override. */
 function formatHours({ weekly, overrides }: OpeningHours): string {
-  const dayTexts = weekly.map(formatIntervals);
-  const lines: string[] = [];
-  let runStartIndex = 0;
-  for (const [index, text] of dayTexts.entries()) {
-    if (dayTexts[index + 1] === text) continue;
-    const dayNames = [...new Set([runStartIndex, index])].map((dayIndex) => WEEKDAY_NAMES[dayIndex]?.slice(0, 3));
-    lines.push(`${dayNames.join('–')}: ${text}`);
-    runStartIndex = index + 1;
-  }
-  const overrideLines = overrides.map(({ label, startsOn, endsOn, intervals }) => `${label} (${formatDateRange(startsOn, endsOn)}): ${formatIntervals(intervals)}`);
+  const lines = groupDays(weekly).map(({ firstDayIndex, lastDayIndex, intervals }) => {
+    const dayNames = [...new Set([firstDayIndex, lastDayIndex])].map((index) => WEEKDAY_NAMES[index]?.slice(0, 3));
+    return `${dayNames.join('–')}: ${formatIntervals(intervals)}`;
+  });
+  const overrideLines = overrides.map(
+    ({ label, startsOn, endsOn, intervals }) =>
+      `${label} (${formatDateRange(startsOn, endsOn)}): ${formatIntervals(intervals)}`,
+  );
   return [...lines, ...overrideLines].join('\n');
 }
 

@@ -1,4 +1,9 @@
-import { adminBusinessesQuerySchema, listAdminBusinesses, type AdminBusiness, type BusinessView } from '@halal/contracts/admin-businesses';
+import {
+  adminBusinessesQuerySchema,
+  listAdminBusinesses,
+  type AdminBusiness,
+  type BusinessView,
+} from '@halal/contracts/admin-businesses';
 import { Badge, Button, Group, Text } from '@mantine/core';
 import { BadgeCheck, Plus, Store } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -39,7 +44,14 @@ const COLUMNS: Column<AdminBusiness>[] = [
       </>
     ),
   },
-  { header: 'Owner', render: ({ ownerEmail }) => <Text c="dimmed" truncate maw={200}>{ownerEmail ?? 'Unclaimed'}</Text> },
+  {
+    header: 'Owner',
+    render: ({ ownerEmail }) => (
+      <Text c="dimmed" truncate maw={200}>
+        {ownerEmail ?? 'Unclaimed'}
+      </Text>
+    ),
+  },
   {
     header: 'Status',
     render: ({ status, openReportCount, reviewReason }) => (
@@ -53,7 +65,8 @@ const COLUMNS: Column<AdminBusiness>[] = [
 ];
 
 function NoBusinesses({ view }: { view: BusinessView }): ReactNode {
-  if (view !== 'all') return <EmptyState icon={BadgeCheck} title="Nothing to check" description={VIEWS[view].emptyText} />;
+  if (view !== 'all')
+    return <EmptyState icon={BadgeCheck} title="Nothing to check" description={VIEWS[view].emptyText} />;
   const importButton = (
     <Button component={Link} to="/imports" variant="default">
       Import a file
@@ -81,12 +94,29 @@ export function BusinessesPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowLink={({ id }) => `/businesses/${id}`}
-        emptyState={filters.search || filters.status ? <NoMatches onClear={clearFilters} /> : <NoBusinesses view={filters.view} />}
+        emptyState={
+          filters.search || filters.status ? <NoMatches onClear={clearFilters} /> : <NoBusinesses view={filters.view} />
+        }
         toolbar={
           <>
-            <SegmentFilter label="View" options={VIEWS} value={filters.view} onChange={(view) => setFilters({ view })} />
-            <SearchFilter label="Search by name or id" value={filters.search} onChange={(search) => setFilters({ search })} />
-            <SelectFilter label="Status" anyLabel="Any status" options={BUSINESS_STATUS_STYLES} value={filters.status} onChange={(status) => setFilters({ status })} />
+            <SegmentFilter
+              label="View"
+              options={VIEWS}
+              value={filters.view}
+              onChange={(view) => setFilters({ view })}
+            />
+            <SearchFilter
+              label="Search by name or id"
+              value={filters.search}
+              onChange={(search) => setFilters({ search })}
+            />
+            <SelectFilter
+              label="Status"
+              anyLabel="Any status"
+              options={BUSINESS_STATUS_STYLES}
+              value={filters.status}
+              onChange={(status) => setFilters({ status })}
+            />
           </>
         }
       />

@@ -13,7 +13,8 @@ export function FieldRow({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function IdentityFields(): ReactNode {
-  const { control } = useFormContext<Pick<BusinessBody, 'name' | 'category' | 'cuisines' | 'address' | 'lat' | 'lng'>>();
+  const { control } =
+    useFormContext<Pick<BusinessBody, 'name' | 'category' | 'cuisines' | 'address' | 'lat' | 'lng'>>();
   return (
     <Stack>
       <TextField control={control} name="name" label="Name" />

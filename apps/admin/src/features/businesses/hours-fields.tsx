@@ -1,7 +1,7 @@
 import type { BusinessBody } from '@halal/contracts/admin-businesses';
 import { MAX_INTERVALS_PER_DAY, MAX_OVERRIDE_COUNT } from '@halal/contracts/opening-hours';
+import { createInterval, DEFAULT_INTERVAL, suggestNextInterval } from '@halal/domain/hours-editing';
 import { formatMinuteOfDay, type OpeningHours, type OpeningInterval } from '@halal/domain/opening-hours';
-import { MINUTES_PER_DAY } from '@halal/domain/time';
 import { ActionIcon, Button, Checkbox, Fieldset, Group, Stack, Text, TextInput } from '@mantine/core';
 import { Plus, X } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -10,16 +10,17 @@ import { TextField } from '../../ui/form/fields.tsx';
 import { FieldRow } from './field-groups.tsx';
 import { WEEKDAY_NAMES } from './labels.ts';
 
-const DEFAULT_INTERVAL: OpeningInterval = { opensAt: 9 * 60, closesAt: 17 * 60 };
 const DEFAULT_HOURS: OpeningHours = { weekly: WEEKDAY_NAMES.map(() => [DEFAULT_INTERVAL]), overrides: [] };
 
-/** A closing time at or before the opening time is on the next day. */
-function buildInterval(opensAt: number, closesAt: number): OpeningInterval {
-  const closingMinute = closesAt % MINUTES_PER_DAY;
-  return { opensAt, closesAt: closingMinute > opensAt ? closingMinute : closingMinute + MINUTES_PER_DAY };
-}
-
-function TimeInput({ label, minute, onChange }: { label: string; minute: number; onChange: (minute: number) => void }): ReactNode {
+function TimeInput({
+  label,
+  minute,
+  onChange,
+}: {
+  label: string;
+  minute: number;
+  onChange: (minute: number) => void;
+}): ReactNode {
   return (
     <TextInput
       type="time"
@@ -53,16 +54,33 @@ function IntervalsEditor({ label, value: intervals, onChange }: IntervalsEditorP
         )}
         {intervals.map(({ opensAt, closesAt }, index) => (
           <Group key={index} gap={6}>
-            <TimeInput label="Opens" minute={opensAt} onChange={(minute) => onChange(intervals.with(index, buildInterval(minute, closesAt)))} />
+            <TimeInput
+              label="Opens"
+              minute={opensAt}
+              onChange={(minute) => onChange(intervals.with(index, createInterval(minute, closesAt)))}
+            />
             –
-            <TimeInput label="Closes" minute={closesAt} onChange={(minute) => onChange(intervals.with(index, buildInterval(opensAt, minute)))} />
-            <ActionIcon size={28} aria-label="Remove these hours" onClick={() => onChange(intervals.toSpliced(index, 1))}>
+            <TimeInput
+              label="Closes"
+              minute={closesAt}
+              onChange={(minute) => onChange(intervals.with(index, createInterval(opensAt, minute)))}
+            />
+            <ActionIcon
+              size={28}
+              aria-label="Remove these hours"
+              onClick={() => onChange(intervals.toSpliced(index, 1))}
+            >
               <X size={14} />
             </ActionIcon>
           </Group>
         ))}
       </Stack>
-      <ActionIcon size={28} aria-label="Add hours" disabled={intervals.length >= MAX_INTERVALS_PER_DAY} onClick={() => onChange([...intervals, DEFAULT_INTERVAL])}>
+      <ActionIcon
+        size={28}
+        aria-label="Add hours"
+        disabled={intervals.length >= MAX_INTERVALS_PER_DAY}
+        onClick={() => onChange([...intervals, suggestNextInterval(intervals)])}
+      >
         <Plus size={16} />
       </ActionIcon>
     </Group>
@@ -75,24 +93,45 @@ function KnownHoursFields(): ReactNode {
   return (
     <>
       {WEEKDAY_NAMES.map((name, index) => (
-        <Controller key={name} control={control} name={`hours.weekly.${index}`} render={({ field }) => <IntervalsEditor label={name} value={field.value ?? []} onChange={field.onChange} />} />
+        <Controller
+          key={name}
+          control={control}
+          name={`hours.weekly.${index}`}
+          render={({ field }) => <IntervalsEditor label={name} value={field.value ?? []} onChange={field.onChange} />}
+        />
       ))}
       {overrides.fields.map(({ id }, index) => (
         <Fieldset key={id} legend="Special dates">
           <Stack gap="xs">
-            <TextField control={control} name={`hours.overrides.${index}.label`} label="Occasion" placeholder="Ramadan" />
+            <TextField
+              control={control}
+              name={`hours.overrides.${index}.label`}
+              label="Occasion"
+              placeholder="Ramadan"
+            />
             <FieldRow>
               <TextField control={control} name={`hours.overrides.${index}.startsOn`} label="First day" type="date" />
               <TextField control={control} name={`hours.overrides.${index}.endsOn`} label="Last day" type="date" />
             </FieldRow>
-            <Controller control={control} name={`hours.overrides.${index}.intervals`} render={({ field }) => <IntervalsEditor label="Each day" value={field.value ?? []} onChange={field.onChange} />} />
+            <Controller
+              control={control}
+              name={`hours.overrides.${index}.intervals`}
+              render={({ field }) => (
+                <IntervalsEditor label="Each day" value={field.value ?? []} onChange={field.onChange} />
+              )}
+            />
             <Button variant="subtle" color="danger" size="xs" onClick={() => overrides.remove(index)}>
               Remove these dates
             </Button>
           </Stack>
         </Fieldset>
       ))}
-      <Button variant="default" mt={4} disabled={overrides.fields.length >= MAX_OVERRIDE_COUNT} onClick={() => overrides.append({ label: '', startsOn: '', endsOn: '', intervals: [] })}>
+      <Button
+        variant="default"
+        mt={4}
+        disabled={overrides.fields.length >= MAX_OVERRIDE_COUNT}
+        onClick={() => overrides.append({ label: '', startsOn: '', endsOn: '', intervals: [] })}
+      >
         Add special dates
       </Button>
     </>

@@ -12,7 +12,9 @@ import { PhotosField } from '../../ui/form/photos-field.tsx';
 /** Edits `cause`, or creates a cause without it. */
 export function CauseForm({ cause, currency }: { cause?: Cause; currency: string }): ReactNode {
   const form = useForm({
-    resolver: zodResolver(causeBodySchema.extend({ goalMinor: createAmountTextSchema(currency).pipe(amountMinorSchema) })),
+    resolver: zodResolver(
+      causeBodySchema.extend({ goalMinor: createAmountTextSchema(currency).pipe(amountMinorSchema) }),
+    ),
     defaultValues: cause
       ? { ...cause, goalMinor: formatDecimalAmount(cause.goalMinor, currency) }
       : { title: '', description: '', photo: null, goalMinor: '', isActive: true },
@@ -25,12 +27,30 @@ export function CauseForm({ cause, currency }: { cause?: Cause; currency: string
       confirmLabel={cause ? 'Save changes' : 'Create cause'}
       successMessage={cause ? 'Changes saved.' : 'Cause created.'}
       // An edit leaves `isActive` out, so that it cannot undo another administrator's deactivation.
-      action={(client, body) => (cause ? updateCause(client, cause.id, { ...body, isActive: undefined }) : createCause(client, body))}
+      action={(client, body) =>
+        cause ? updateCause(client, cause.id, { ...body, isActive: undefined }) : createCause(client, body)
+      }
     >
       <TextField control={control} name="title" label="Title" hasInitialFocus />
       <TextField control={control} name="description" label="Description" type="multiline" />
-      <TextField control={control} name="goalMinor" label={`Goal (${currency})`} inputMode="decimal" description="A cause can raise more than its goal." />
-      <Controller control={control} name="photo" render={({ field }) => <PhotosField paths={field.value ? [field.value] : []} maxCount={1} onChange={([path]) => field.onChange(path ?? null)} />} />
+      <TextField
+        control={control}
+        name="goalMinor"
+        label={`Goal (${currency})`}
+        inputMode="decimal"
+        description="A cause can raise more than its goal."
+      />
+      <Controller
+        control={control}
+        name="photo"
+        render={({ field }) => (
+          <PhotosField
+            paths={field.value ? [field.value] : []}
+            maxCount={1}
+            onChange={([path]) => field.onChange(path ?? null)}
+          />
+        )}
+      />
       {!cause && <CheckboxField control={control} name="isActive" label="Take donations at once" />}
     </DialogForm>
   );

@@ -42,7 +42,11 @@ function CauseProgress({ title, raisedMinor, goalMinor, currency }: Cause): Reac
         </Text>{' '}
         of {formatMoney(goalMinor, currency, { omitZeroFraction: true })}
       </Text>
-      <Progress aria-label={`Progress of ${title}`} size={6} value={Math.min(100, Math.round((100 * raisedMinor) / goalMinor))} />
+      <Progress
+        aria-label={`Progress of ${title}`}
+        size={6}
+        value={Math.min(100, Math.round((100 * raisedMinor) / goalMinor))}
+      />
     </Box>
   );
 }
@@ -51,7 +55,9 @@ function confirmActivation({ id, title, isActive }: Cause): void {
   const verb = isActive ? 'Deactivate' : 'Activate';
   openConfirmation({
     title: `${verb} this cause?`,
-    message: isActive ? `“${title}” leaves the app and takes no new donations. What it has raised is kept.` : `“${title}” shows in the app and takes donations.`,
+    message: isActive
+      ? `“${title}” leaves the app and takes no new donations. What it has raised is kept.`
+      : `“${title}” shows in the app and takes donations.`,
     confirmLabel: verb,
     isDestructive: isActive,
     successMessage: isActive ? 'Cause deactivated.' : 'Cause activated.',
@@ -60,16 +66,31 @@ function confirmActivation({ id, title, isActive }: Cause): void {
 }
 
 const COLUMNS: Column<Cause>[] = [
-  { header: 'Cause', render: (cause) => <TitleCell leading={<CauseThumbnail {...cause} />} title={cause.title} caption={cause.description} /> },
+  {
+    header: 'Cause',
+    render: (cause) => (
+      <TitleCell leading={<CauseThumbnail {...cause} />} title={cause.title} caption={cause.description} />
+    ),
+  },
   { header: 'Raised', render: (cause) => <CauseProgress {...cause} /> },
   { header: 'Donations', kind: 'numeric', render: ({ donationCount }) => formatNumber(donationCount) },
-  { header: 'Status', render: ({ isActive }) => <StatusBadge label={isActive ? 'Active' : 'Inactive'} tone={isActive ? 'brand' : 'neutral'} /> },
+  {
+    header: 'Status',
+    render: ({ isActive }) => (
+      <StatusBadge label={isActive ? 'Active' : 'Inactive'} tone={isActive ? 'brand' : 'neutral'} />
+    ),
+  },
   {
     header: 'Actions',
     kind: 'actions',
     render: (cause) => (
       <Group gap="xs" justify="flex-end" wrap="nowrap">
-        <Button variant="default" size="xs" flex="none" onClick={() => openFormDialog('Edit cause', <CauseForm cause={cause} currency={cause.currency} />, 'lg')}>
+        <Button
+          variant="default"
+          size="xs"
+          flex="none"
+          onClick={() => openFormDialog('Edit cause', <CauseForm cause={cause} currency={cause.currency} />, 'lg')}
+        >
           Edit
         </Button>
         <Button variant="default" size="xs" flex="none" w={96} onClick={() => confirmActivation(cause)}>
@@ -81,7 +102,11 @@ const COLUMNS: Column<Cause>[] = [
 ];
 
 function NewCauseForm(): ReactNode {
-  return <QueryView query={useQuery(['payment-settings'], getPaymentSettings)}>{({ currency }) => <CauseForm currency={currency} />}</QueryView>;
+  return (
+    <QueryView query={useQuery(['payment-settings'], getPaymentSettings)}>
+      {({ currency }) => <CauseForm currency={currency} />}
+    </QueryView>
+  );
 }
 
 export function CausesPage(): ReactNode {
@@ -101,8 +126,25 @@ export function CausesPage(): ReactNode {
         label="Causes"
         list={list}
         columns={COLUMNS}
-        emptyState={filters.status ? <NoMatches onClear={clearFilters} /> : <EmptyState icon={HandHeart} title="No causes yet" description="Create one, and members can donate to it from the Give tab." />}
-        toolbar={<SegmentFilter label="Status" options={FILTER_LABELS} value={filters.status ?? 'all'} onChange={(status) => setFilters({ status: status === 'all' ? null : status })} />}
+        emptyState={
+          filters.status ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon={HandHeart}
+              title="No causes yet"
+              description="Create one, and members can donate to it from the Give tab."
+            />
+          )
+        }
+        toolbar={
+          <SegmentFilter
+            label="Status"
+            options={FILTER_LABELS}
+            value={filters.status ?? 'all'}
+            onChange={(status) => setFilters({ status: status === 'all' ? null : status })}
+          />
+        }
       />
     </Page>
   );

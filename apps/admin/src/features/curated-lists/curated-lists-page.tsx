@@ -20,7 +20,15 @@ function ListsCard({ lists, selectedId }: { lists: CuratedList[]; selectedId: st
     <Card title="Lists" description="In the order that members see" isFlush>
       {lists.map(({ id, title, businessCount }) => (
         <CardRow key={id} py="xs" bg={id === selectedId ? 'var(--color-brand-soft)' : undefined}>
-          <Anchor component={Link} to={`/curated-lists/${id}`} aria-current={id === selectedId} c="inherit" underline="never" flex={1} miw={0}>
+          <Anchor
+            component={Link}
+            to={`/curated-lists/${id}`}
+            aria-current={id === selectedId}
+            c="inherit"
+            underline="never"
+            flex={1}
+            miw={0}
+          >
             {title}
             <Text size="xs" c="dimmed" fw={400}>
               {formatCount(businessCount, 'business', 'businesses')}
@@ -42,7 +50,11 @@ export function CuratedListsPage(): ReactNode {
     if (!firstList) {
       return (
         <Card>
-          <EmptyState icon={ListOrdered} title="No lists yet" description="Create one, such as “Best for iftar”, and add businesses to it." />
+          <EmptyState
+            icon={ListOrdered}
+            title="No lists yet"
+            description="Create one, such as “Best for iftar”, and add businesses to it."
+          />
         </Card>
       );
     }

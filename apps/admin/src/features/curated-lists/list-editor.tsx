@@ -1,4 +1,11 @@
-import { addCuratedBusiness, deleteCuratedList, getCuratedList, orderCuratedBusinesses, removeCuratedBusiness, type CuratedListDetail } from '@halal/contracts/admin-curated-lists';
+import {
+  addCuratedBusiness,
+  deleteCuratedList,
+  getCuratedList,
+  orderCuratedBusinesses,
+  removeCuratedBusiness,
+  type CuratedListDetail,
+} from '@halal/contracts/admin-curated-lists';
 import type { BusinessSummary } from '@halal/contracts/businesses';
 import { ActionIcon, Badge, Box, Button, Group, Skeleton } from '@mantine/core';
 import { Store, X } from 'lucide-react';
@@ -57,16 +64,34 @@ function ListCard({ list }: { list: CuratedListDetail }): ReactNode {
   return (
     <Card title={list.title} actions={<ListActions list={list} />} isFlush>
       <CardRow grow>
-        <BusinessPicker label="Add a business by name" excludedIds={businessIds} onPick={({ id, name }) => runner.run((client) => addCuratedBusiness(client, list.id, id), `${name} was added.`)} />
+        <BusinessPicker
+          label="Add a business by name"
+          excludedIds={businessIds}
+          onPick={({ id, name }) =>
+            runner.run((client) => addCuratedBusiness(client, list.id, id), `${name} was added.`)
+          }
+        />
       </CardRow>
-      {list.businesses.length === 0 && <EmptyState icon={Store} title="This list is empty" description="Search above to add a business. Members don't see an empty list." />}
+      {list.businesses.length === 0 && (
+        <EmptyState
+          icon={Store}
+          title="This list is empty"
+          description="Search above to add a business. Members don't see an empty list."
+        />
+      )}
       {list.businesses.map((business) => (
         <CardRow key={business.id} gap={4} py="xs">
           <Box flex={1} miw={0}>
             <BusinessCell business={business} />
           </Box>
           {!business.isAvailable && <Badge color="danger">Suspended</Badge>}
-          <OrderButtons name={business.name} id={business.id} orderedIds={businessIds} runner={runner} saveOrder={(client, ids) => orderCuratedBusinesses(client, list.id, ids)} />
+          <OrderButtons
+            name={business.name}
+            id={business.id}
+            orderedIds={businessIds}
+            runner={runner}
+            saveOrder={(client, ids) => orderCuratedBusinesses(client, list.id, ids)}
+          />
           <ActionIcon aria-label={`Remove ${business.name}`} onClick={() => confirmRemoval(business)}>
             <X size={16} />
           </ActionIcon>

@@ -26,11 +26,19 @@ export function OrderButtons({ name, id, orderedIds, runner, saveOrder }: OrderB
         const canMove = orderedIds[index + offset] !== undefined;
         const moveItem = async (): Promise<void> => {
           if (!canMove || runner.isRunning) return;
-          await runner.run((client) => saveOrder(client, orderedIds.toSpliced(index, 1).toSpliced(index + offset, 0, id)));
+          await runner.run((client) =>
+            saveOrder(client, orderedIds.toSpliced(index, 1).toSpliced(index + offset, 0, id)),
+          );
         };
         // With `disabled`, the button would lose the keyboard focus when its row reaches either end.
         return (
-          <ActionIcon key={label} aria-label={`Move ${name} ${label}`} aria-disabled={!canMove} opacity={canMove ? 1 : 0.3} onClick={moveItem}>
+          <ActionIcon
+            key={label}
+            aria-label={`Move ${name} ${label}`}
+            aria-disabled={!canMove}
+            opacity={canMove ? 1 : 0.3}
+            onClick={moveItem}
+          >
             <Icon size={16} />
           </ActionIcon>
         );

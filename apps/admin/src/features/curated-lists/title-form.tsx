@@ -1,4 +1,9 @@
-import { createCuratedList, curatedListBodySchema, renameCuratedList, type CuratedListDetail } from '@halal/contracts/admin-curated-lists';
+import {
+  createCuratedList,
+  curatedListBodySchema,
+  renameCuratedList,
+  type CuratedListDetail,
+} from '@halal/contracts/admin-curated-lists';
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';

@@ -56,11 +56,19 @@ function DealRow({ deal }: { deal: Deal }): ReactNode {
 }
 
 export function DealsCard({ businessId }: { businessId: string }): ReactNode {
-  const list = usePagedQuery(['deals', businessId], (client, cursor) => listBusinessDeals(client, businessId, { cursor }));
+  const list = usePagedQuery(['deals', businessId], (client, cursor) =>
+    listBusinessDeals(client, businessId, { cursor }),
+  );
   return (
     <Card title="Deals" isFlush>
       <QueryView query={list.query} skeleton={<Skeleton h={80} radius={0} />}>
-        {({ items }) => (items.length > 0 ? items.map((deal) => <DealRow key={deal.id} deal={deal} />) : <CardRow c="dimmed">This business has no deals.</CardRow>)}
+        {({ items }) =>
+          items.length > 0 ? (
+            items.map((deal) => <DealRow key={deal.id} deal={deal} />)
+          ) : (
+            <CardRow c="dimmed">This business has no deals.</CardRow>
+          )
+        }
       </QueryView>
       <Pager list={list} />
     </Card>

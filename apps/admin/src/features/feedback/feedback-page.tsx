@@ -39,7 +39,13 @@ const COLUMNS: Column<AdminFeedback>[] = [
 export function FeedbackPage(): ReactNode {
   const { filters, setFilters, clearFilters } = useUrlFilters(filtersSchema);
   const list = usePagedQuery(['feedback', filters], (client, cursor) => listFeedback(client, { ...filters, cursor }));
-  const emptyState = <EmptyState icon={MessageSquareText} title={`No ${filters.status} feedback`} description="Bugs, ideas and reports about listings arrive here from the app." />;
+  const emptyState = (
+    <EmptyState
+      icon={MessageSquareText}
+      title={`No ${filters.status} feedback`}
+      description="Bugs, ideas and reports about listings arrive here from the app."
+    />
+  );
 
   return (
     <Page title="Feedback" description="What members tell the team, newest first.">
@@ -50,8 +56,19 @@ export function FeedbackPage(): ReactNode {
         emptyState={filters.topic ? <NoMatches onClear={clearFilters} /> : emptyState}
         toolbar={
           <>
-            <SegmentFilter label="Status" options={STATUS_LABELS} value={filters.status} onChange={(status) => setFilters({ status })} />
-            <SelectFilter label="Topic" anyLabel="Any topic" options={TOPIC_STYLES} value={filters.topic} onChange={(topic) => setFilters({ topic })} />
+            <SegmentFilter
+              label="Status"
+              options={STATUS_LABELS}
+              value={filters.status}
+              onChange={(status) => setFilters({ status })}
+            />
+            <SelectFilter
+              label="Topic"
+              anyLabel="Any topic"
+              options={TOPIC_STYLES}
+              value={filters.topic}
+              onChange={(topic) => setFilters({ topic })}
+            />
           </>
         }
       />

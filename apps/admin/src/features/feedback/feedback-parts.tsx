@@ -40,7 +40,13 @@ export function ResolveButton({ feedback }: FeedbackProps): ReactNode {
   const runner = useAction();
   if (feedback.resolvedAt) return <StatusBadge label="Resolved" tone="brand" />;
   return (
-    <Button variant="default" size="xs" flex="none" loading={runner.isRunning} onClick={() => runner.run((client) => resolveFeedback(client, feedback.id), 'Marked as resolved.')}>
+    <Button
+      variant="default"
+      size="xs"
+      flex="none"
+      loading={runner.isRunning}
+      onClick={() => runner.run((client) => resolveFeedback(client, feedback.id), 'Marked as resolved.')}
+    >
       Mark resolved
     </Button>
   );

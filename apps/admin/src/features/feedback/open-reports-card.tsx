@@ -8,9 +8,15 @@ import { FeedbackMessage, ResolveButton } from './feedback-parts.tsx';
 
 /** Shows the newest page of reports. Older ones move up as these are resolved. */
 export function OpenReportsCard({ businessId }: { businessId: string }): ReactNode {
-  const query = useQuery(['open-reports', businessId], (client) => listFeedback(client, { businessId, status: 'open' }));
+  const query = useQuery(['open-reports', businessId], (client) =>
+    listFeedback(client, { businessId, status: 'open' }),
+  );
   return (
-    <Card title="Open reports" description={query.data?.nextCursor ? 'Resolve these to see older ones.' : undefined} isFlush>
+    <Card
+      title="Open reports"
+      description={query.data?.nextCursor ? 'Resolve these to see older ones.' : undefined}
+      isFlush
+    >
       <QueryView query={query} skeleton={<Skeleton h={80} radius={0} />}>
         {({ items }) =>
           items.map((feedback) => (

@@ -1,4 +1,11 @@
-import { confirmImport, downloadImportReport, getImport, IMPORT_OUTCOMES, type BusinessImport, type ImportSummary } from '@halal/contracts/admin-imports';
+import {
+  confirmImport,
+  downloadImportReport,
+  getImport,
+  IMPORT_OUTCOMES,
+  type BusinessImport,
+  type ImportSummary,
+} from '@halal/contracts/admin-imports';
 import { Button, Progress, SimpleGrid, Text } from '@mantine/core';
 import { Download, FileX } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -20,10 +27,20 @@ interface ImportProps {
 
 function ProgressCard({ businessImport: { status, rowCount, processedRowCount } }: ImportProps): ReactNode {
   return (
-    <Card title={status === 'checking' ? 'Checking the file' : 'Importing'} description="This carries on if you leave the page.">
-      <Progress aria-label="Progress" size="lg" radius="xl" value={rowCount ? (100 * processedRowCount) / rowCount : 0} />
+    <Card
+      title={status === 'checking' ? 'Checking the file' : 'Importing'}
+      description="This carries on if you leave the page."
+    >
+      <Progress
+        aria-label="Progress"
+        size="lg"
+        radius="xl"
+        value={rowCount ? (100 * processedRowCount) / rowCount : 0}
+      />
       <Text c="dimmed" mt="xs">
-        {rowCount === null ? 'Reading the file…' : `${formatNumber(processedRowCount)} of ${formatCount(rowCount, 'row')}`}
+        {rowCount === null
+          ? 'Reading the file…'
+          : `${formatNumber(processedRowCount)} of ${formatCount(rowCount, 'row')}`}
       </Text>
     </Card>
   );
@@ -32,7 +49,10 @@ function ProgressCard({ businessImport: { status, rowCount, processedRowCount } 
 function SummaryCard({ summary, isDryRun }: { summary: ImportSummary; isDryRun: boolean }): ReactNode {
   const { outcomeCounts, unknownHoursCount, ignoredColumns } = summary;
   return (
-    <Card title={isDryRun ? 'Dry run' : 'Result'} description={isDryRun ? 'What importing would do. Nothing has changed yet.' : undefined}>
+    <Card
+      title={isDryRun ? 'Dry run' : 'Result'}
+      description={isDryRun ? 'What importing would do. Nothing has changed yet.' : undefined}
+    >
       <SimpleGrid cols={{ base: 2, sm: IMPORT_OUTCOMES.length }}>
         {IMPORT_OUTCOMES.map((outcome) => (
           <Figure key={outcome} label={OUTCOME_STYLES[outcome].label} value={formatNumber(outcomeCounts[outcome])} />
@@ -52,11 +72,15 @@ function SummaryCard({ summary, isDryRun }: { summary: ImportSummary; isDryRun: 
   );
 }
 
-function ImportActions({ businessImport: { id, fileName, status }, summary }: ImportProps & { summary: ImportSummary }): ReactNode {
+function ImportActions({
+  businessImport: { id, fileName, status },
+  summary,
+}: ImportProps & { summary: ImportSummary }): ReactNode {
   const runner = useAction();
   const { created, updated } = summary.outcomeCounts;
 
-  const downloadReport = (): Promise<boolean> => runner.run(async (client) => saveFile(await downloadImportReport(client, id), `${fileName}.import-report.csv`));
+  const downloadReport = (): Promise<boolean> =>
+    runner.run(async (client) => saveFile(await downloadImportReport(client, id), `${fileName}.import-report.csv`));
   const askToImport = (): void =>
     openConfirmation({
       title: 'Import this file?',
@@ -68,7 +92,12 @@ function ImportActions({ businessImport: { id, fileName, status }, summary }: Im
 
   return (
     <>
-      <Button variant="default" leftSection={<Download size={16} />} loading={runner.isRunning} onClick={downloadReport}>
+      <Button
+        variant="default"
+        leftSection={<Download size={16} />}
+        loading={runner.isRunning}
+        onClick={downloadReport}
+      >
         Download report
       </Button>
       {status === 'checked' && <Button onClick={askToImport}>Import</Button>}
@@ -90,7 +119,12 @@ function ImportView({ businessImport }: ImportProps): ReactNode {
       {isImportRunning(businessImport) && <ProgressCard businessImport={businessImport} />}
       {status === 'failed' && (
         <Card>
-          <EmptyState icon={FileX} tone="danger" title="This file couldn't be imported" description={failureReason ?? 'Upload it again.'} />
+          <EmptyState
+            icon={FileX}
+            tone="danger"
+            title="This file couldn't be imported"
+            description={failureReason ?? 'Upload it again.'}
+          />
         </Card>
       )}
       {summary && <SummaryCard summary={summary} isDryRun={status === 'checked'} />}
@@ -100,6 +134,8 @@ function ImportView({ businessImport }: ImportProps): ReactNode {
 }
 
 export function ImportPage(): ReactNode {
-  const query = useRouteRecord('import', getImport, { refreshInterval: (latest) => (latest && isImportRunning(latest) ? IMPORT_POLL_INTERVAL_MS : 0) });
+  const query = useRouteRecord('import', getImport, {
+    refreshInterval: (latest) => (latest && isImportRunning(latest) ? IMPORT_POLL_INTERVAL_MS : 0),
+  });
   return <QueryView query={query}>{(businessImport) => <ImportView businessImport={businessImport} />}</QueryView>;
 }

@@ -1,4 +1,9 @@
-import { importResultQuerySchema, listImportResults, type BusinessImport, type ImportResult } from '@halal/contracts/admin-imports';
+import {
+  importResultQuerySchema,
+  listImportResults,
+  type BusinessImport,
+  type ImportResult,
+} from '@halal/contracts/admin-imports';
 import { Anchor, Text } from '@mantine/core';
 import { Rows3 } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -43,8 +48,22 @@ export function ImportResults({ businessImport: { id, status } }: { businessImpo
       list={list}
       columns={columns}
       isDense
-      emptyState={<EmptyState icon={Rows3} tone="neutral" title="No such rows" description="No row of this file has that outcome." />}
-      toolbar={<SegmentFilter label="Outcome" options={FILTER_OPTIONS} value={filters.outcome ?? 'all'} onChange={(outcome) => setFilters({ outcome: outcome === 'all' ? null : outcome })} />}
+      emptyState={
+        <EmptyState
+          icon={Rows3}
+          tone="neutral"
+          title="No such rows"
+          description="No row of this file has that outcome."
+        />
+      }
+      toolbar={
+        <SegmentFilter
+          label="Outcome"
+          options={FILTER_OPTIONS}
+          value={filters.outcome ?? 'all'}
+          onChange={(outcome) => setFilters({ outcome: outcome === 'all' ? null : outcome })}
+        />
+      }
     />
   );
 }

@@ -17,8 +17,16 @@ const COLUMNS: Column<BusinessImport>[] = [
   { header: 'Status', render: ({ status }) => <StatusBadge {...IMPORT_STATUS_STYLES[status]} /> },
   { header: 'Rows', kind: 'numeric', render: ({ rowCount }) => rowCount !== null && formatNumber(rowCount) },
   { header: 'New', kind: 'numeric', render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.created) },
-  { header: 'Updated', kind: 'numeric', render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.updated) },
-  { header: 'Rejected', kind: 'numeric', render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.rejected) },
+  {
+    header: 'Updated',
+    kind: 'numeric',
+    render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.updated),
+  },
+  {
+    header: 'Rejected',
+    kind: 'numeric',
+    render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.rejected),
+  },
   { header: 'Uploaded', kind: 'numeric', render: ({ createdAt }) => formatDateTime(createdAt) },
 ];
 
@@ -45,7 +53,13 @@ export function ImportsPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowLink={({ id }) => `/imports/${id}`}
-        emptyState={<EmptyState icon={FileUp} title="No imports yet" description="Upload a CSV or GeoJSON file with a name and a position for each business." />}
+        emptyState={
+          <EmptyState
+            icon={FileUp}
+            title="No imports yet"
+            description="Upload a CSV or GeoJSON file with a name and a position for each business."
+          />
+        }
       />
     </Page>
   );

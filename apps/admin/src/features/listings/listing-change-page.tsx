@@ -1,4 +1,11 @@
-import { approveListingChange, getListingChangeReview, rejectListingChange, revealChangePayoutDetails, startListingChangeReview, type ListingChangeReview } from '@halal/contracts/admin-listings';
+import {
+  approveListingChange,
+  getListingChangeReview,
+  rejectListingChange,
+  revealChangePayoutDetails,
+  startListingChangeReview,
+  type ListingChangeReview,
+} from '@halal/contracts/admin-listings';
 import { isAwaitingDecision } from '@halal/contracts/reviews';
 import { Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -21,12 +28,29 @@ import { CHANGE_KIND_LABELS } from './labels.ts';
 function openApprovalDialog({ id, kind, businessName, newValues }: ListingChangeReview): void {
   const title = 'Approve this change?';
   const successMessage = 'The change was approved.';
-  const message = kind === 'payout' ? `Payouts for ${businessName} go to the new account from now on.` : `${businessName} shows the new details at once.`;
+  const message =
+    kind === 'payout'
+      ? `Payouts for ${businessName} go to the new account from now on.`
+      : `${businessName} shows the new details at once.`;
   if (kind === 'halal') {
-    openFormDialog(title, <HalalDecisionForm claim={newValues} description={message} successMessage={successMessage} approve={(client, halal) => approveListingChange(client, id, { halal })} />);
+    openFormDialog(
+      title,
+      <HalalDecisionForm
+        claim={newValues}
+        description={message}
+        successMessage={successMessage}
+        approve={(client, halal) => approveListingChange(client, id, { halal })}
+      />,
+    );
     return;
   }
-  openConfirmation({ title, message, successMessage, confirmLabel: 'Approve', action: (client) => approveListingChange(client, id) });
+  openConfirmation({
+    title,
+    message,
+    successMessage,
+    confirmLabel: 'Approve',
+    action: (client) => approveListingChange(client, id),
+  });
 }
 
 function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNode {
@@ -38,20 +62,37 @@ function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNo
       description={`Change of ${CHANGE_KIND_LABELS[kind].toLowerCase()}`}
       parent={{ label: 'Listing changes', to: '/listing-changes' }}
       badge={<StatusBadge {...REVIEW_STATUS_STYLES[status]} />}
-      actions={<ReviewActions item={change} noun="change" startReview={startListingChangeReview} reject={rejectListingChange} onApprove={() => openApprovalDialog(change)} />}
+      actions={
+        <ReviewActions
+          item={change}
+          noun="change"
+          startReview={startListingChangeReview}
+          reject={rejectListingChange}
+          onApprove={() => openApprovalDialog(change)}
+        />
+      }
     >
       <DecisionAlert item={change} />
       <Columns
         isEven
         main={
-          <Card title={CHANGE_KIND_LABELS[kind]} actions={lat !== undefined && lng !== undefined && <MapLink lat={lat} lng={lng} />} isFlush>
+          <Card
+            title={CHANGE_KIND_LABELS[kind]}
+            actions={lat !== undefined && lng !== undefined && <MapLink lat={lat} lng={lng} />}
+            isFlush
+          >
             <ComparisonTable oldValues={oldValues} newValues={newValues} />
           </Card>
         }
         side={
           <>
             {kind === 'halal' && <EvidenceViewer documents={labelDocuments(change.evidence, 'Document')} />}
-            {kind === 'payout' && isAwaitingDecision(status) && <PayoutDetailsCard maskedAccount={newValues.maskedPayoutAccount} reveal={(client) => revealChangePayoutDetails(client, id)} />}
+            {kind === 'payout' && isAwaitingDecision(status) && (
+              <PayoutDetailsCard
+                maskedAccount={newValues.maskedPayoutAccount}
+                reveal={(client) => revealChangePayoutDetails(client, id)}
+              />
+            )}
             <Card title="Request">
               <FactList>
                 <Fact label="Owner">{owner.displayName}</Fact>

@@ -14,8 +14,18 @@ const COLUMNS: Column<ListingChangeReview>[] = [
 
 export function ListingChangesPage(): ReactNode {
   return (
-    <Page title="Listing changes" description="A new name, location, halal claim or payout account waits here before it takes effect.">
-      <ReviewQueue label="Listing changes" basePath="/listing-changes" icon={FileDiff} emptyDescription="Changes arrive here when owners edit their listings in the app." columns={COLUMNS} listItems={listListingChanges} />
+    <Page
+      title="Listing changes"
+      description="A new name, location, halal claim or payout account waits here before it takes effect."
+    >
+      <ReviewQueue
+        label="Listing changes"
+        basePath="/listing-changes"
+        icon={FileDiff}
+        emptyDescription="Changes arrive here when owners edit their listings in the app."
+        columns={COLUMNS}
+        listItems={listListingChanges}
+      />
     </Page>
   );
 }

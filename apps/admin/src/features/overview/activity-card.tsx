@@ -18,7 +18,11 @@ const filtersSchema = z.object({ days: z.enum(['7', '30', '90']).default('30') }
 function ChangeBadge({ current, previous }: { current: number; previous: number }): ReactNode {
   if (previous === 0) return null;
   const percent = Math.round(((current - previous) / previous) * 100);
-  return <Badge color={percent >= 0 ? 'brand' : 'accent'}>{`${percent >= 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}%`}</Badge>;
+  return (
+    <Badge
+      color={percent >= 0 ? 'brand' : 'accent'}
+    >{`${percent >= 0 ? '+' : '−'}${formatNumber(Math.abs(percent))}%`}</Badge>
+  );
 }
 
 interface MetricProps {
@@ -60,7 +64,7 @@ function Metric({ activity, title, field, color, formatValue, countText }: Metri
         gridColor="var(--color-border)"
         textColor="var(--color-neutral)"
         barProps={{ radius: [3, 3, 0, 0], isAnimationActive: false }}
-        barChartProps={{ 'aria-label': `${title} per day`, barCategoryGap: '15%' }}
+        barChartProps={{ title: `${title} per day`, barCategoryGap: '15%' }}
         xAxisProps={{ interval: 'preserveStartEnd', minTickGap: 90 }}
       />
     </div>
@@ -69,23 +73,48 @@ function Metric({ activity, title, field, color, formatValue, countText }: Metri
 
 export function ActivityCard(): ReactNode {
   const { filters, setFilters } = useUrlFilters(filtersSchema);
-  const query = useQuery(['activity', filters.days], (client) => getActivity(client, Number(filters.days)), { keepPreviousData: true });
+  const query = useQuery(['activity', filters.days], (client) => getActivity(client, Number(filters.days)), {
+    keepPreviousData: true,
+  });
 
   return (
     <Card
       title="Activity"
       description="Per day in UTC, before refunds"
-      actions={<SegmentFilter label="Period" options={RANGES} value={filters.days} onChange={(days) => setFilters({ days })} />}
+      actions={
+        <SegmentFilter label="Period" options={RANGES} value={filters.days} onChange={(days) => setFilters({ days })} />
+      }
     >
       <QueryView query={query} skeleton={<Skeleton h={CHART_HEIGHT + 86} />}>
         {(activity) => {
           const { totals, currency } = activity;
-          const formatAmount = (amountMinor: number): string => formatMoney(amountMinor, currency, { omitZeroFraction: true });
+          const formatAmount = (amountMinor: number): string =>
+            formatMoney(amountMinor, currency, { omitZeroFraction: true });
           return (
             <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="xl">
-              <Metric activity={activity} title="Payments" field="paymentMinor" color="var(--color-brand)" formatValue={formatAmount} countText={formatCount(totals.paymentCount, 'payment')} />
-              <Metric activity={activity} title="Donations" field="donationMinor" color="var(--color-accent-fill)" formatValue={formatAmount} countText={formatCount(totals.donationCount, 'donation')} />
-              <Metric activity={activity} title="New members" field="newMemberCount" color="var(--color-info)" formatValue={formatNumber} />
+              <Metric
+                activity={activity}
+                title="Payments"
+                field="paymentMinor"
+                color="var(--color-brand)"
+                formatValue={formatAmount}
+                countText={formatCount(totals.paymentCount, 'payment')}
+              />
+              <Metric
+                activity={activity}
+                title="Donations"
+                field="donationMinor"
+                color="var(--color-accent-fill)"
+                formatValue={formatAmount}
+                countText={formatCount(totals.donationCount, 'donation')}
+              />
+              <Metric
+                activity={activity}
+                title="New members"
+                field="newMemberCount"
+                color="var(--color-info)"
+                formatValue={formatNumber}
+              />
             </SimpleGrid>
           );
         }}

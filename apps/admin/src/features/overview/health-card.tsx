@@ -10,7 +10,15 @@ import { QueryView } from '../../ui/states.tsx';
 import { StatusBadge, type StatusStyle } from '../../ui/status-badge.tsx';
 import { formatQueueCount, useQueues } from './queues.ts';
 
-function HealthRow({ title, status, children }: { title: string; status: StatusStyle; children: ReactNode }): ReactNode {
+function HealthRow({
+  title,
+  status,
+  children,
+}: {
+  title: string;
+  status: StatusStyle;
+  children: ReactNode;
+}): ReactNode {
   return (
     <CardRow align="flex-start" wrap="wrap">
       <Text fw={600} w={200}>
@@ -26,14 +34,17 @@ function HealthRow({ title, status, children }: { title: string; status: StatusS
 
 function getLedgerStatus(ledger: SystemHealth['ledger']): StatusStyle {
   if (!ledger) return { label: 'Not checked yet', tone: 'neutral' };
-  if (ledger.mismatchCount > 0) return { label: formatCount(ledger.mismatchCount, 'mismatch', 'mismatches'), tone: 'danger' };
+  if (ledger.mismatchCount > 0)
+    return { label: formatCount(ledger.mismatchCount, 'mismatch', 'mismatches'), tone: 'danger' };
   return ledger.isOverdue ? { label: 'Check overdue', tone: 'accent' } : { label: 'Balanced', tone: 'brand' };
 }
 
 function LedgerRow({ ledger }: Pick<SystemHealth, 'ledger'>): ReactNode {
   return (
     <HealthRow title="Ledger" status={getLedgerStatus(ledger)}>
-      {ledger ? `Money and points were last checked on ${formatDateTime(ledger.verifiedAt)}.` : 'Money and points are checked every night.'}
+      {ledger
+        ? `Money and points were last checked on ${formatDateTime(ledger.verifiedAt)}.`
+        : 'Money and points are checked every night.'}
       {ledger && ledger.mismatchCount > 0 && (
         <Code block mt="xs" style={{ whiteSpace: 'pre-wrap' }}>
           {ledger.mismatches.join('\n')}
@@ -75,7 +86,10 @@ function StaleTransactionsRow(): ReactNode {
     );
   }
   return (
-    <HealthRow title="Pending transactions" status={{ label: `${formatQueueCount(queue.count)} stuck`, tone: 'danger' }}>
+    <HealthRow
+      title="Pending transactions"
+      status={{ label: `${formatQueueCount(queue.count)} stuck`, tone: 'danger' }}
+    >
       The oldest has waited {formatAge(queue.oldestAt)} for the payment backend.{' '}
       <Anchor component={Link} to="/transactions?status=stale" underline="always">
         See stuck transactions

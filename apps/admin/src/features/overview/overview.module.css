@@ -11,4 +11,3 @@
     border-color: var(--color-brand);
   }
 }
-

@@ -1,6 +1,16 @@
 import type { Queue, QueueName } from '@halal/contracts/admin-overview';
 import { Group, SimpleGrid, Skeleton, Text } from '@mantine/core';
-import { BadgeAlert, BanknoteX, ClipboardCheck, FileDiff, Flag, Landmark, MapPinPlus, MessageSquareText, type LucideIcon } from 'lucide-react';
+import {
+  BadgeAlert,
+  BanknoteX,
+  ClipboardCheck,
+  FileDiff,
+  Flag,
+  Landmark,
+  MapPinPlus,
+  MessageSquareText,
+  type LucideIcon,
+} from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { formatAge } from '../../ui/format.ts';
@@ -30,8 +40,22 @@ const TILES: Tile[] = [
   { name: 'feedback', label: 'Feedback', to: '/feedback', icon: MessageSquareText, tone: 'brand' },
   { name: 'payoutsDue', label: 'Payouts due', to: '/settlements', icon: Landmark, tone: 'info' },
   { name: 'failedPayouts', label: 'Failed payouts', to: '/settlements?status=failed', icon: BanknoteX, tone: 'danger' },
-  { name: 'expiringCertificates', label: 'Expiring certificates', to: '/businesses?view=expiring', icon: BadgeAlert, tone: 'accent', caption: 'Within 30 days' },
-  { name: 'flaggedListings', label: 'Flagged listings', to: '/businesses?view=flagged', icon: Flag, tone: 'accent', caption: 'Questioned by an import' },
+  {
+    name: 'expiringCertificates',
+    label: 'Expiring certificates',
+    to: '/businesses?view=expiring',
+    icon: BadgeAlert,
+    tone: 'accent',
+    caption: 'Within 30 days',
+  },
+  {
+    name: 'flaggedListings',
+    label: 'Flagged listings',
+    to: '/businesses?view=flagged',
+    icon: Flag,
+    tone: 'accent',
+    caption: 'Questioned by an import',
+  },
 ];
 
 function getCaption(tile: Tile, { count, oldestAt }: Queue): string | undefined {

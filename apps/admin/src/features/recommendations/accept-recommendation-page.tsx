@@ -1,4 +1,9 @@
-import { acceptRecommendation, acceptRecommendationBodySchema, getAdminRecommendation, type AdminRecommendationDetail } from '@halal/contracts/admin-recommendations';
+import {
+  acceptRecommendation,
+  acceptRecommendationBodySchema,
+  getAdminRecommendation,
+  type AdminRecommendationDetail,
+} from '@halal/contracts/admin-recommendations';
 import { RECOMMENDATION_POINTS } from '@halal/domain/points';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image, Stack } from '@mantine/core';
@@ -31,7 +36,11 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
   });
 
   return (
-    <Page title="Accept recommendation" description={`The business is listed as below, and the member earns ${RECOMMENDATION_POINTS} points.`} parent={{ label: name, to: recommendationPath }}>
+    <Page
+      title="Accept recommendation"
+      description={`The business is listed as below, and the member earns ${RECOMMENDATION_POINTS} points.`}
+      parent={{ label: name, to: recommendationPath }}
+    >
       <PageForm
         form={form}
         submitLabel="Accept and list"
@@ -50,7 +59,10 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
           }
           side={
             <>
-              <Card title="Halal" description={halalClaim === 'certified' ? 'The member says that it is certified.' : undefined}>
+              <Card
+                title="Halal"
+                description={halalClaim === 'certified' ? 'The member says that it is certified.' : undefined}
+              >
                 <Stack>
                   <HalalStatusFields />
                   <CheckboxField control={form.control} name="isMuslimOwned" label="The business is Muslim-owned" />

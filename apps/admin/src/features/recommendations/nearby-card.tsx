@@ -23,7 +23,12 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
   }
 
   return (
-    <Card title="Listings nearby" description="The green dot is the recommended position" actions={<MapLink {...recommendation} />} isFlush>
+    <Card
+      title="Listings nearby"
+      description="The green dot is the recommended position"
+      actions={<MapLink {...recommendation} />}
+      isFlush
+    >
       <PositionPlot recommendation={recommendation} />
       {nearbyBusinesses.length === 0 && <CardRow c="dimmed">There is no listing within 300 m.</CardRow>}
       {nearbyBusinesses.map((business, index) => (
@@ -41,7 +46,13 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
           </Box>
           {business.isSimilar && <Badge color="accent">Similar name</Badge>}
           {!decidedAt && (
-            <Button variant="default" size="xs" flex="none" aria-label={`Same place as ${business.name}`} onClick={() => confirmDuplicate(business)}>
+            <Button
+              variant="default"
+              size="xs"
+              flex="none"
+              aria-label={`Same place as ${business.name}`}
+              onClick={() => confirmDuplicate(business)}
+            >
               Same place
             </Button>
           )}
@@ -49,7 +60,11 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
       ))}
       {!decidedAt && (
         <CardRow grow>
-          <BusinessPicker label="Duplicate of another listing? Search by name" excludedIds={[]} onPick={confirmDuplicate} />
+          <BusinessPicker
+            label="Duplicate of another listing? Search by name"
+            excludedIds={[]}
+            onPick={confirmDuplicate}
+          />
         </CardRow>
       )}
     </Card>

@@ -10,14 +10,34 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
   const markers = recommendation.nearbyBusinesses.map(({ id, lat, lng, distanceMeters, isSimilar }, index) => {
     const eastward = Math.sin(toRadians(lng - recommendation.lng)) * Math.cos(toRadians(lat));
     const bearing = Math.atan2(eastward, toRadians(lat - recommendation.lat));
-    return { id, isSimilar, number: index + 1, x: distanceMeters * Math.sin(bearing), y: -distanceMeters * Math.cos(bearing) };
+    return {
+      id,
+      isSimilar,
+      number: index + 1,
+      x: distanceMeters * Math.sin(bearing),
+      y: -distanceMeters * Math.cos(bearing),
+    };
   });
 
   return (
-    <svg role="img" aria-label="Listings within 300 m of the recommended position" viewBox="-560 -340 1120 680" display="block" fontSize={22} textAnchor="middle" dominantBaseline="central">
+    <svg
+      role="img"
+      aria-label="Listings within 300 m of the recommended position"
+      viewBox="-560 -340 1120 680"
+      display="block"
+      fontSize={22}
+      textAnchor="middle"
+      dominantBaseline="central"
+    >
       {RING_RADII_METERS.map((radius) => (
         <g key={radius}>
-          <circle r={radius} fill="var(--color-brand)" fillOpacity={0.05} stroke="var(--color-border)" strokeWidth={2} />
+          <circle
+            r={radius}
+            fill="var(--color-brand)"
+            fillOpacity={0.05}
+            stroke="var(--color-border)"
+            strokeWidth={2}
+          />
           <text y={radius - 20} fill="var(--color-neutral)">
             {radius} m
           </text>
@@ -28,7 +48,12 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
       </text>
       {markers.toReversed().map(({ id, x, y, number, isSimilar }) => (
         <g key={id} transform={`translate(${x} ${y})`}>
-          <circle r={MARKER_RADIUS} fill={isSimilar ? 'var(--color-accent)' : 'var(--color-neutral)'} stroke="var(--color-surface)" strokeWidth={3} />
+          <circle
+            r={MARKER_RADIUS}
+            fill={isSimilar ? 'var(--color-accent)' : 'var(--color-neutral)'}
+            stroke="var(--color-surface)"
+            strokeWidth={3}
+          />
           <text fill="var(--color-on-fill)" fontWeight={700}>
             {number}
           </text>

@@ -1,4 +1,9 @@
-import { getAdminRecommendation, rejectRecommendation, rejectRecommendationBodySchema, type AdminRecommendationDetail } from '@halal/contracts/admin-recommendations';
+import {
+  getAdminRecommendation,
+  rejectRecommendation,
+  rejectRecommendationBodySchema,
+  type AdminRecommendationDetail,
+} from '@halal/contracts/admin-recommendations';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Anchor, Button, Image } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -24,8 +29,20 @@ interface RecommendationProps {
 function RejectionForm({ id }: { id: string }): ReactNode {
   const form = useForm({ resolver: zodResolver(rejectRecommendationBodySchema), defaultValues: { note: '' } });
   return (
-    <DialogForm form={form} confirmLabel="Reject" isDestructive successMessage="The recommendation was rejected." action={(client, body) => rejectRecommendation(client, id, body)}>
-      <TextField control={form.control} name="note" label="Note to the member (optional)" type="multiline" hasInitialFocus />
+    <DialogForm
+      form={form}
+      confirmLabel="Reject"
+      isDestructive
+      successMessage="The recommendation was rejected."
+      action={(client, body) => rejectRecommendation(client, id, body)}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note to the member (optional)"
+        type="multiline"
+        hasInitialFocus
+      />
     </DialogForm>
   );
 }
@@ -34,7 +51,9 @@ function OutcomeAlert({ recommendation }: RecommendationProps): ReactNode {
   const { status, decidedAt, decisionNote, business } = recommendation;
   if (status === 'pending') return null;
   const { label, tone } = RECOMMENDATION_STATUS_STYLES[status];
-  const title = decidedAt ? `${label} · ${formatDateTime(decidedAt)}` : 'Marked as a duplicate automatically. You can still accept it.';
+  const title = decidedAt
+    ? `${label} · ${formatDateTime(decidedAt)}`
+    : 'Marked as a duplicate automatically. You can still accept it.';
   return (
     <Alert role="note" color={tone} radius="lg" title={title}>
       {decisionNote}
@@ -74,7 +93,11 @@ function RecommendationView({ recommendation }: RecommendationProps): ReactNode 
       actions={
         !decidedAt && (
           <>
-            <Button variant="default" c="danger" onClick={() => openFormDialog('Reject this recommendation?', <RejectionForm id={id} />)}>
+            <Button
+              variant="default"
+              c="danger"
+              onClick={() => openFormDialog('Reject this recommendation?', <RejectionForm id={id} />)}
+            >
               Reject
             </Button>
             <Button component={Link} to="accept">
@@ -85,12 +108,18 @@ function RecommendationView({ recommendation }: RecommendationProps): ReactNode 
       }
     >
       <OutcomeAlert recommendation={recommendation} />
-      <Columns isEven main={<DetailsCard recommendation={recommendation} />} side={<NearbyCard recommendation={recommendation} />} />
+      <Columns
+        isEven
+        main={<DetailsCard recommendation={recommendation} />}
+        side={<NearbyCard recommendation={recommendation} />}
+      />
     </Page>
   );
 }
 
 export function RecommendationPage(): ReactNode {
   const query = useRouteRecord('recommendation', getAdminRecommendation);
-  return <QueryView query={query}>{(recommendation) => <RecommendationView recommendation={recommendation} />}</QueryView>;
+  return (
+    <QueryView query={query}>{(recommendation) => <RecommendationView recommendation={recommendation} />}</QueryView>
+  );
 }

@@ -28,7 +28,9 @@ const COLUMNS: Column<AdminRecommendation>[] = [
 
 export function RecommendationsPage(): ReactNode {
   const { filters, setFilters } = useUrlFilters(filtersSchema);
-  const list = usePagedQuery(['recommendations', filters], (client, cursor) => listAdminRecommendations(client, { ...filters, cursor }));
+  const list = usePagedQuery(['recommendations', filters], (client, cursor) =>
+    listAdminRecommendations(client, { ...filters, cursor }),
+  );
   return (
     <Page title="Recommendations" description="Places that members would like to see in the directory.">
       <PagedTable
@@ -36,8 +38,21 @@ export function RecommendationsPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowLink={({ id }) => `/recommendations/${id}`}
-        emptyState={<EmptyState icon={MapPinPlus} title={`No ${filters.status} recommendations`} description="They arrive here when members send them from the app." />}
-        toolbar={<SegmentFilter label="Status" options={RECOMMENDATION_STATUS_STYLES} value={filters.status} onChange={(status) => setFilters({ status })} />}
+        emptyState={
+          <EmptyState
+            icon={MapPinPlus}
+            title={`No ${filters.status} recommendations`}
+            description="They arrive here when members send them from the app."
+          />
+        }
+        toolbar={
+          <SegmentFilter
+            label="Status"
+            options={RECOMMENDATION_STATUS_STYLES}
+            value={filters.status}
+            onChange={(status) => setFilters({ status })}
+          />
+        }
       />
     </Page>
   );

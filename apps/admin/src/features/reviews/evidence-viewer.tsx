@@ -23,7 +23,8 @@ function isPdf(path: string): boolean {
 
 function DocumentContent({ path, label, content }: EvidenceDocument & { content: Blob }): ReactNode {
   const attachContent = useCallback(
-    (element: HTMLImageElement | HTMLIFrameElement) => {
+    (element: HTMLImageElement | HTMLIFrameElement | null) => {
+      if (!element) return undefined;
       const url = URL.createObjectURL(content);
       element.src = url;
       return () => URL.revokeObjectURL(url);
@@ -33,11 +34,33 @@ function DocumentContent({ path, label, content }: EvidenceDocument & { content:
   return (
     <>
       {isPdf(path) ? (
-        <Box component="iframe" ref={attachContent} title={label} w="100%" h={VIEWER_HEIGHT} bd={0} bdrs="md" display="block" />
+        <Box
+          component="iframe"
+          ref={attachContent}
+          title={label}
+          w="100%"
+          h={VIEWER_HEIGHT}
+          bd={0}
+          bdrs="md"
+          display="block"
+        />
       ) : (
-        <Image ref={attachContent} alt={label} fit="contain" mah={VIEWER_HEIGHT} radius="md" bg="var(--color-neutral-soft)" />
+        <Image
+          ref={attachContent}
+          alt={label}
+          fit="contain"
+          mah={VIEWER_HEIGHT}
+          radius="md"
+          bg="var(--color-neutral-soft)"
+        />
       )}
-      <Button variant="subtle" size="xs" mt="xs" leftSection={<Download size={14} />} onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}>
+      <Button
+        variant="subtle"
+        size="xs"
+        mt="xs"
+        leftSection={<Download size={14} />}
+        onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}
+      >
         Download
       </Button>
     </>
@@ -67,7 +90,12 @@ export function EvidenceViewer({ documents }: { documents: EvidenceDocument[] })
         <Tabs defaultValue="0" keepMounted={false}>
           <Tabs.List mb="sm" aria-label="Documents">
             {documents.map(({ path, label }, index) => (
-              <Tabs.Tab key={label} value={String(index)} fw={600} leftSection={isPdf(path) ? <FileText size={16} /> : <ImageIcon size={16} />}>
+              <Tabs.Tab
+                key={label}
+                value={String(index)}
+                fw={600}
+                leftSection={isPdf(path) ? <FileText size={16} /> : <ImageIcon size={16} />}
+              >
                 {label}
               </Tabs.Tab>
             ))}

@@ -1,5 +1,11 @@
 import type { ApiClient } from '@halal/contracts/client';
-import { halalDecisionSchema, isAwaitingDecision, rejectionBodySchema, type HalalDecision, type RejectionBody } from '@halal/contracts/reviews';
+import {
+  halalDecisionSchema,
+  isAwaitingDecision,
+  rejectionBodySchema,
+  type HalalDecision,
+  type RejectionBody,
+} from '@halal/contracts/reviews';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Anchor, Button } from '@mantine/core';
 import type { ReactNode } from 'react';
@@ -22,15 +28,25 @@ interface HalalDecisionFormProps {
 
 /** Starts from the owner's claim, which is never `certified`: the administrator has to choose that. */
 export function HalalDecisionForm({ claim, description, successMessage, approve }: HalalDecisionFormProps): ReactNode {
-  const { halalStatus, certifier = null, certificateNumber = null, certificateExpiresOn = null } = claim;
+  const { halalStatus = 'declared', certifier = null, certificateNumber = null, certificateExpiresOn = null } = claim;
   const form = useForm({
     resolver: zodResolver(halalDecisionSchema),
     defaultValues: { halalStatus, certifier, certificateNumber, certificateExpiresOn },
   });
   return (
-    <DialogForm form={form} description={description} confirmLabel="Approve" successMessage={successMessage} action={approve}>
+    <DialogForm
+      form={form}
+      description={description}
+      confirmLabel="Approve"
+      successMessage={successMessage}
+      action={approve}
+    >
       <HalalStatusFields />
-      {certifier && <Alert color="info" py="sm">The owner names a certificate from {certifier}. Choose “Halal certified” only if the evidence shows it.</Alert>}
+      {certifier && (
+        <Alert color="info" py="sm">
+          The owner names a certificate from {certifier}. Choose “Halal certified” only if the evidence shows it.
+        </Alert>
+      )}
     </DialogForm>
   );
 }
@@ -47,8 +63,21 @@ interface ReviewActionsProps {
 function RejectionForm({ item, noun, reject }: ReviewActionsProps): ReactNode {
   const form = useForm({ resolver: zodResolver(rejectionBodySchema), defaultValues: { note: '' } });
   return (
-    <DialogForm form={form} confirmLabel="Reject" isDestructive successMessage={`The ${noun} was rejected.`} action={(client, body) => reject(client, item.id, body)}>
-      <TextField control={form.control} name="note" label="Note to the owner" type="multiline" description="Say what to fix. They can then send it again." hasInitialFocus />
+    <DialogForm
+      form={form}
+      confirmLabel="Reject"
+      isDestructive
+      successMessage={`The ${noun} was rejected.`}
+      action={(client, body) => reject(client, item.id, body)}
+    >
+      <TextField
+        control={form.control}
+        name="note"
+        label="Note to the owner"
+        type="multiline"
+        description="Say what to fix. They can then send it again."
+        hasInitialFocus
+      />
     </DialogForm>
   );
 }
@@ -60,11 +89,19 @@ export function ReviewActions(props: ReviewActionsProps): ReactNode {
   return (
     <>
       {item.status === 'submitted' && (
-        <Button variant="default" loading={runner.isRunning} onClick={() => runner.run((client) => startReview(client, item.id), 'Review started.')}>
+        <Button
+          variant="default"
+          loading={runner.isRunning}
+          onClick={() => runner.run((client) => startReview(client, item.id), 'Review started.')}
+        >
           Start review
         </Button>
       )}
-      <Button variant="default" c="danger" onClick={() => openFormDialog(`Reject this ${noun}?`, <RejectionForm {...props} />)}>
+      <Button
+        variant="default"
+        c="danger"
+        onClick={() => openFormDialog(`Reject this ${noun}?`, <RejectionForm {...props} />)}
+      >
         Reject
       </Button>
       <Button onClick={onApprove}>Approve</Button>
@@ -76,7 +113,12 @@ export function DecisionAlert({ item }: { item: ReviewItem }): ReactNode {
   if (isAwaitingDecision(item.status)) return null;
   const { label, tone } = REVIEW_STATUS_STYLES[item.status];
   return (
-    <Alert role="note" color={tone} radius="lg" title={item.decidedAt ? `${label} on ${formatDateTime(item.decidedAt)}` : label}>
+    <Alert
+      role="note"
+      color={tone}
+      radius="lg"
+      title={item.decidedAt ? `${label} on ${formatDateTime(item.decidedAt)}` : label}
+    >
       {item.reviewerNote}
       {item.status === 'approved' && (
         <Anchor component={Link} to={`/businesses/${item.businessId}`}>

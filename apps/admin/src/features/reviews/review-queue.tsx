@@ -14,7 +14,10 @@ import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge, type StatusStyle } from '../../ui/status-badge.tsx';
 
 /** What applications and listing changes have in common. */
-export type ReviewItem = Pick<ListingChange, 'id' | 'businessId' | 'status' | 'submittedAt' | 'decidedAt' | 'reviewerNote'>;
+export type ReviewItem = Pick<
+  ListingChange,
+  'id' | 'businessId' | 'status' | 'submittedAt' | 'decidedAt' | 'reviewerNote'
+>;
 
 export const REVIEW_STATUS_STYLES: Record<ReviewItem['status'], StatusStyle> = {
   submitted: { label: 'New', tone: 'accent' },
@@ -31,7 +34,8 @@ const STATUS_COLUMNS: Column<ReviewItem>[] = [
   {
     header: 'Submitted',
     kind: 'compact',
-    render: ({ status, submittedAt }) => (isAwaitingDecision(status) ? `${formatAge(submittedAt)} ago` : formatDateTime(submittedAt)),
+    render: ({ status, submittedAt }) =>
+      isAwaitingDecision(status) ? `${formatAge(submittedAt)} ago` : formatDateTime(submittedAt),
   },
   { header: 'Status', render: ({ status }) => <StatusBadge {...REVIEW_STATUS_STYLES[status]} /> },
 ];
@@ -49,7 +53,14 @@ interface ReviewQueueProps<Item> {
   listItems: (client: ApiClient, query: ReviewQuery) => Promise<Page<Item>>;
 }
 
-export function ReviewQueue<Item extends ReviewItem>({ label, basePath, icon, emptyDescription, columns, listItems }: ReviewQueueProps<Item>): ReactNode {
+export function ReviewQueue<Item extends ReviewItem>({
+  label,
+  basePath,
+  icon,
+  emptyDescription,
+  columns,
+  listItems,
+}: ReviewQueueProps<Item>): ReactNode {
   const { filters, setFilters } = useUrlFilters(filtersSchema);
   const list = usePagedQuery([basePath, filters], (client, cursor) => listItems(client, { ...filters, cursor }));
   return (
@@ -58,8 +69,21 @@ export function ReviewQueue<Item extends ReviewItem>({ label, basePath, icon, em
       list={list}
       columns={[...columns, ...STATUS_COLUMNS]}
       getRowLink={({ id }) => `${basePath}/${id}`}
-      emptyState={<EmptyState icon={icon} title={filters.status === 'open' ? 'Nothing to review' : `Nothing ${filters.status} yet`} description={emptyDescription} />}
-      toolbar={<SegmentFilter label="Status" options={FILTER_LABELS} value={filters.status} onChange={(status) => setFilters({ status })} />}
+      emptyState={
+        <EmptyState
+          icon={icon}
+          title={filters.status === 'open' ? 'Nothing to review' : `Nothing ${filters.status} yet`}
+          description={emptyDescription}
+        />
+      }
+      toolbar={
+        <SegmentFilter
+          label="Status"
+          options={FILTER_LABELS}
+          value={filters.status}
+          onChange={(status) => setFilters({ status })}
+        />
+      }
     />
   );
 }

@@ -1,4 +1,10 @@
-import { getFeeRate, listFeeRateChanges, setFeeRate, setFeeRateBodySchema, type FeeRateChange } from '@halal/contracts/admin-settlements';
+import {
+  getFeeRate,
+  listFeeRateChanges,
+  setFeeRate,
+  setFeeRateBodySchema,
+  type FeeRateChange,
+} from '@halal/contracts/admin-settlements';
 import { DEFAULT_FEE_BASIS_POINTS, formatFeeRate } from '@halal/domain/settlements';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Skeleton, Text } from '@mantine/core';
@@ -37,7 +43,13 @@ const COLUMNS: Column<FeeRateChange>[] = [
 function FeeForm(): ReactNode {
   const form = useForm({ resolver: zodResolver(feeFormSchema), defaultValues: { basisPoints: '' } });
   return (
-    <DialogForm form={form} description="It applies to every business, for payments from now on. Earlier payments keep their fee." confirmLabel="Change fee" successMessage="Fee changed." action={setFeeRate}>
+    <DialogForm
+      form={form}
+      description="It applies to every business, for payments from now on. Earlier payments keep their fee."
+      confirmLabel="Change fee"
+      successMessage="Fee changed."
+      action={setFeeRate}
+    >
       <TextField control={form.control} name="basisPoints" label="New fee (%)" inputMode="decimal" hasInitialFocus />
     </DialogForm>
   );
@@ -47,11 +59,19 @@ export function FeePage(): ReactNode {
   const rateQuery = useQuery(['fee-rate'], getFeeRate);
   const list = usePagedQuery(['fee-rate-changes'], (client, cursor) => listFeeRateChanges(client, { cursor }));
   return (
-    <Page title="Fee" description="The share of each payment that the service keeps." actions={<Button onClick={() => openFormDialog('Change the fee', <FeeForm />)}>Change fee</Button>}>
+    <Page
+      title="Fee"
+      description="The share of each payment that the service keeps."
+      actions={<Button onClick={() => openFormDialog('Change the fee', <FeeForm />)}>Change fee</Button>}
+    >
       <QueryView query={rateQuery} skeleton={<Skeleton h={114} radius={22} />}>
         {({ basisPoints }) => (
           <StarPattern p="lg" bdrs={22}>
-            <Figure label="Current fee" value={formatFeeRate(basisPoints)} caption="Returned when a payment is refunded. Donations carry no fee." />
+            <Figure
+              label="Current fee"
+              value={formatFeeRate(basisPoints)}
+              caption="Returned when a payment is refunded. Donations carry no fee."
+            />
           </StarPattern>
         )}
       </QueryView>
@@ -61,7 +81,13 @@ export function FeePage(): ReactNode {
         list={list}
         columns={COLUMNS}
         isDense
-        emptyState={<EmptyState icon={Percent} title="No changes yet" description={`The fee has been ${formatFeeRate(DEFAULT_FEE_BASIS_POINTS)} from the start.`} />}
+        emptyState={
+          <EmptyState
+            icon={Percent}
+            title="No changes yet"
+            description={`The fee has been ${formatFeeRate(DEFAULT_FEE_BASIS_POINTS)} from the start.`}
+          />
+        }
       />
     </Page>
   );

@@ -26,7 +26,14 @@ export function PayoutDetailsCard({ maskedAccount, reveal }: PayoutDetailsCardPr
     <Card
       title="Payout account"
       actions={
-        <Button variant="default" size="xs" flex="none" leftSection={details ? <EyeOff size={14} /> : <Eye size={14} />} loading={runner.isRunning} onClick={toggleDetails}>
+        <Button
+          variant="default"
+          size="xs"
+          flex="none"
+          leftSection={details ? <EyeOff size={14} /> : <Eye size={14} />}
+          loading={runner.isRunning}
+          onClick={toggleDetails}
+        >
           {details ? 'Hide details' : 'Show details'}
         </Button>
       }

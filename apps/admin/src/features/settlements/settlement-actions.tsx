@@ -1,4 +1,12 @@
-import { markFailedBodySchema, markPaidBodySchema, markSettlementFailed, markSettlementPaid, retrySettlement, writeOffSettlement, type AdminSettlement } from '@halal/contracts/admin-settlements';
+import {
+  markFailedBodySchema,
+  markPaidBodySchema,
+  markSettlementFailed,
+  markSettlementPaid,
+  retrySettlement,
+  writeOffSettlement,
+  type AdminSettlement,
+} from '@halal/contracts/admin-settlements';
 import { formatMoney } from '@halal/domain/money';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Button, Group } from '@mantine/core';
@@ -41,7 +49,13 @@ function MarkFailedForm({ settlement }: SettlementProps): ReactNode {
       successMessage="Marked as failed."
       action={(client, body) => markSettlementFailed(client, settlement.id, body)}
     >
-      <TextField control={form.control} name="reason" label="Reason" description="The owner reads this." hasInitialFocus />
+      <TextField
+        control={form.control}
+        name="reason"
+        label="Reason"
+        description="The owner reads this."
+        hasInitialFocus
+      />
     </DialogForm>
   );
 }
@@ -67,16 +81,27 @@ function confirmWriteOff({ id, netMinor, currency, businessName }: AdminSettleme
   });
 }
 
-export function SettlementActions({ settlement, isInTable = false }: SettlementProps & { isInTable?: boolean }): ReactNode {
+export function SettlementActions({
+  settlement,
+  isInTable = false,
+}: SettlementProps & { isInTable?: boolean }): ReactNode {
   const buttonProps = { variant: 'default', size: isInTable ? 'xs' : 'sm', flex: 'none' };
   return (
     <Group gap="xs" justify="flex-end" wrap="nowrap">
       {settlement.status === 'processing' && (
         <>
-          <Button {...buttonProps} c="danger" onClick={() => openFormDialog('Mark as failed?', <MarkFailedForm settlement={settlement} />)}>
+          <Button
+            {...buttonProps}
+            c="danger"
+            onClick={() => openFormDialog('Mark as failed?', <MarkFailedForm settlement={settlement} />)}
+          >
             Mark failed
           </Button>
-          <Button {...buttonProps} variant={isInTable ? 'light' : 'filled'} onClick={() => openFormDialog('Mark as paid?', <MarkPaidForm settlement={settlement} />)}>
+          <Button
+            {...buttonProps}
+            variant={isInTable ? 'light' : 'filled'}
+            onClick={() => openFormDialog('Mark as paid?', <MarkPaidForm settlement={settlement} />)}
+          >
             Mark paid
           </Button>
         </>

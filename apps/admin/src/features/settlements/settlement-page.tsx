@@ -1,4 +1,9 @@
-import { getAdminSettlement, listAdminSettlementLines, revealSettlementPayoutDetails, type AdminSettlement } from '@halal/contracts/admin-settlements';
+import {
+  getAdminSettlement,
+  listAdminSettlementLines,
+  revealSettlementPayoutDetails,
+  type AdminSettlement,
+} from '@halal/contracts/admin-settlements';
 import type { SettlementLine } from '@halal/contracts/settlements';
 import { formatMoney } from '@halal/domain/money';
 import { formatFeeRate, formatPeriod } from '@halal/domain/settlements';
@@ -25,11 +30,18 @@ interface SettlementProps {
 }
 
 function LinesTable({ settlement: { id, currency } }: SettlementProps): ReactNode {
-  const list = usePagedQuery(['settlement-lines', id], (client, cursor) => listAdminSettlementLines(client, id, { cursor }));
+  const list = usePagedQuery(['settlement-lines', id], (client, cursor) =>
+    listAdminSettlementLines(client, id, { cursor }),
+  );
   const columns: Column<SettlementLine>[] = [
     {
       header: 'Transaction',
-      render: (line) => <TitleCell title={`${line.kind === 'refund' ? 'Refund' : 'Payment'} ${line.confirmationCode}`} caption={formatDateTime(line.createdAt)} />,
+      render: (line) => (
+        <TitleCell
+          title={`${line.kind === 'refund' ? 'Refund' : 'Payment'} ${line.confirmationCode}`}
+          caption={formatDateTime(line.createdAt)}
+        />
+      ),
     },
     { header: 'Gross', kind: 'numeric', render: (line) => formatMoney(line.grossMinor, currency) },
     { header: 'Rate', kind: 'numeric', render: (line) => formatFeeRate(line.feeBasisPoints) },
@@ -43,7 +55,13 @@ function LinesTable({ settlement: { id, currency } }: SettlementProps): ReactNod
       list={list}
       columns={columns}
       getRowLink={({ transactionId }) => `/transactions?search=${transactionId}&open=${transactionId}`}
-      emptyState={<EmptyState icon={ReceiptText} title="No transactions" description="Nothing was paid or refunded in this period." />}
+      emptyState={
+        <EmptyState
+          icon={ReceiptText}
+          title="No transactions"
+          description="Nothing was paid or refunded in this period."
+        />
+      }
     />
   );
 }
@@ -83,7 +101,11 @@ function SettlementView({ settlement }: SettlementProps): ReactNode {
       <StarPattern p="lg" bdrs={22}>
         <Group gap={64} align="flex-start" style={{ rowGap: 16 }}>
           <Figure label="Net" value={formatMoney(settlement.netMinor, currency)} caption="Gross minus the fee" />
-          <Figure label="Gross" value={formatMoney(settlement.grossMinor, currency)} caption={`${formatCount(paymentCount, 'payment')}, ${formatCount(refundCount, 'refund')}`} />
+          <Figure
+            label="Gross"
+            value={formatMoney(settlement.grossMinor, currency)}
+            caption={`${formatCount(paymentCount, 'payment')}, ${formatCount(refundCount, 'refund')}`}
+          />
           <Figure label="Fee" value={formatMoney(settlement.feeMinor, currency)} />
         </Group>
       </StarPattern>
@@ -92,7 +114,9 @@ function SettlementView({ settlement }: SettlementProps): ReactNode {
         side={
           <>
             <PayoutCard settlement={settlement} />
-            {settlement.hasPayoutDetails && <PayoutDetailsCard reveal={(client) => revealSettlementPayoutDetails(client, id)} />}
+            {settlement.hasPayoutDetails && (
+              <PayoutDetailsCard reveal={(client) => revealSettlementPayoutDetails(client, id)} />
+            )}
           </>
         }
       />
@@ -102,5 +126,9 @@ function SettlementView({ settlement }: SettlementProps): ReactNode {
 
 export function SettlementPage(): ReactNode {
   const query = useRouteRecord('settlement', getAdminSettlement);
-  return <QueryView query={query}>{(settlement) => <SettlementView key={settlement.id} settlement={settlement} />}</QueryView>;
+  return (
+    <QueryView query={query}>
+      {(settlement) => <SettlementView key={settlement.id} settlement={settlement} />}
+    </QueryView>
+  );
 }

@@ -1,4 +1,11 @@
-import { exportPayoutsDue, getPayoutSummary, listAdminSettlements, settlementFilterSchema, type AdminSettlement, type PayoutSummary } from '@halal/contracts/admin-settlements';
+import {
+  exportPayoutsDue,
+  getPayoutSummary,
+  listAdminSettlements,
+  settlementFilterSchema,
+  type AdminSettlement,
+  type PayoutSummary,
+} from '@halal/contracts/admin-settlements';
 import { idSchema } from '@halal/contracts/common';
 import { formatMoney } from '@halal/domain/money';
 import { formatPeriod } from '@halal/domain/settlements';
@@ -31,10 +38,17 @@ const filtersSchema = z.object({
 });
 
 const COLUMNS: Column<AdminSettlement>[] = [
-  { header: 'Business', render: (settlement) => <TitleCell title={settlement.businessName} caption={formatPeriod(settlement)} /> },
+  {
+    header: 'Business',
+    render: (settlement) => <TitleCell title={settlement.businessName} caption={formatPeriod(settlement)} />,
+  },
   { header: 'Gross', kind: 'numeric', render: ({ grossMinor, currency }) => formatMoney(grossMinor, currency) },
   { header: 'Fee', kind: 'numeric', render: ({ feeMinor, currency }) => formatMoney(feeMinor, currency) },
-  { header: 'Net', kind: 'numeric', render: ({ netMinor, currency }) => <Text fw={700}>{formatMoney(netMinor, currency)}</Text> },
+  {
+    header: 'Net',
+    kind: 'numeric',
+    render: ({ netMinor, currency }) => <Text fw={700}>{formatMoney(netMinor, currency)}</Text>,
+  },
   {
     header: 'Status',
     render: ({ status, exportedAt, hasPayoutDetails }) => (
@@ -45,13 +59,18 @@ const COLUMNS: Column<AdminSettlement>[] = [
       </Group>
     ),
   },
-  { header: 'Actions', kind: 'actions', render: (settlement) => <SettlementActions settlement={settlement} isInTable /> },
+  {
+    header: 'Actions',
+    kind: 'actions',
+    render: (settlement) => <SettlementActions settlement={settlement} isInTable />,
+  },
 ];
 
 function confirmExport({ dueCount }: PayoutSummary): void {
   openConfirmation({
     title: `Export ${formatCount(dueCount, 'payout')}?`,
-    message: "The file holds full bank details, so the export is recorded in the audit log. A payout stays in every export until it is marked paid: don't transfer it twice.",
+    message:
+      "The file holds full bank details, so the export is recorded in the audit log. A payout stays in every export until it is marked paid: don't transfer it twice.",
     confirmLabel: 'Download CSV',
     action: async (client) => {
       const content = new Blob([await exportPayoutsDue(client)], { type: 'text/csv' });
@@ -64,8 +83,16 @@ function SummaryHero({ dueCount, dueMinor, failedCount, failedMinor, currency }:
   return (
     <StarPattern p="lg" bdrs={22}>
       <Group gap={64}>
-        <Figure label="Due to businesses" value={formatMoney(dueMinor, currency)} caption={formatCount(dueCount, 'payout')} />
-        <Figure label="Failed transfers" value={formatMoney(failedMinor, currency)} caption={formatCount(failedCount, 'payout')} />
+        <Figure
+          label="Due to businesses"
+          value={formatMoney(dueMinor, currency)}
+          caption={formatCount(dueCount, 'payout')}
+        />
+        <Figure
+          label="Failed transfers"
+          value={formatMoney(failedMinor, currency)}
+          caption={formatCount(failedCount, 'payout')}
+        />
       </Group>
     </StarPattern>
   );
@@ -76,14 +103,20 @@ export function SettlementsPage(): ReactNode {
   const { status, businessId } = filters;
   const summaryQuery = useQuery(['payout-summary'], getPayoutSummary);
   const summary = summaryQuery.data;
-  const list = usePagedQuery(['settlements', filters], (client, cursor) => listAdminSettlements(client, { status: status === 'all' ? undefined : status, businessId, cursor }));
+  const list = usePagedQuery(['settlements', filters], (client, cursor) =>
+    listAdminSettlements(client, { status: status === 'all' ? undefined : status, businessId, cursor }),
+  );
 
   return (
     <Page
       title="Settlements"
       description="Export what is due, transfer it at the bank, then mark each payout."
       actions={
-        <Button leftSection={<Download size={16} />} disabled={!summary?.dueCount} onClick={() => summary && confirmExport(summary)}>
+        <Button
+          leftSection={<Download size={16} />}
+          disabled={!summary?.dueCount}
+          onClick={() => summary && confirmExport(summary)}
+        >
           Export payouts due
         </Button>
       }
@@ -96,10 +129,21 @@ export function SettlementsPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowLink={({ id }) => `/settlements/${id}`}
-        emptyState={<EmptyState icon={Landmark} title={status === 'processing' ? 'No payouts due' : 'No such settlements'} description="A business's week closes on Monday, and its payout is due from then." />}
+        emptyState={
+          <EmptyState
+            icon={Landmark}
+            title={status === 'processing' ? 'No payouts due' : 'No such settlements'}
+            description="A business's week closes on Monday, and its payout is due from then."
+          />
+        }
         toolbar={
           <>
-            <SegmentFilter label="Status" options={FILTER_OPTIONS} value={status} onChange={(value) => setFilters({ status: value })} />
+            <SegmentFilter
+              label="Status"
+              options={FILTER_OPTIONS}
+              value={status}
+              onChange={(value) => setFilters({ status: value })}
+            />
             {businessId && (
               <Button variant="light" rightSection={<X size={14} />} onClick={() => setFilters({ businessId: null })}>
                 One business only

@@ -1,4 +1,9 @@
-import { listAdminTransactions, refundTransaction, requestReconciliation, type AdminTransaction } from '@halal/contracts/admin-transactions';
+import {
+  listAdminTransactions,
+  refundTransaction,
+  requestReconciliation,
+  type AdminTransaction,
+} from '@halal/contracts/admin-transactions';
 import { ApiError, type ApiClient } from '@halal/contracts/client';
 import { formatMoney } from '@halal/domain/money';
 import { Anchor, Button, Code, Group, Stack, Text } from '@mantine/core';
@@ -12,7 +17,14 @@ import { formatDateTime } from '../../ui/format.ts';
 import { StarPattern } from '../../ui/star.tsx';
 import { QueryView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { FAILURE_LABELS, getPayeeName, getTransactionStatusStyle, isRefundPending, REFUND_REASON_LABELS, TRANSACTION_TYPE_LABELS } from './labels.ts';
+import {
+  FAILURE_LABELS,
+  getPayeeName,
+  getTransactionStatusStyle,
+  isRefundPending,
+  REFUND_REASON_LABELS,
+  TRANSACTION_TYPE_LABELS,
+} from './labels.ts';
 
 const REFUND_POLL_INTERVAL_MS = 2000;
 
@@ -64,7 +76,10 @@ function TransactionView({ transaction }: { transaction: AdminTransaction }): Re
         <Fact label="Points earned">{succeededAt && transaction.pointsAwarded}</Fact>
         <Fact label="Started">{formatDateTime(transaction.createdAt)}</Fact>
         <Fact label="Succeeded">{succeededAt && formatDateTime(succeededAt)}</Fact>
-        <Fact label="Refund">{refund && `${REFUND_REASON_LABELS[refund.reason]}\n${formatDateTime(refund.refundedAt ?? refund.requestedAt)}`}</Fact>
+        <Fact label="Refund">
+          {refund &&
+            `${REFUND_REASON_LABELS[refund.reason]}\n${formatDateTime(refund.refundedAt ?? refund.requestedAt)}`}
+        </Fact>
         <Fact label="Transaction id">
           <Code>{id}</Code>
         </Fact>
@@ -77,7 +92,13 @@ function TransactionView({ transaction }: { transaction: AdminTransaction }): Re
           </Button>
         )}
         {(status === 'pending' || isRefundPending(transaction)) && (
-          <Button variant="default" loading={runner.isRunning} onClick={() => runner.run((client) => requestReconciliation(client, id), 'Checked with the payment backend.')}>
+          <Button
+            variant="default"
+            loading={runner.isRunning}
+            onClick={() =>
+              runner.run((client) => requestReconciliation(client, id), 'Checked with the payment backend.')
+            }
+          >
             Check with backend
           </Button>
         )}

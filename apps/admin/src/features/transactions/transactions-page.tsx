@@ -1,4 +1,8 @@
-import { adminTransactionsQuerySchema, listAdminTransactions, type AdminTransaction } from '@halal/contracts/admin-transactions';
+import {
+  adminTransactionsQuerySchema,
+  listAdminTransactions,
+  type AdminTransaction,
+} from '@halal/contracts/admin-transactions';
 import { formatMoney } from '@halal/domain/money';
 import { Text } from '@mantine/core';
 import { ReceiptText } from 'lucide-react';
@@ -12,14 +16,23 @@ import { formatDateTime } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { EmptyState, NoMatches } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { getPayeeName, getTransactionStatusStyle, TRANSACTION_STATUS_STYLES, TRANSACTION_TYPE_LABELS } from './labels.ts';
+import {
+  getPayeeName,
+  getTransactionStatusStyle,
+  TRANSACTION_STATUS_STYLES,
+  TRANSACTION_TYPE_LABELS,
+} from './labels.ts';
 import { TransactionDetails } from './transaction-details.tsx';
 
 const TYPE_FILTER_LABELS = { all: 'All', payment: 'Payments', donation: 'Donations' };
 
 const COLUMNS: Column<AdminTransaction>[] = [
   { header: 'Paid to', render: (transaction) => <TitleCell title={getPayeeName(transaction)} /> },
-  { header: 'Amount', kind: 'numeric', render: ({ amountMinor, currency }) => <Text fw={700}>{formatMoney(amountMinor, currency)}</Text> },
+  {
+    header: 'Amount',
+    kind: 'numeric',
+    render: ({ amountMinor, currency }) => <Text fw={700}>{formatMoney(amountMinor, currency)}</Text>,
+  },
   { header: 'Status', render: (transaction) => <StatusBadge {...getTransactionStatusStyle(transaction)} /> },
   { header: 'Type', render: ({ type }) => TRANSACTION_TYPE_LABELS[type] },
   { header: 'Code', kind: 'compact', render: ({ confirmationCode }) => <Text ff="monospace">{confirmationCode}</Text> },
@@ -40,12 +53,37 @@ export function TransactionsPage(): ReactNode {
         columns={COLUMNS}
         isDense
         getRowLink={({ id }) => getDrawerLink(id)}
-        emptyState={isFiltered ? <NoMatches onClear={clearFilters} /> : <EmptyState icon={ReceiptText} title="No transactions yet" description="They appear here as soon as members pay or donate in the app." />}
+        emptyState={
+          isFiltered ? (
+            <NoMatches onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              icon={ReceiptText}
+              title="No transactions yet"
+              description="They appear here as soon as members pay or donate in the app."
+            />
+          )
+        }
         toolbar={
           <>
-            <SegmentFilter label="Type" options={TYPE_FILTER_LABELS} value={filters.type ?? 'all'} onChange={(type) => setFilters({ type: type === 'all' ? null : type })} />
-            <SearchFilter label="Search by id or confirmation code" value={filters.search} onChange={(search) => setFilters({ search })} />
-            <SelectFilter label="Status" anyLabel="Any status" options={TRANSACTION_STATUS_STYLES} value={filters.status} onChange={(status) => setFilters({ status })} />
+            <SegmentFilter
+              label="Type"
+              options={TYPE_FILTER_LABELS}
+              value={filters.type ?? 'all'}
+              onChange={(type) => setFilters({ type: type === 'all' ? null : type })}
+            />
+            <SearchFilter
+              label="Search by id or confirmation code"
+              value={filters.search}
+              onChange={(search) => setFilters({ search })}
+            />
+            <SelectFilter
+              label="Status"
+              anyLabel="Any status"
+              options={TRANSACTION_STATUS_STYLES}
+              value={filters.status}
+              onChange={(status) => setFilters({ status })}
+            />
           </>
         }
       />

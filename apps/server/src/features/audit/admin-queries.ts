@@ -35,7 +35,10 @@ async function loadSubjectNames(database: Database, subjectIds: string[]): Promi
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
-export async function searchAuditEntries(database: Database, { action, search, cursor }: AuditQuery): Promise<Page<AuditEntry>> {
+export async function searchAuditEntries(
+  database: Database,
+  { action, search, cursor }: AuditQuery,
+): Promise<Page<AuditEntry>> {
   const query = database('audit_entries')
     .leftJoin('users', 'users.id', 'admin_id')
     .select('audit_entries.*', 'users.email as admin_email');
@@ -43,7 +46,10 @@ export async function searchAuditEntries(database: Database, { action, search, c
   if (search) query.where(search.includes('@') ? 'users.email' : 'subject_id', search);
 
   const page = await fetchNewestFirst<AuditEntryRow>(query, 'audit_entries', cursor);
-  const subjectNames = await loadSubjectNames(database, page.items.map((row) => row.subject_id));
+  const subjectNames = await loadSubjectNames(
+    database,
+    page.items.map((row) => row.subject_id),
+  );
   return mapPage(page, (row) => ({
     id: row.id,
     adminEmail: row.admin_email,

@@ -58,7 +58,8 @@ export function selectBusinessView(database: Database, view: BusinessView, now: 
   const query = database('businesses');
   if (view === 'all') return query;
   if (view === 'flagged') return query.whereNotNull('review_reason');
-  if (view === 'reported') return query.whereIn('id', database('feedback').whereNull('resolved_at').select('business_id'));
+  if (view === 'reported')
+    return query.whereIn('id', database('feedback').whereNull('resolved_at').select('business_id'));
 
   // Every time zone's date is within a day of the date in UTC, which gives the index its bounds.
   const utcDate = getLocalDate(now, 'UTC');
@@ -84,13 +85,17 @@ function filterBySearch(query: Knex.QueryBuilder, search: string): Knex.QueryBui
 }
 
 async function fetchByExpiry(query: Knex.QueryBuilder, cursor: string | undefined): Promise<Page<SortKeyRow>> {
-  if (cursor !== undefined) query.whereRaw('(certificate_expires_on, id) > (?, ?)', decodeCursor(expiryKeySchema, cursor));
+  if (cursor !== undefined)
+    query.whereRaw('(certificate_expires_on, id) > (?, ?)', decodeCursor(expiryKeySchema, cursor));
   const rows: SortKeyRow[] = await query.orderBy(['certificate_expires_on', 'id']).limit(PAGE_SIZE + 1);
   return buildPage(rows, (row) => [row.certificate_expires_on, row.id]);
 }
 
 /** Unlike the directory's search, it covers every status. */
-export async function searchAllBusinesses(context: Context, filter: AdminBusinessesQuery): Promise<Page<AdminBusiness>> {
+export async function searchAllBusinesses(
+  context: Context,
+  filter: AdminBusinessesQuery,
+): Promise<Page<AdminBusiness>> {
   const { search, status, view = 'all', cursor } = filter;
   const { database, clock } = context;
 

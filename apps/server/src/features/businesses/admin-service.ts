@@ -80,7 +80,12 @@ export function updateListing(context: Context, adminId: string, id: string, bod
   });
 }
 
-async function changeStatus(transaction: DatabaseTransaction, id: string, from: BusinessStatus, to: BusinessStatus): Promise<BusinessRow> {
+async function changeStatus(
+  transaction: DatabaseTransaction,
+  id: string,
+  from: BusinessStatus,
+  to: BusinessStatus,
+): Promise<BusinessRow> {
   const current = await lockBusiness(transaction, id);
   if (current.status !== from) {
     throw new ConflictError('already_decided', `Business ${id} has status="${current.status}", expected "${from}"`);
@@ -93,7 +98,12 @@ async function changeStatus(transaction: DatabaseTransaction, id: string, from: 
 export function suspendListing(context: Context, adminId: string, id: string, reason: string): Promise<void> {
   return context.database.transaction(async (transaction) => {
     const { name, owner_id: ownerId } = await changeStatus(transaction, id, 'approved', 'suspended');
-    await recordAuditEntry(context, transaction, { adminId, action: 'business.suspend', subjectId: id, details: { reason } });
+    await recordAuditEntry(context, transaction, {
+      adminId,
+      action: 'business.suspend',
+      subjectId: id,
+      details: { reason },
+    });
     if (!ownerId) return;
     await enqueueUserMail(context, transaction, {
       userId: ownerId,
@@ -119,7 +129,10 @@ export function restoreListing(context: Context, adminId: string, id: string): P
 export function clearReviewFlag(context: Context, adminId: string, id: string): Promise<void> {
   return context.database.transaction(async (transaction) => {
     await getBusiness(transaction, id);
-    const clearedCount = await transaction('businesses').where({ id }).whereNotNull('review_reason').update({ review_reason: null });
+    const clearedCount = await transaction('businesses')
+      .where({ id })
+      .whereNotNull('review_reason')
+      .update({ review_reason: null });
     if (clearedCount === 0) throw new ConflictError('already_decided', `Business ${id} has no reviewReason`);
     await recordAuditEntry(context, transaction, { adminId, action: 'business.clearFlag', subjectId: id });
   });

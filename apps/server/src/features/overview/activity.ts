@@ -33,7 +33,8 @@ interface DailyActivityRow {
 }
 
 function sumTotals(rows: DailyActivityRow[]): ActivityTotals {
-  const sumColumn = (column: Exclude<keyof DailyActivityRow, 'date'>): number => rows.reduce((sum, row) => sum + row[column], 0);
+  const sumColumn = (column: Exclude<keyof DailyActivityRow, 'date'>): number =>
+    rows.reduce((sum, row) => sum + row[column], 0);
   return {
     paymentMinor: sumColumn('payment_minor'),
     paymentCount: sumColumn('payment_count'),

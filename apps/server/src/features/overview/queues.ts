@@ -7,8 +7,15 @@ import { selectBusinessView } from '../businesses/admin-queries.ts';
 import { getStaleCutoffTime } from '../payments/rows.ts';
 
 /** `entryTime` is the SQL expression for when a row of `query` entered the queue, if that is recorded. */
-async function measureQueue(database: Database, query: Knex.QueryBuilder, entryTime = 'null::timestamptz'): Promise<Queue> {
-  const oldestEntries = query.select(database.raw(`${entryTime} as entered_at`)).orderBy('entered_at').limit(MAX_QUEUE_COUNT);
+async function measureQueue(
+  database: Database,
+  query: Knex.QueryBuilder,
+  entryTime = 'null::timestamptz',
+): Promise<Queue> {
+  const oldestEntries = query
+    .select(database.raw(`${entryTime} as entered_at`))
+    .orderBy('entered_at')
+    .limit(MAX_QUEUE_COUNT);
   const rows: { count: number; oldest_at: Date | null }[] = await database
     .from(oldestEntries.as('entries'))
     .select(database.raw('count(*), min(entered_at) as oldest_at'));
@@ -19,7 +26,8 @@ async function measureQueue(database: Database, query: Knex.QueryBuilder, entryT
 export async function loadQueues({ database, clock }: Context): Promise<Queues> {
   const now = clock.now();
   const measureByCreation = (query: Knex.QueryBuilder): Promise<Queue> => measureQueue(database, query, 'created_at');
-  const measurePayouts = (status: string): Promise<Queue> => measureQueue(database, database('settlements').where({ status }), 'closes_at');
+  const measurePayouts = (status: string): Promise<Queue> =>
+    measureQueue(database, database('settlements').where({ status }), 'closes_at');
 
   // One after another, so that a refresh of the console does not take every connection of the pool.
   return {
