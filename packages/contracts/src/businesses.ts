@@ -16,13 +16,15 @@ export const menuScopeSchema = z.enum(['whole', 'partial']);
 export type MenuScope = z.infer<typeof menuScopeSchema>;
 
 export const MAX_BUSINESS_PHOTO_COUNT = 10;
+export const MAX_CUISINE_COUNT = 10;
+export const MAX_CUISINE_LENGTH = 40;
 
 // Input rules, shared by recommendations, applications, the listing editor, the console and the importer.
 export const businessNameSchema = z.string().trim().min(1, 'Enter the name.').max(120, 'Use at most 120 characters.');
 export const addressSchema = z.string().trim().min(1, 'Enter the address.').max(300, 'Use at most 300 characters.');
 export const cuisinesSchema = z
-  .array(z.string().trim().min(1).max(40, 'Use at most 40 characters.'))
-  .max(10, 'Choose at most 10 cuisines.');
+  .array(z.string().trim().min(1).max(MAX_CUISINE_LENGTH, 'Use at most 40 characters.'))
+  .max(MAX_CUISINE_COUNT, 'Choose at most 10 cuisines.');
 export const phoneSchema = z
   .string()
   .trim()

@@ -22,6 +22,7 @@ test.each([
   ['Halal Grill', 'Halal Kitchen'],
   ['Halal Grill', 'Olive Halal Grill'],
   ['Istanbul Grill', 'Istanbul Market'],
+  ['Sushi King', 'Burger King'],
   ['Noor Cafe', 'Door Cafe'],
   ['Stall 12', 'Stall 13'],
   ['مطعم الأمل', 'مطعم النور'],

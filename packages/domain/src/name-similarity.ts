@@ -17,15 +17,17 @@ const WORDS_BY_TRADE = {
   salon: 'barber barbers salon coiffure',
   clothing: 'fashion boutique clothing',
 };
-const FILLER_WORDS = `halal helal حلال the and of al el le la les de du der die das chez house shop store food foods
-  fast express corner ltd limited co kedai`;
+const OTHER_GENERIC_WORDS = 'house haus shop store food foods fast express corner center centre kedai';
+/** Words that people add or omit freely. */
+const FILLER_WORDS = 'halal hallal helal حلال the and of al el le la les de des du der die das chez ltd limited co';
 
 const splitWords = (text: string): string[] => text.split(/\s+/).filter(Boolean);
 
 const TRADES_BY_WORD = new Map(
   Object.entries(WORDS_BY_TRADE).flatMap(([trade, words]) => splitWords(words).map((word) => [word, trade] as const)),
 );
-const GENERIC_WORDS = new Set([...TRADES_BY_WORD.keys(), ...splitWords(FILLER_WORDS)]);
+const GENERIC_WORDS = new Set([...TRADES_BY_WORD.keys(), ...splitWords(OTHER_GENERIC_WORDS)]);
+const IGNORED_WORDS = new Set(splitWords(FILLER_WORDS));
 
 /** Whether one insertion, deletion, substitution or transposition turns `first` into `second`. */
 function differsByOneEdit(first: string, second: string): boolean {
@@ -45,49 +47,56 @@ function differsByOneEdit(first: string, second: string): boolean {
 
 function areWordsSimilar(first: string, second: string): boolean {
   if (first === second) return true;
-  // Stall 12 is not a misspelling of Stall 13.
-  if (/\d/.test(first + second)) return false;
   return Math.max(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH && differsByOneEdit(first, second);
-}
-
-/** Whether all of `words` occur in `otherWords`, and make up at least half of them. */
-function isMainPartOf(words: string[], otherWords: string[]): boolean {
-  return (
-    words.length * 2 >= otherWords.length &&
-    words.every((word) => otherWords.some((otherWord) => areWordsSimilar(word, otherWord)))
-  );
 }
 
 /** A name prepared for many comparisons. */
 export interface ParsedName {
   compactName: string;
+  /** Without filler words. */
+  words: string[];
+  /** Without generic words either. */
   distinctiveWords: string[];
   trades: string[];
+  digits: string;
 }
 
 export function parseName(name: string): ParsedName {
-  const words = splitWords(normalizeName(name));
+  const allWords = splitWords(normalizeName(name));
+  const words = allWords.filter((word) => !IGNORED_WORDS.has(word));
   return {
     // A name of symbols alone normalizes to nothing.
-    compactName: words.join('') || name,
+    compactName: allWords.join('') || name,
+    words,
     distinctiveWords: words.filter((word) => !GENERIC_WORDS.has(word)),
     trades: words.flatMap((word) => TRADES_BY_WORD.get(word) ?? []),
+    digits: words.join('').replace(/\D/g, ''),
   };
+}
+
+function containsAllWords(words: string[], expectedWords: string[]): boolean {
+  return expectedWords.every((expectedWord) => words.some((word) => areWordsSimilar(word, expectedWord)));
+}
+
+/** Olive Grill Whitechapel extends Olive Grill. Sushi King does not extend Burger King. */
+function isExtensionOf(longName: ParsedName, shortName: ParsedName): boolean {
+  const isMainPart = shortName.distinctiveWords.length * 2 >= longName.distinctiveWords.length;
+  return isMainPart && containsAllWords(longName.words, shortName.words);
 }
 
 export function areParsedNamesSimilar(first: ParsedName, second: ParsedName): boolean {
   if (first.compactName === second.compactName) return true;
+  // Stall 12 is not a misspelling of Stall 13.
+  if (first.digits !== second.digits) return false;
 
   const areTradesKnown = first.trades.length > 0 && second.trades.length > 0;
   if (areTradesKnown && !first.trades.some((trade) => second.trades.includes(trade))) return false;
+  if (first.distinctiveWords.length === 0 || second.distinctiveWords.length === 0) return false;
 
-  const firstWords = first.distinctiveWords;
-  const secondWords = second.distinctiveWords;
-  if (firstWords.length === 0 || secondWords.length === 0) return false;
   return (
-    areWordsSimilar(firstWords.join(''), secondWords.join('')) ||
-    isMainPartOf(firstWords, secondWords) ||
-    isMainPartOf(secondWords, firstWords)
+    areWordsSimilar(first.distinctiveWords.join(''), second.distinctiveWords.join('')) ||
+    isExtensionOf(first, second) ||
+    isExtensionOf(second, first)
   );
 }
 

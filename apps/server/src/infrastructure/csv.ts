@@ -5,7 +5,7 @@ export type CsvRow = (string | number | null)[];
 
 const LINE_BREAK = '\r\n';
 /** Makes spreadsheets read the file as UTF-8. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 /** Text that a spreadsheet would evaluate. A negative decimal number is left as it is. */
 const FORMULA_PATTERN = /^(?:[=+@\t\r\n]|-(?!\d+(?:\.\d+)?$))/;
 

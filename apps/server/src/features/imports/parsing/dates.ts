@@ -1,0 +1,36 @@
+import { localDateSchema } from '@halal/contracts/common';
+import type { LocalDate } from '@halal/domain/time';
+import { format, isValid, parse } from 'date-fns';
+import { InvalidValueError, quoteValue } from './invalid-value-error.ts';
+
+/** Both orders of day and month are listed where both are in use, so that an ambiguous date has two readings. */
+const DATE_FORMATS = [
+  'yyyy-M-d',
+  'yyyy/M/d',
+  'yyyy.M.d',
+  'd.M.yyyy',
+  'd/M/yyyy',
+  'M/d/yyyy',
+  'd-M-yyyy',
+  'M-d-yyyy',
+  'd MMMM yyyy',
+  'd-MMMM-yyyy',
+  'MMMM d, yyyy',
+  'MMMM d yyyy',
+];
+const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/;
+
+export function parseDate(text: string): LocalDate {
+  const dateText = text.replace(TIME_SUFFIX_PATTERN, '');
+  const dates = DATE_FORMATS.map((dateFormat) => parse(dateText, dateFormat, 0))
+    .filter(isValid)
+    .map((date) => format(date, 'yyyy-MM-dd'))
+    // This also drops the readings of a two-digit year.
+    .filter((date) => localDateSchema.safeParse(date).success);
+
+  const [date, otherDate] = new Set(dates);
+  if (!date) throw new InvalidValueError(`${quoteValue(text)} is not a date with a four-digit year; use YYYY-MM-DD`);
+  if (otherDate)
+    throw new InvalidValueError(`${quoteValue(text)} is ambiguous (${date} or ${otherDate}); use YYYY-MM-DD`);
+  return date;
+}

@@ -1,0 +1,23 @@
+import { readCsvFile } from './csv-file.ts';
+import { readGeoJsonFile } from './geojson-file.ts';
+import { ImportFileError, type SourceFile } from './source-file.ts';
+
+/** The first bytes of .xlsx and .ods files, and of .xls files. */
+const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
+
+function decodeText(content: Buffer): string {
+  try {
+    return new TextDecoder('utf-8', { fatal: true }).decode(content);
+  } catch {
+    throw new ImportFileError('The file is not encoded as UTF-8. In your spreadsheet, save it as "CSV UTF-8".');
+  }
+}
+
+export function readSourceFile(content: Buffer): SourceFile {
+  if (WORKBOOK_SIGNATURES.includes(content.toString('hex', 0, 4))) {
+    throw new ImportFileError('The file is a spreadsheet workbook or a ZIP archive. Save the sheet as "CSV UTF-8".');
+  }
+  const text = decodeText(content);
+  if (text.trim() === '') throw new ImportFileError('The file is empty.');
+  return /^\s*(?:\{|\[\s*[{\]])/.test(text) ? readGeoJsonFile(text) : readCsvFile(text);
+}
