@@ -12,6 +12,15 @@ const MAX_GRID_SQUARES_PER_SIDE = 12;
 /** Smaller cells leave fewer businesses in the margins to count, but there are more cells to read. */
 const MIN_CELLS_PER_SIDE = 24;
 
+function getSpan(box: BoundingBox): number {
+  return Math.max(getLngSpan(box), box.north - box.south);
+}
+
+/** Returns the side of a grid square in degrees. */
+export function getClusterGridSize(box: BoundingBox): number {
+  return 2 ** Math.ceil(Math.log2(getSpan(box) / MAX_GRID_SQUARES_PER_SIDE));
+}
+
 /** Returns the largest box of whole cells inside `box`, if there is one. */
 function findInterior(box: BoundingBox, cellSize: number): BoundingBox | undefined {
   const interior = {
@@ -56,8 +65,8 @@ function selectCellTotals(database: Database, box: BoundingBox, interior: Boundi
   );
 }
 
-function selectTotals(context: Context, query: ViewportQuery, box: BoundingBox, span: number): Knex.Raw {
-  const cellSize = CELL_SIZES.find((size) => size <= span / MIN_CELLS_PER_SIDE);
+function selectTotals(context: Context, query: ViewportQuery, box: BoundingBox): Knex.Raw {
+  const cellSize = CELL_SIZES.find((size) => size <= getSpan(query.bbox) / MIN_CELLS_PER_SIDE);
   if (cellSize === undefined || hasFilter(query)) return selectBusinessTotals(context, query, box);
 
   const interior = findInterior(box, cellSize);
@@ -67,8 +76,6 @@ function selectTotals(context: Context, query: ViewportQuery, box: BoundingBox, 
 
 /** Groups the viewport's businesses by a grid that is fixed to the globe, so clusters stay in place while panning. */
 export async function listClusters(context: Context, query: ViewportQuery): Promise<Cluster[]> {
-  const span = Math.max(getLngSpan(query.bbox), query.bbox.north - query.bbox.south);
-  const gridSize = 2 ** Math.ceil(Math.log2(span / MAX_GRID_SQUARES_PER_SIDE));
   const clustersByBox = await Promise.all(
     splitAtAntimeridian(query.bbox).map((box) =>
       // Rounding removes the error of the sums, which could put a cluster past 90 or 180 degrees.
@@ -80,7 +87,7 @@ export async function listClusters(context: Context, query: ViewportQuery): Prom
          from (:totals) as totals (west, south, business_count, lat_sum, lng_sum)
          group by floor(west / :gridSize), floor(south / :gridSize)
          having sum(business_count) > 0`,
-        { totals: selectTotals(context, query, box, span), gridSize },
+        { totals: selectTotals(context, query, box), gridSize: getClusterGridSize(query.bbox) },
       ),
     ),
   );

@@ -24,7 +24,7 @@ export async function getBusinessDetail(context: Context, businessId: string): P
   }
 
   const [deals, merchantCode] = await Promise.all([
-    listLiveDeals(context, businessId),
+    listLiveDeals(context, business),
     findOpenAmountCode(context.database, business),
   ]);
   return {

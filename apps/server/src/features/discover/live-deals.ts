@@ -39,14 +39,17 @@ function toLiveDeal(row: LiveDealRow): LiveDeal {
 }
 
 /** Returns the business's live deals, the soonest to end first. */
-export async function listLiveDeals({ database, clock }: Context, businessId: string): Promise<LiveDeal[]> {
+export async function listLiveDeals({ database, clock }: Context, business: BusinessRow): Promise<LiveDeal[]> {
+  // Most listings are imported and have no owner, so this saves a query for most detail requests.
+  if (business.owner_id === null) return [];
+
   const rows = await queryRows<LiveDealRow>(
     database,
     `select ${DEAL_COLUMNS_SQL}
      from deals join businesses on businesses.id = business_id
      where business_id = :businessId and ${IS_LIVE_SQL}
      order by ends_on, deals.id`,
-    { businessId, now: clock.now() },
+    { businessId: business.id, now: clock.now() },
   );
   return rows.map(toLiveDeal);
 }
