@@ -37,6 +37,14 @@ export function buildListingCondition({ database, clock }: Context, filters: Dir
   });
 }
 
+/**
+ * Returns a row limit that makes the planner choose an index scan that can stop early. PostgreSQL estimates that
+ * any area holds 0.1% of the rows, so with a constant limit it may read and sort a whole city instead.
+ */
+export function buildEarlyLimitSql(rowCount: number): string {
+  return `(select ${rowCount})`;
+}
+
 export function buildPosition(database: Database, { lat, lng }: Coordinates): Knex.Raw {
   return database.raw('to_position(?, ?)', [lat, lng]);
 }

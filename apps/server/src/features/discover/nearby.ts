@@ -3,7 +3,7 @@ import type { AreaQuery, NearbyBusiness } from '@halal/contracts/discover';
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
 import { buildPage, mapPage, PAGE_SIZE } from '../../infrastructure/paging.ts';
-import { buildAreaBindings, buildListingCondition } from './conditions.ts';
+import { buildAreaBindings, buildEarlyLimitSql, buildListingCondition } from './conditions.ts';
 import { decodeSortKey, getSortKey, SUMMARY_COLUMNS_SQL, toNearbyBusiness, type SortedBusinessRow } from './rows.ts';
 
 const CUISINE_SAMPLE_SIZE = 1000;
@@ -21,7 +21,7 @@ export async function listNearby(context: Context, query: AreaQuery): Promise<Pa
        where :listingCondition and position <@ :areaBounds
          ${after ? 'and (position <-> :origin, id) > (:afterDistance, :afterId)' : ''}
        order by sort_key
-       fetch first ${PAGE_SIZE + 1} rows with ties
+       fetch first ${buildEarlyLimitSql(PAGE_SIZE + 1)} rows with ties
      ) as nearest
      where sort_key <= :radius
      order by sort_key, id
@@ -47,7 +47,7 @@ export async function listNearbyCuisines(context: Context, query: AreaQuery): Pr
        from businesses
        where :listingCondition and position <@ :areaBounds
        order by distance
-       limit ${CUISINE_SAMPLE_SIZE}
+       limit ${buildEarlyLimitSql(CUISINE_SAMPLE_SIZE)}
      ) as nearest, unnest(cuisines) as cuisine
      where distance <= :radius
      group by cuisine

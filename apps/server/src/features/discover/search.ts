@@ -11,6 +11,7 @@ import { toBusinessSummary } from '../businesses/rows.ts';
 import {
   buildAfterCondition,
   buildAreaBindings,
+  buildEarlyLimitSql,
   buildListingCondition,
   buildPosition,
   type SortKey,
@@ -55,7 +56,7 @@ function scanNearestBusinesses(
          from businesses
          where :listingCondition and position <@ :areaBounds
          order by sort_key
-         fetch first ${after ? LATER_PAGE_SCAN_COUNT : FIRST_PAGE_SCAN_COUNT} rows with ties
+         fetch first ${buildEarlyLimitSql(after ? LATER_PAGE_SCAN_COUNT : FIRST_PAGE_SCAN_COUNT)} rows with ties
        ) as nearest
        where :nameCondition and :afterCondition and sort_key <= :radius
        order by sort_key

@@ -4,7 +4,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
 import { buildBoxesCondition, getLngSpan, splitAtAntimeridian } from './boxes.ts';
 import { listClusters } from './clusters.ts';
-import { buildListingCondition } from './conditions.ts';
+import { buildEarlyLimitSql, buildListingCondition } from './conditions.ts';
 
 /** About 550 m. Zooming further cannot separate businesses at one address, so this viewport has no clusters. */
 const FULL_ZOOM_SPAN_DEGREES = 0.005;
@@ -18,11 +18,12 @@ function isFullyZoomed(box: BoundingBox): boolean {
 function listPins(context: Context, query: ViewportQuery, maxCount: number): Promise<Pin[]> {
   return queryRows<Pin>(
     context.database,
-    'select id, name, lat, lng, category from businesses where :listingCondition and :boxCondition limit :maxCount',
+    `select id, name, lat, lng, category from businesses
+     where :listingCondition and :boxCondition
+     limit ${buildEarlyLimitSql(maxCount)}`,
     {
       listingCondition: buildListingCondition(context, query),
       boxCondition: buildBoxesCondition(context.database, splitAtAntimeridian(query.bbox)),
-      maxCount,
     },
   );
 }
