@@ -23,7 +23,11 @@ export async function up(database: Knex): Promise<void> {
         generated always as (array_to_tsvector(string_to_array(search_name, ' '))) stored;
 
     create index businesses_position_index on businesses using gist (position) where status = 'approved';
-    create index businesses_point_index on businesses using gist (point(lng, lat)) where status = 'approved';
+    -- With the included columns, filtered clusters are counted without reading the table.
+    create index businesses_point_index on businesses using gist (point(lng, lat))
+      include (lat, lng, category, cuisines, is_muslim_owned, halal_status, certificate_expires_on, time_zone,
+        serves_alcohol, has_prayer_space)
+      where status = 'approved';
     create index businesses_owned_position_index on businesses using gist (position)
       where status = 'approved' and owner_id is not null;
     -- With fastupdate, every search after an import would scan the list of pending entries.

@@ -41,5 +41,18 @@ export async function up(database: Knex): Promise<void> {
       referencing new table as new_rows for each statement execute function extend_search_vocabulary();
     create trigger extend_search_vocabulary_on_update after update on businesses
       referencing new table as new_rows for each statement execute function extend_search_vocabulary();
+
+    -- Whether scanning businesses by distance should find page_size matches after reading fewer rows
+    -- (page_size * business_count / match_count) than sorting all matches does (match_count).
+    -- Both counts are the planner's estimates, which autovacuum keeps current.
+    create function is_common_search(name_query tsquery, page_size integer) returns boolean
+    language plpgsql as $$
+    declare
+      business_count real := (select reltuples from pg_class where oid = 'businesses'::regclass);
+      plan json;
+    begin
+      execute 'explain (format json) select from businesses where search_words @@ $1' into plan using name_query;
+      return (plan -> 0 -> 'Plan' ->> 'Plan Rows')::real ^ 2 > page_size * business_count;
+    end $$;
   `);
 }

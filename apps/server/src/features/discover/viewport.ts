@@ -15,17 +15,22 @@ function isFullyZoomed(box: BoundingBox): boolean {
   return Math.max(width, box.north - box.south) <= FULL_ZOOM_SPAN_DEGREES;
 }
 
-function listPins(context: Context, query: ViewportQuery, maxCount: number): Promise<Pin[]> {
-  return queryRows<Pin>(
-    context.database,
-    `select id, name, lat, lng, category from businesses
-     where :listingCondition and :boxCondition
-     limit ${buildEarlyLimitSql(maxCount)}`,
-    {
-      listingCondition: buildListingCondition(context, query),
-      boxCondition: buildBoxesCondition(context.database, splitAtAntimeridian(query.bbox)),
-    },
+async function listPins(context: Context, query: ViewportQuery, maxCount: number): Promise<Pin[]> {
+  const pinsByBox = await Promise.all(
+    splitAtAntimeridian(query.bbox).map((box) =>
+      queryRows<Pin>(
+        context.database,
+        `select id, name, lat, lng, category from businesses
+         where :listingCondition and :boxCondition
+         limit ${buildEarlyLimitSql(maxCount)}`,
+        {
+          listingCondition: buildListingCondition(context, query),
+          boxCondition: buildBoxesCondition(context.database, [box]),
+        },
+      ),
+    ),
   );
+  return pinsByBox.flat().slice(0, maxCount);
 }
 
 export async function getViewport(context: Context, query: ViewportQuery): Promise<Viewport> {
