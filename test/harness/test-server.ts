@@ -7,6 +7,7 @@ import { createSession } from '@halal/server/features/auth/sessions';
 import { createLogger } from '@halal/server/infrastructure/logger';
 import { createAdjustableClock } from '../../dev/adjustable-clock.ts';
 import { createDatabaseIfMissing, dropDatabase } from '../../dev/databases.ts';
+import { fakeGeocoder } from '../../dev/fake-geocoder.ts';
 import { startLocalStack } from '../../dev/local-stack.ts';
 import { createTestDatabaseUrl } from './template-database.ts';
 
@@ -29,7 +30,7 @@ export async function startTestServer({ environment, overrides } = {}) {
   const stack = await startLocalStack({
     environment: { DATABASE_URL: databaseUrl, UPLOAD_DIRECTORY: uploadDirectory, ...environment },
     port: 0,
-    overrides: { clock, logger, ...overrides },
+    overrides: { clock, logger, geocoder: fakeGeocoder, ...overrides },
   });
   const { context, apiUrl } = stack;
 
@@ -57,6 +58,7 @@ export async function startTestServer({ environment, overrides } = {}) {
     /** Restores the state of a new server: no users, businesses or queued jobs, and the system time. */
     async reset() {
       clock.resetTime();
+      stack.paymentBackend.setBehavior({});
       logLines.length = 0;
       await deleteAllRows(context.database);
     },

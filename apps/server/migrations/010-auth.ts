@@ -9,7 +9,7 @@ export async function up(database: Knex): Promise<void> {
       email text not null unique check (email = lower(email)),
       display_name text,
       is_admin boolean not null default false,
-      points_balance integer not null default 0 check (points_balance >= 0),
+      points_balance bigint not null default 0 check (points_balance >= 0),
       created_at timestamptz(3) not null
     );
     create index on users (created_at);

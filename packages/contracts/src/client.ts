@@ -4,7 +4,7 @@ const DEFAULT_TIMEOUT_MS = 15_000;
 
 const errorResponseSchema = z.object({ error: z.object({ code: z.string(), message: z.string() }) });
 
-/** A failed request. `status` is 0 and `code` is `network_error` when no response arrived. */
+/** A failed request. When no response arrived, `status` is 0 and `code` is `network_error` or `aborted`. */
 export class ApiError extends Error {
   readonly status: number;
   readonly code: string;
@@ -85,7 +85,8 @@ export function createApiClient({ baseUrl, token, onUnauthenticated }: ApiClient
         signal: controller.signal,
       });
     } catch (error) {
-      throw new ApiError(0, 'network_error', `${request.method} ${request.path} got no response`, { cause: error });
+      const code = request.signal?.aborted ? 'aborted' : 'network_error';
+      throw new ApiError(0, code, `${request.method} ${request.path} got no response`, { cause: error });
     } finally {
       clearTimeout(timer);
       request.signal?.removeEventListener('abort', abortRequest);

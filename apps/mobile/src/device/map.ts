@@ -1,0 +1,38 @@
+import type { Coordinates } from '@halal/domain/distance';
+import type { ComponentType, ReactNode, Ref } from 'react';
+
+export interface MapRegion extends Coordinates {
+  /** The visible span, in degrees. */
+  latDelta: number;
+  lngDelta: number;
+}
+
+export interface MapHandle {
+  moveToRegion: (region: MapRegion) => void;
+}
+
+export interface MapViewProps {
+  ref?: Ref<MapHandle>;
+  initialRegion: MapRegion;
+  /** Fires when a pan, a zoom or `moveToRegion` ends. */
+  onRegionChange?: (region: MapRegion) => void;
+  /** Fires for a tap outside every marker. */
+  onPress?: (position: Coordinates) => void;
+  onLoadFailure?: () => void;
+  /** `Marker` elements. */
+  children?: ReactNode;
+}
+
+export interface MarkerProps extends Coordinates {
+  accessibilityLabel: string;
+  zIndex?: number;
+  onPress?: () => void;
+  /** Centered on the position. The map draws it once, so a new appearance needs a new `key`. */
+  children: ReactNode;
+}
+
+export interface MapService {
+  /** Fills its parent. */
+  MapView: ComponentType<MapViewProps>;
+  Marker: ComponentType<MarkerProps>;
+}

@@ -1,0 +1,3 @@
+export function useIsSaved(_businessId: string): boolean {
+  return false;
+}

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon, type IconSource } from './icon.tsx';
+import { Row } from './layout.tsx';
+import { Text } from './text.tsx';
+import { RADIUS, useColors } from './theme.ts';
+import { Touchable } from './touchable.tsx';
+
+interface ActionTileProps {
+  label: string;
+  icon: IconSource;
+  onPress: () => unknown;
+  isSelected?: boolean;
+  isIconFilled?: boolean;
+}
+
+export function ActionTile({ label, icon, onPress, isSelected, isIconFilled }: ActionTileProps): ReactNode {
+  const colors = useColors();
+  const selectionStyle = isSelected
+    ? { backgroundColor: colors.brandSoft, borderColor: colors.brandSoft }
+    : { backgroundColor: colors.surface, borderColor: colors.border };
+  return (
+    <Touchable
+      aria-label={label}
+      aria-selected={isSelected}
+      onPress={() => onPress()}
+      style={[styles.tile, selectionStyle]}
+    >
+      <Icon source={icon} color="brand" isFilled={isIconFilled} />
+      <Text variant="captionStrong" isCentered style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+/** Tiles share one line, and wrap when their labels need more room. */
+export function ActionTileRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Row isWrapping style={styles.row}>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  tile: {
+    flexGrow: 1,
+    minWidth: '21%',
+    minHeight: 66,
+    paddingHorizontal: 4,
+    paddingVertical: 8,
+    gap: 6,
+    borderRadius: RADIUS.input,
+    borderWidth: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  label: { fontSize: 12 },
+});

@@ -1,0 +1,125 @@
+import { randomUUID } from 'node:crypto';
+import path from 'node:path';
+import type { Session } from '@halal/contracts/auth';
+import { createSession } from '@halal/server/features/auth/sessions';
+import { loadUserWithRoles, upsertUser } from '@halal/server/features/auth/users';
+import type { Browser, Page } from 'playwright-core';
+import { DEMO_EMAILS } from '../demo/accounts.ts';
+import type { LocalStack } from '../local-stack.ts';
+import type { PhoneScene } from './scene.ts';
+
+const PHONE_SIZE = { width: 390, height: 844 };
+const NARROW_SIZE = { width: 320, height: 640 };
+const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const STEP_TIMEOUT_MS = 12_000;
+const QUIET_PERIOD_MS = 400;
+const MAX_SETTLE_MS = 2500;
+
+export interface CaptureOptions {
+  browser: Browser;
+  stack: LocalStack;
+  previewUrl: string;
+  outputDirectory: string;
+}
+
+async function createSceneSession({ context }: LocalStack, account: PhoneScene['account']): Promise<Session | null> {
+  if (account === 'guest' || account === 'signedOut') return null;
+  const email = account === 'newMember' ? `${randomUUID().slice(0, 8)}@example.com` : DEMO_EMAILS[account];
+  const user = await upsertUser(context.database, email, 'Idris', context.clock.now());
+  return { token: await createSession(context, user.id, 'app'), user: await loadUserWithRoles(context.database, user) };
+}
+
+/** Returns a function that waits until no request is in progress, or gives up: a loading scene never settles. */
+function trackRequests(page: Page): () => Promise<void> {
+  let openCount = 0;
+  let lastChangeTime = Date.now();
+  function countRequests(delta: number): void {
+    openCount += delta;
+    lastChangeTime = Date.now();
+  }
+  page.on('request', () => countRequests(1));
+  page.on('requestfinished', () => countRequests(-1));
+  page.on('requestfailed', () => countRequests(-1));
+
+  return async () => {
+    const deadline = Date.now() + MAX_SETTLE_MS;
+    do {
+      await page.waitForTimeout(QUIET_PERIOD_MS / 2);
+    } while (Date.now() < deadline && (openCount > 0 || Date.now() - lastChangeTime < QUIET_PERIOD_MS));
+  };
+}
+
+/** Runs in the page. The browser has no system text size, so this applies the limits of the app's `Text`. */
+function enlargeText(): void {
+  const elements = [
+    ...document.querySelectorAll<HTMLElement>('#root [dir="auto"], #root span, #root input, #root textarea'),
+  ];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize: Number.parseFloat(fontSize), lineHeight: Number.parseFloat(lineHeight) };
+  });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    const scale = { 11: 1, 28: 1.5, 34: 1.3, 40: 1.2, 64: 1 }[fontSize] ?? 2;
+    Object.assign(element.style, { fontSize: `${fontSize * scale}px`, lineHeight: `${lineHeight * scale}px` });
+  }
+}
+
+/** Writes the scene's screenshots. An error in the page fails the scene. */
+export async function capturePhoneScene(
+  { browser, stack, previewUrl, outputDirectory }: CaptureOptions,
+  scene: PhoneScene,
+): Promise<void> {
+  const size = { ...PHONE_SIZE, height: scene.height ?? PHONE_SIZE.height };
+  const page = await browser.newPage({
+    viewport: size,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+  });
+  const pageErrors: Error[] = [];
+  const waitForRequests = trackRequests(page);
+  const saveScreenshot = async (variant: string): Promise<void> => {
+    await waitForRequests();
+    await page.screenshot({ path: path.join(outputDirectory, `${scene.name}.${variant}.jpg`), quality: 90 });
+  };
+
+  try {
+    page.setDefaultTimeout(STEP_TIMEOUT_MS);
+    page.on('pageerror', (error) => pageErrors.push(error));
+    page.on('dialog', (dialog) => dialog.accept());
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: SAFE_AREA_INSETS });
+
+    const session = await createSceneSession(stack, scene.account);
+    const storedSession = JSON.stringify({ state: { session, isGuest: scene.account === 'guest' }, version: 0 });
+    await page.addInitScript(`
+      globalThis.previewSettings = ${JSON.stringify({ apiUrl: stack.apiUrl, device: scene.device })};
+      localStorage.session ??= ${JSON.stringify(storedSession)};
+    `);
+    await scene.prepare?.({ page, stack, userId: session?.user.id ?? null });
+    await page.goto(previewUrl + (typeof scene.path === 'string' ? scene.path : await scene.path(stack)));
+    await page.locator('#root [dir="auto"], #root [role="progressbar"]').first().waitFor({ state: 'attached' });
+    await waitForRequests();
+    await scene.act?.({ page, stack });
+
+    await saveScreenshot('light');
+    await page.emulateMedia({ colorScheme: 'dark' });
+    await saveScreenshot('dark');
+    if (scene.isMain) {
+      await page.emulateMedia({ colorScheme: 'light' });
+      await page.setViewportSize(NARROW_SIZE);
+      await saveScreenshot('narrow');
+      await page.setViewportSize(size);
+      await waitForRequests();
+      await page.evaluate(enlargeText);
+      await saveScreenshot('large-text');
+    }
+    if (pageErrors.length > 0) throw new AggregateError(pageErrors, pageErrors.join('; '));
+  } catch (error) {
+    await saveScreenshot('failed');
+    throw error;
+  } finally {
+    await page.close();
+  }
+}

@@ -1,0 +1,17 @@
+import NativeEnvironment from 'jest-expo/src/preset/nativeEnvironment.js';
+import { startTestServer } from '../test-server.ts';
+
+/** Runs outside Jest's sandbox, so the real server loads exactly as it does in production. */
+export default class PhoneEnvironment extends NativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.server = await startTestServer();
+    // React Native's preset replaces `fetch`, `FormData` and `Blob` with stubs; setup.ts restores these.
+    this.global.host = { server: this.server, fetch, FormData, Blob, AbortController };
+  }
+
+  async teardown() {
+    await super.teardown();
+    await this.server?.close();
+  }
+}

@@ -1,0 +1,19 @@
+import '@shopify/flash-list/jestSetup';
+import { configure } from '@testing-library/react-native';
+
+const { server, FormData, Blob, AbortController } = globalThis.host;
+
+jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'));
+
+Object.assign(globalThis, { FormData, Blob, AbortController });
+
+// Screens wait for a real server, possibly on a busy machine.
+configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? 15_000) });
+
+// Responses arrive whenever the server answers, which is outside any `act` scope.
+const printError = console.error;
+console.error = (message, ...values) => {
+  if (!/not wrapped in act|not configured to support act/.test(String(message))) printError(message, ...values);
+};
+
+beforeEach(() => server.reset());
