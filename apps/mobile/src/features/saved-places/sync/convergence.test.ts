@@ -1,0 +1,153 @@
+import { randomUUID } from 'node:crypto';
+import { getCurrentUser } from '@halal/contracts/auth';
+import { ApiError } from '@halal/contracts/client';
+import { listSavedPlaces } from '@halal/contracts/saved-places';
+import { VISIT_POINTS } from '@halal/domain/points';
+import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@halal/domain/time';
+import { toBusinessSummary } from '@halal/server/features/businesses/rows';
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createBusinesses } from '../../../../../../test/factories/saved-places.ts';
+import { setUpTestServer } from '../../../../../../test/harness/vitest-server.ts';
+import { SyncEngine } from './sync-engine.ts';
+
+const BUSINESS_COUNT = 2;
+const MAX_DAY_INDEX = 5;
+const server = await setUpTestServer();
+
+function createMemoryStorage() {
+  const values = new Map();
+  return {
+    getItem: (key) => values.get(key) ?? null,
+    setItem: (key, value) => values.set(key, value),
+    removeItem: (key) => values.delete(key),
+  };
+}
+
+/** The phone's real engine, with its own storage, a wrong clock and an unreliable network. */
+function createDevice(member, clockSkewMs) {
+  const device = { network: {}, deliveredRequests: [] };
+
+  async function request(responseSchema, apiRequest) {
+    const { failure, latencyMs = 0, onRequest } = device.network;
+    const error = new ApiError(0, 'network_error', `Simulated ${failure}`);
+    if (failure === 'requestLost') throw error;
+    onRequest?.(apiRequest);
+    server.clock.advanceTime(latencyMs);
+    const response = await member.client.request(responseSchema, apiRequest);
+    if (apiRequest.method === 'POST') device.deliveredRequests.push(apiRequest);
+    if (failure === 'responseLost' || (failure === 'downloadLost' && apiRequest.method === 'GET')) throw error;
+    return response;
+  }
+
+  const dependencies = {
+    client: { request },
+    clock: { now: () => new Date(server.clock.now().getTime() + clockSkewMs) },
+    createUuid: randomUUID,
+    queueStorage: createMemoryStorage(),
+    cacheStorage: createMemoryStorage(),
+    onBatchSynced() {},
+  };
+  device.clock = dependencies.clock;
+  device.restart = () => (device.engine = new SyncEngine(dependencies));
+  device.restart();
+  return device;
+}
+
+/** Runs `steps` on `devices`, and returns for each business what a single, always connected device would hold. */
+async function runSteps(member, devices, businesses, steps) {
+  const expectedPlaces = businesses.map(() => ({ favorite: false, reacted: false, visitDays: new Set() }));
+  let dayIndex = 0;
+
+  function applyEdit(device, { businessIndex, field, value }) {
+    const expectedPlace = expectedPlaces[businessIndex];
+    if (field === 'visitedAt') expectedPlace.visitDays.add(dayIndex);
+    else expectedPlace[field] = value;
+    const edit = { [field]: field === 'visitedAt' ? device.clock.now().toISOString() : value };
+    device.engine.enqueueEdit(businesses[businessIndex], edit);
+  }
+
+  async function runSync(device, { failure, latencyMs, concurrentEdit }) {
+    const remainingEdits = concurrentEdit ? [concurrentEdit] : [];
+    const onRequest = () => remainingEdits.splice(0).forEach((edit) => applyEdit(device, edit));
+    device.network = { failure, latencyMs, onRequest };
+    await device.engine.sync();
+    device.network = {};
+  }
+
+  for (const step of steps) {
+    // Longer than any latency: edits on two devices that are closer than that have no defined order.
+    server.clock.advanceTime(MINUTE_MS);
+    const device = devices[step.deviceIndex];
+    if (step.type === 'edit') applyEdit(device, step.edit);
+    if (step.type === 'sync') await runSync(device, step);
+    if (step.type === 'restart') device.restart();
+    if (step.type === 'duplicateRequests') {
+      for (const request of device.deliveredRequests) await member.client.send(request);
+    }
+    if (step.type === 'nextDay' && dayIndex < MAX_DAY_INDEX) {
+      dayIndex += 1;
+      server.clock.advanceTime(DAY_MS + HOUR_MS);
+    }
+  }
+  return expectedPlaces.map(({ visitDays, ...flags }) => ({ ...flags, visitCount: visitDays.size }));
+}
+
+function describePlaces(businesses, places) {
+  return businesses.map(({ id }) => {
+    const { favorite = false, reacted = false, visitCount = 0 } = places.find((place) => place.businessId === id) ?? {};
+    return { favorite, reacted, visitCount };
+  });
+}
+
+const editArbitrary = fc.record({
+  businessIndex: fc.nat(BUSINESS_COUNT - 1),
+  field: fc.constantFrom('favorite', 'reacted', 'visitedAt'),
+  value: fc.boolean(),
+});
+
+function createStepArbitrary(type, weight, fields = {}) {
+  return { weight, arbitrary: fc.record({ type: fc.constant(type), deviceIndex: fc.nat(1), ...fields }) };
+}
+
+const stepArbitrary = fc.oneof(
+  createStepArbitrary('edit', 8, { edit: editArbitrary }),
+  createStepArbitrary('sync', 5, {
+    failure: fc.constantFrom(null, 'requestLost', 'responseLost', 'downloadLost'),
+    latencyMs: fc.nat(10 * SECOND_MS),
+    concurrentEdit: fc.option(editArbitrary, { freq: 2 }),
+  }),
+  createStepArbitrary('restart', 2),
+  createStepArbitrary('duplicateRequests', 1),
+  createStepArbitrary('nextDay', 1),
+);
+const clockSkewArbitrary = fc.constantFrom(0, -3 * HOUR_MS, 5 * MINUTE_MS, 72 * 365 * DAY_MS);
+
+test('two devices converge and lose no change under any interleaving of edits, retries and restarts', async () => {
+  const businesses = (await createBusinesses(server, BUSINESS_COUNT)).map((row) => toBusinessSummary(row, row.created_at));
+
+  await fc.assert(
+    fc.asyncProperty(
+      fc.tuple(clockSkewArbitrary, clockSkewArbitrary),
+      fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
+      async (clockSkews, steps) => {
+        server.clock.setTime('2027-01-11T01:00:00Z');
+        const member = await server.createMember();
+        const devices = clockSkews.map((clockSkewMs) => createDevice(member, clockSkewMs));
+
+        const expectedPlaces = await runSteps(member, devices, businesses, steps);
+        for (const device of [...devices, ...devices]) await device.engine.sync();
+
+        const serverPlaces = (await listSavedPlaces(member.client)).items;
+        expect(describePlaces(businesses, serverPlaces)).toEqual(expectedPlaces);
+        for (const { engine } of devices) {
+          expect(engine.queueStore.getState()).toMatchObject({ queue: [], droppedChanges: [] });
+          expect(new Set(engine.placesStore.getState().placesById.values())).toEqual(new Set(serverPlaces));
+        }
+        const visitCount = expectedPlaces.reduce((total, place) => total + place.visitCount, 0);
+        expect((await getCurrentUser(member.client)).pointsBalance).toBe(visitCount * VISIT_POINTS);
+      },
+    ),
+    { seed: 20_270_110, numRuns: 60 },
+  );
+});
