@@ -1,5 +1,93 @@
-import type { ReactNode } from 'react';
+import { BADGES, type BadgeKey } from '@halal/domain/badges';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+import { createStore, useStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { createOncePerOwner, useUserScope, type UserScope } from '../../data/scope.ts';
+import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RADIUS } from '../../ui/theme.ts';
+import { BadgeBurst } from './badge-burst.tsx';
+import { useRewards } from './hooks.ts';
 
-export function BadgeCelebration(): ReactNode {
-  return null;
+interface SeenBadgesState {
+  /** Null until the first response, whose badges were earned before this sign-in and are not celebrated. */
+  seenKeys: BadgeKey[] | null;
 }
+
+const getSeenBadgesStore = createOncePerOwner((scope: UserScope) =>
+  createStore<SeenBadgesState>()(
+    persist((): SeenBadgesState => ({ seenKeys: null }), {
+      name: 'rewards/seen-badges',
+      storage: createJSONStorage(() => scope.cacheStorage),
+    }),
+  ),
+);
+
+function markBadgeSeen(scope: UserScope, badgeKey: BadgeKey): void {
+  getSeenBadgesStore(scope).setState(({ seenKeys }) => ({ seenKeys: [...(seenKeys ?? []), badgeKey] }));
+}
+
+function CelebrationDialog({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
+  const scope = useUserScope();
+  const { name, achievement } = BADGES[badgeKey];
+
+  useEffect(() => {
+    scope.services.playHaptic('success');
+    AccessibilityInfo.announceForAccessibility(`New badge: ${name}`);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      markBadgeSeen(scope, badgeKey);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [scope, badgeKey, name]);
+
+  // Not a native `Modal`, which would appear above the app lock.
+  return (
+    <View role="dialog" aria-modal aria-label="New badge" style={styles.backdrop}>
+      <Card style={styles.dialog}>
+        <BadgeBurst badgeKey={badgeKey} />
+        <Column gap={6}>
+          <Text variant="captionStrong" color="accent" isCentered>
+            New badge
+          </Text>
+          <Text variant="title" role="heading" isCentered>
+            {name}
+          </Text>
+          <Text color="textMuted" isCentered>
+            {achievement}
+          </Text>
+        </Column>
+        <Button label="Continue" onPress={() => markBadgeSeen(scope, badgeKey)} />
+      </Card>
+    </View>
+  );
+}
+
+/** Covers the app once for each newly earned badge. */
+export function BadgeCelebration(): ReactNode {
+  const store = getSeenBadgesStore(useUserScope());
+  const seenKeys = useStore(store, (state) => state.seenKeys);
+  const earnedKeys = useRewards().data?.badges.flatMap((badge) => (badge.earnedAt ? [badge.key] : []));
+
+  useEffect(() => {
+    if (seenKeys === null && earnedKeys) store.setState({ seenKeys: earnedKeys });
+  }, [store, seenKeys, earnedKeys]);
+
+  const newKey = seenKeys && earnedKeys?.find((key) => !seenKeys.includes(key));
+  return newKey ? <CelebrationDialog key={newKey} badgeKey={newKey} /> : null;
+}
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    padding: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: 'rgba(6, 12, 10, 0.6)',
+  },
+  dialog: { width: '100%', maxWidth: 340, padding: 20, gap: 16, borderRadius: RADIUS.hero },
+});
