@@ -1,9 +1,13 @@
 import { searchBusinesses } from '@halal/contracts/discover';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { dropDatabase } from '../../../../../dev/databases.ts';
 import { createBusiness, getPositionAtDistance, LONDON } from '../../../../../test/factories/businesses.ts';
 import { createBusinesses, getIds, getJson, listAllItems } from '../../../../../test/factories/discover.ts';
+import { createTestDatabaseUrl } from '../../../../../test/harness/template-database.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
+import { connectDatabase, migrateDatabase } from '../../infrastructure/database.ts';
 import { editBusiness } from '../businesses/writes.ts';
+import * as searchService from './search.ts';
 
 const server = await setUpTestServer();
 
@@ -137,4 +141,21 @@ test('a misspelling finds a business by the name that it was just given', async 
   await editBusiness(server.database, business, { name: 'Saffron House' });
 
   expect(await searchNames('safron')).toEqual(['Saffron House']);
+});
+
+test('a misspelled Arabic name is found in a database with the C locale', async () => {
+  const databaseUrl = createTestDatabaseUrl();
+  const databaseName = new URL(databaseUrl).pathname.slice(1);
+  await server.database.raw("create database ?? template template0 encoding 'UTF8' locale 'C'", [databaseName]);
+  const database = await connectDatabase(databaseUrl);
+  onTestFinished(async () => {
+    await database.destroy();
+    await dropDatabase(databaseUrl);
+  });
+  await migrateDatabase(database);
+  await createBusinesses({ ...server, database }, [{ name: 'مَطْعَم الأمل' }, { name: 'مخبز النور' }]);
+
+  const { items } = await searchService.searchBusinesses({ ...server.context, database }, { query: 'مطعن الامل' });
+
+  expect(items).toMatchObject([{ name: 'مَطْعَم الأمل' }]);
 });
