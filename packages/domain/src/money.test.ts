@@ -40,8 +40,8 @@ test('parseAmount rejects a fraction in a currency without one', () => {
   expect(parseAmount('500.5', 'JPY')).toBeNull();
 });
 
-test('parseAmount inverts formatDecimalAmount', () => {
-  fc.assert(
+test('parseAmount inverts formatDecimalAmount', async () => {
+  await fc.assert(
     fc.property(amountArbitrary, currencyArbitrary, (amountMinor, currency) => {
       expect(parseAmount(formatDecimalAmount(amountMinor, currency), currency)).toBe(amountMinor);
     }),
@@ -49,8 +49,8 @@ test('parseAmount inverts formatDecimalAmount', () => {
   );
 });
 
-test('formatMoney shows exactly the digits of amountMinor', () => {
-  fc.assert(
+test('formatMoney shows exactly the digits of amountMinor', async () => {
+  await fc.assert(
     fc.property(amountArbitrary, currencyArbitrary, (amountMinor, currency) => {
       expect(Number(formatMoney(amountMinor, currency).replace(/\D/g, ''))).toBe(amountMinor);
     }),
@@ -90,10 +90,10 @@ test.each([
   expect(calculateTransactionPoints(type, amountMinor, currency)).toBe(expectedPoints);
 });
 
-test('splitting a payment never earns more points', () => {
+test('splitting a payment never earns more points', async () => {
   const paymentArbitrary = fc.integer({ min: 50, max: 500_000 });
   const getPoints = (amountMinor) => calculateTransactionPoints('payment', amountMinor, 'GBP');
-  fc.assert(
+  await fc.assert(
     fc.property(paymentArbitrary, paymentArbitrary, (first, second) => {
       expect(getPoints(first) + getPoints(second)).toBeLessThanOrEqual(getPoints(first + second));
     }),
