@@ -1,7 +1,6 @@
 import { approveApplication } from '@halal/contracts/admin-applications';
 import { submitApplication } from '@halal/contracts/applications';
-import { storeUpload } from '@halal/server/features/uploads/service';
-import sharp from 'sharp';
+import { uploadFile } from '@halal/contracts/uploads';
 import { LONDON } from './businesses.ts';
 
 export const PAYOUT_DETAILS = { accountHolder: 'Saffron House Ltd', accountNumber: '31926819', bankCode: '601613' };
@@ -20,18 +19,19 @@ export const HALAL_CLAIM = {
   ...NO_CERTIFICATE,
 };
 
-export function createEvidence(server, user) {
-  const content = Buffer.from('%PDF-1.4\n%%EOF\n');
-  return storeUpload(server.context, { userId: user.id, purpose: 'evidence', content });
+const ONE_PIXEL_PNG =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAYAAAAfFcSJAAAADUlEQVR42mNk+M9QDwADhgGAWjR9awAAAABJRU5ErkJggg==';
+
+export async function createEvidence(user) {
+  return (await uploadFile(user.client, new Blob(['%PDF-1.4\n%%EOF\n']), 'evidence')).path;
 }
 
-export async function createPhoto(server, user) {
-  const image = sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } });
-  return storeUpload(server.context, { userId: user.id, purpose: 'photo', content: await image.jpeg().toBuffer() });
+export async function createPhoto(user) {
+  return (await uploadFile(user.client, new Blob([Buffer.from(ONE_PIXEL_PNG, 'base64')]), 'photo')).path;
 }
 
 /** Returns a valid request body with freshly uploaded evidence. `details` is merged into the default details. */
-export async function buildApplicationBody(server, applicant, { details, ...fields } = {}) {
+export async function buildApplicationBody(applicant, { details, ...fields } = {}) {
   return {
     claimedBusinessId: null,
     details: {
@@ -46,22 +46,22 @@ export async function buildApplicationBody(server, applicant, { details, ...fiel
       ...HALAL_CLAIM,
       ...details,
     },
-    ownershipEvidence: [await createEvidence(server, applicant)],
+    ownershipEvidence: [await createEvidence(applicant)],
     halalEvidence: [],
     payoutDetails: PAYOUT_DETAILS,
     ...fields,
   };
 }
 
-export async function createApplication(server, applicant, fields) {
-  return submitApplication(applicant.client, await buildApplicationBody(server, applicant, fields));
+export async function createApplication(applicant, fields) {
+  return submitApplication(applicant.client, await buildApplicationBody(applicant, fields));
 }
 
 /** Applies and approves through the API, so the business has a payout account and a merchant code. */
 export async function createApprovedOwner(server, fields) {
   const owner = await server.createMember();
   const admin = await server.createAdmin();
-  const application = await createApplication(server, owner, fields);
+  const application = await createApplication(owner, fields);
   await approveApplication(admin.client, application.id, DECLARED_DECISION);
   return { owner, admin, application, businessId: application.businessId };
 }

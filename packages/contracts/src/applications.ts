@@ -1,8 +1,9 @@
+import { roundCoordinates, type Coordinates } from '@halal/domain/distance';
 import { z } from 'zod';
+import { businessSummarySchema, type BusinessSummary } from './businesses.ts';
 import type { ApiClient } from './client.ts';
 import { createPageSchema, idSchema, timestampSchema, type Page, type RequestOptions } from './common.ts';
-import { contactSchema, halalClaimSchema, identitySchema, locationSchema } from './listings.ts';
-import { openingHoursSchema } from './opening-hours.ts';
+import { contactSchema, halalClaimSchema, hoursSchema, identitySchema, locationSchema } from './listings.ts';
 import { payoutDetailsSchema } from './payout-details.ts';
 import { evidenceListSchema, reviewStatusSchema } from './reviews.ts';
 
@@ -12,7 +13,7 @@ export const applicationDetailsSchema = z.object({
   ...locationSchema.shape,
   ...contactSchema.shape,
   ...halalClaimSchema.shape,
-  hours: openingHoursSchema.nullable(),
+  ...hoursSchema.shape,
 });
 export type ApplicationDetails = z.infer<typeof applicationDetailsSchema>;
 
@@ -51,6 +52,19 @@ export const applicationSchema = z.object({
 });
 export type Application = z.infer<typeof applicationSchema>;
 const applicationPageSchema = createPageSchema(applicationSchema);
+
+const listingPageSchema = createPageSchema(businessSummarySchema);
+
+/** Searches the directory by name. An applicant may have no `origin`, since only Discover reads the position. */
+export function searchListingsToClaim(
+  client: ApiClient,
+  query: string,
+  origin: Coordinates | null,
+  { cursor, signal }: RequestOptions = {},
+): Promise<Page<BusinessSummary>> {
+  const parameters = { ...(origin && roundCoordinates(origin)), query, cursor };
+  return client.request(listingPageSchema, { method: 'GET', path: '/businesses/search', query: parameters, signal });
+}
 
 export function listMyApplications(
   client: ApiClient,

@@ -37,21 +37,34 @@ export const halalClaimSchema = z.object({
 });
 export type HalalClaim = z.infer<typeof halalClaimSchema>;
 
-export const contactSchema = z.object({ phone: phoneSchema, website: websiteSchema.nullable() });
+/** People type `example.com`, without a scheme. */
+const typedWebsiteSchema = z
+  .string()
+  .trim()
+  .overwrite((text) => (/^[^\s:/]+\.[^\s:]+$/.test(text) ? `https://${text}` : text))
+  .pipe(websiteSchema);
+
+export const contactSchema = z.object({ phone: phoneSchema, website: typedWebsiteSchema.nullable() });
 export type Contact = z.infer<typeof contactSchema>;
+
+export const hoursSchema = z.object({ hours: openingHoursSchema.nullable() });
+export type ListingHours = z.infer<typeof hoursSchema>;
+
+export const photosSchema = z.object({
+  photos: z
+    .array(photoPathSchema)
+    .max(MAX_BUSINESS_PHOTO_COUNT, `Add at most ${MAX_BUSINESS_PHOTO_COUNT} photos.`)
+    .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.'),
+});
+export type ListingPhotos = z.infer<typeof photosSchema>;
 
 /** The fields that change at once. It is strict, so that a field that needs review is refused instead of ignored. */
 export const listingEditBodySchema = z
-  .strictObject({
-    ...contactSchema.shape,
-    hours: openingHoursSchema.nullable(),
-    photos: z
-      .array(photoPathSchema)
-      .max(MAX_BUSINESS_PHOTO_COUNT, `Add at most ${MAX_BUSINESS_PHOTO_COUNT} photos.`)
-      .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.'),
-  })
+  .strictObject({ ...contactSchema.shape, ...hoursSchema.shape, ...photosSchema.shape })
   .partial();
 export type ListingEditBody = z.infer<typeof listingEditBodySchema>;
+
+export const halalChangeSchema = halalClaimSchema.extend({ evidence: evidenceListSchema });
 
 export const listingChangeKindSchema = z.enum(['name', 'location', 'halal', 'payout']);
 export type ListingChangeKind = z.infer<typeof listingChangeKindSchema>;

@@ -38,7 +38,7 @@ function listNotifications(user) {
 
 describe('submission', () => {
   test('a new business is not public before approval', async () => {
-    const { businessId } = await createApplication(server, applicant);
+    const { businessId } = await createApplication(applicant);
 
     await expect(getBusinessDetail(server.guestClient, businessId)).rejects.toMatchObject({ status: 404 });
   });
@@ -46,13 +46,13 @@ describe('submission', () => {
   test('a claim leaves the listing unchanged before approval', async () => {
     const business = await createBusiness(server);
 
-    await createApplication(server, applicant, { claimedBusinessId: business.id });
+    await createApplication(applicant, { claimedBusinessId: business.id });
 
     expect(await server.database('businesses').where({ id: business.id }).first()).toEqual(business);
   });
 
   test('payout details are encrypted at rest and masked in the response', async () => {
-    const application = await createApplication(server, applicant);
+    const application = await createApplication(applicant);
 
     expect(application.maskedPayoutAccount).toBe('Saffron House Ltd •••• 6819');
     expect(JSON.stringify(await server.database('applications'))).not.toContain(PAYOUT_DETAILS.accountNumber);
@@ -62,13 +62,13 @@ describe('submission', () => {
     ['the halal status certified', { details: { halalStatus: 'certified' } }],
     ['no ownership evidence', { ownershipEvidence: [] }],
   ])('an application with %s is refused', async (_description, fields) => {
-    await expect(createApplication(server, applicant, fields)).rejects.toMatchObject({ code: 'invalid_request' });
+    await expect(createApplication(applicant, fields)).rejects.toMatchObject({ code: 'invalid_request' });
   });
 
   test("an application with another user's evidence is refused and leaves no business", async () => {
-    const halalEvidence = [await createEvidence(server, await server.createMember())];
+    const halalEvidence = [await createEvidence(await server.createMember())];
 
-    const submission = createApplication(server, applicant, { halalEvidence });
+    const submission = createApplication(applicant, { halalEvidence });
 
     await expect(submission).rejects.toMatchObject({ code: 'upload_not_found' });
     expect(await server.database('businesses')).toEqual([]);
@@ -77,13 +77,13 @@ describe('submission', () => {
   test('a listing that has an owner cannot be claimed', async () => {
     const business = await createBusiness(server, { owner_id: admin.id });
 
-    const submission = createApplication(server, applicant, { claimedBusinessId: business.id });
+    const submission = createApplication(applicant, { claimedBusinessId: business.id });
 
     await expect(submission).rejects.toMatchObject({ code: 'listing_has_owner' });
   });
 
   test('concurrent repeats of a submission create one application', async () => {
-    const body = await buildApplicationBody(server, applicant);
+    const body = await buildApplicationBody(applicant);
 
     await Promise.allSettled([1, 2, 3].map(() => submitApplication(applicant.client, body)));
 
@@ -93,7 +93,7 @@ describe('submission', () => {
 
 describe('approval', () => {
   test('makes the applicant the owner of a public listing that takes payments', async () => {
-    const { id, businessId } = await createApplication(server, applicant);
+    const { id, businessId } = await createApplication(applicant);
 
     await approveApplication(admin.client, id, DECLARED_DECISION);
 
@@ -108,7 +108,7 @@ describe('approval', () => {
   });
 
   test('moves the payout details from the application to the business', async () => {
-    const { id, businessId } = await createApplication(server, applicant);
+    const { id, businessId } = await createApplication(applicant);
 
     const review = await approveApplication(admin.client, id, DECLARED_DECISION);
 
@@ -117,7 +117,7 @@ describe('approval', () => {
   });
 
   test("takes the certificate from the administrator's decision, not from the applicant", async () => {
-    const { id, businessId } = await createApplication(server, applicant, { details: { certifier: 'Self-issued' } });
+    const { id, businessId } = await createApplication(applicant, { details: { certifier: 'Self-issued' } });
     const decision = {
       halalStatus: 'certified',
       certifier: 'Sample Halal Board',
@@ -131,7 +131,7 @@ describe('approval', () => {
   });
 
   test('is refused with a certificate that has expired', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
     const certificate = { certifier: 'Sample Halal Board', certificateExpiresOn: getRelativeDate(server, -1) };
 
     const approval = approveApplication(admin.client, id, {
@@ -144,7 +144,7 @@ describe('approval', () => {
   });
 
   test('notifies and e-mails the applicant', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
 
     await approveApplication(admin.client, id, DECLARED_DECISION);
     await server.runQueuedJobs();
@@ -154,7 +154,7 @@ describe('approval', () => {
   });
 
   test('by two administrators at once is applied once', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
 
     const results = await Promise.allSettled([1, 2].map(() => approveApplication(admin.client, id, DECLARED_DECISION)));
 
@@ -164,8 +164,8 @@ describe('approval', () => {
 
   test('of two competing claims at once approves one and rejects the other', async () => {
     const claim = { claimedBusinessId: (await createBusiness(server)).id };
-    const first = await createApplication(server, applicant, claim);
-    const second = await createApplication(server, await server.createMember(), claim);
+    const first = await createApplication(applicant, claim);
+    const second = await createApplication(await server.createMember(), claim);
 
     await Promise.allSettled([first, second].map(({ id }) => approveApplication(admin.client, id, DECLARED_DECISION)));
 
@@ -174,7 +174,7 @@ describe('approval', () => {
 
   test('does not restore a listing that was suspended after the claim', async () => {
     const business = await createBusiness(server);
-    const { id } = await createApplication(server, applicant, { claimedBusinessId: business.id });
+    const { id } = await createApplication(applicant, { claimedBusinessId: business.id });
     await server.database('businesses').update({ status: 'suspended' });
 
     const approval = approveApplication(admin.client, id, DECLARED_DECISION);
@@ -185,7 +185,7 @@ describe('approval', () => {
 
 describe('rejection', () => {
   test('shows the note to the applicant and erases the payout details', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
 
     await rejectApplication(admin.client, id, REJECTION);
 
@@ -197,9 +197,9 @@ describe('rejection', () => {
   });
 
   test('allows a resubmission, whose details are the ones approved', async () => {
-    const { id, businessId } = await createApplication(server, applicant);
+    const { id, businessId } = await createApplication(applicant);
     await rejectApplication(admin.client, id, REJECTION);
-    const body = await buildApplicationBody(server, applicant, { details: { name: 'Saffron Kitchen' } });
+    const body = await buildApplicationBody(applicant, { details: { name: 'Saffron Kitchen' } });
 
     const resubmitted = await resubmitApplication(applicant.client, id, body);
     await approveApplication(admin.client, id, DECLARED_DECISION);
@@ -209,10 +209,10 @@ describe('rejection', () => {
   });
 
   test('is required before a resubmission', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
     await approveApplication(admin.client, id, DECLARED_DECISION);
 
-    const resubmission = resubmitApplication(applicant.client, id, await buildApplicationBody(server, applicant));
+    const resubmission = resubmitApplication(applicant.client, id, await buildApplicationBody(applicant));
 
     await expect(resubmission).rejects.toMatchObject({ status: 409 });
   });
@@ -220,7 +220,7 @@ describe('rejection', () => {
 
 describe('review', () => {
   test('starting it is visible to the applicant', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
 
     await startApplicationReview(admin.client, id);
 
@@ -231,9 +231,9 @@ describe('review', () => {
   });
 
   test('the open queue omits decided applications', async () => {
-    const rejected = await createApplication(server, applicant, { details: { name: 'Rejected Cafe' } });
+    const rejected = await createApplication(applicant, { details: { name: 'Rejected Cafe' } });
     await rejectApplication(admin.client, rejected.id, REJECTION);
-    const open = await createApplication(server, applicant);
+    const open = await createApplication(applicant);
 
     const { items } = await listApplications(admin.client, { status: 'open' });
 
@@ -242,8 +242,8 @@ describe('review', () => {
 
   test('a claim shows the current listing and the number of competing claims', async () => {
     const claim = { claimedBusinessId: (await createBusiness(server)).id };
-    const { id } = await createApplication(server, applicant, claim);
-    await createApplication(server, await server.createMember(), claim);
+    const { id } = await createApplication(applicant, claim);
+    await createApplication(await server.createMember(), claim);
 
     expect(await getApplicationReview(admin.client, id)).toMatchObject({
       claimedListing: { name: 'Olive Grill' },
@@ -252,7 +252,7 @@ describe('review', () => {
   });
 
   test('a view of the payout details is audited', async () => {
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
 
     expect(await revealApplicationPayoutDetails(admin.client, id)).toEqual(PAYOUT_DETAILS);
     expect(await server.database('audit_entries')).toMatchObject([

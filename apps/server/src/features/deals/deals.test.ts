@@ -90,7 +90,7 @@ describe('editing', () => {
   });
 
   test('deleting a deal hands its photo to the purge job', async () => {
-    const deal = await addDeal({ photo: await createPhoto(server, owner) });
+    const deal = await addDeal({ photo: await createPhoto(owner) });
 
     await deleteDeal(owner.client, deal);
 

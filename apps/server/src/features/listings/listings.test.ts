@@ -48,7 +48,7 @@ async function submitChange(body) {
 describe('immediate edits', () => {
   test('photos, hours and contact details are public at once', async () => {
     const edit = {
-      photos: [await createPhoto(server, owner)],
+      photos: [await createPhoto(owner)],
       phone: '+44 20 7946 0999',
       website: 'https://saffron.example',
       hours: {
@@ -67,7 +67,7 @@ describe('immediate edits', () => {
   });
 
   test('a removed photo is handed to the purge job', async () => {
-    const path = await createPhoto(server, owner);
+    const path = await createPhoto(owner);
     await editListing(owner.client, businessId, { photos: [path] });
 
     await editListing(owner.client, businessId, { photos: [] });
@@ -190,7 +190,7 @@ describe('releaseOwnedBusinesses', () => {
   });
 
   test('deletes the unlisted business of an open application', async () => {
-    await createApplication(server, owner, { details: { name: 'Second Branch' } });
+    await createApplication(owner, { details: { name: 'Second Branch' } });
 
     await releaseOwner();
 

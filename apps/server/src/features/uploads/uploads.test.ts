@@ -125,13 +125,13 @@ describe('access', () => {
   });
 
   test('evidence is not served by the public photo route', async () => {
-    const photoPath = (await createEvidence(server, member)).replace('/evidence/', '/photos/');
+    const photoPath = (await createEvidence(member)).replace('/evidence/', '/photos/');
 
     await expect(downloadBytes(server.guestClient, photoPath)).rejects.toMatchObject({ status: 404 });
   });
 
   test("a user cannot attach another user's upload", async () => {
-    const photoPath = await createPhoto(server, await server.createMember());
+    const photoPath = await createPhoto(await server.createMember());
 
     const attachment = attachUploads(server.database, member.id, [photoPath]);
 
@@ -141,7 +141,7 @@ describe('access', () => {
 
 describe('purge', () => {
   test('deletes an unattached upload and its thumbnail after 7 days', async () => {
-    const photoPath = await createPhoto(server, member);
+    const photoPath = await createPhoto(member);
     server.clock.advanceTime(8 * DAY_MS);
 
     await purgeUnattachedUploads(server.context);
@@ -151,10 +151,10 @@ describe('purge', () => {
   });
 
   test('keeps attached and recent uploads', async () => {
-    const attachedPath = await createPhoto(server, member);
+    const attachedPath = await createPhoto(member);
     await attachUploads(server.database, member.id, [attachedPath]);
     server.clock.advanceTime(8 * DAY_MS);
-    const recentPath = await createPhoto(server, member);
+    const recentPath = await createPhoto(member);
 
     await purgeUnattachedUploads(server.context);
 
@@ -185,7 +185,7 @@ describe('full disk', () => {
 
   test('ENOSPC leaves no partial file', async () => {
     const directory = path.join(server.context.config.UPLOAD_DIRECTORY, 'uploads/evidence');
-    await createEvidence(server, member);
+    await createEvidence(member);
     const expectedFileNames = await readdir(directory);
     failNextWriteWithEnospc();
 

@@ -1,0 +1,1 @@
+export { FindBusinessScreen as default } from '../../../features/applications/find-business-screen.tsx';

@@ -1,0 +1,64 @@
+import { DEAL_STATES, type DealState } from '@halal/domain/deals';
+import { router, useLocalSearchParams } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import TicketPercent from 'lucide-react-native/icons/ticket-percent';
+import type { ReactNode } from 'react';
+import { Button } from '../../ui/button.tsx';
+import type { Choice } from '../../ui/choice-field.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { ScreenFrame } from '../../ui/screen.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
+import { ListSkeleton } from '../../ui/skeleton.tsx';
+import { DealCard } from './deal-card.tsx';
+import { useDeals } from './queries.ts';
+
+const STATE_CHOICES: Choice<DealState>[] = [
+  { value: 'live', label: 'Live' },
+  { value: 'scheduled', label: 'Scheduled' },
+  { value: 'draft', label: 'Drafts' },
+  { value: 'ended', label: 'Ended' },
+];
+
+const EMPTY_TEXTS: Record<DealState, { title: string; message: string }> = {
+  live: {
+    title: 'No live deals',
+    message: 'A deal shows on your listing, and we tell everyone who has you as a favorite.',
+  },
+  scheduled: { title: 'Nothing scheduled', message: 'Publish a deal with a later first day, and it starts by itself.' },
+  draft: { title: 'No drafts', message: "Deals that you haven't published wait here. Only you see them." },
+  ended: { title: 'No past deals', message: 'Deals move here after their last day, ready to run again.' },
+};
+
+export function DealsScreen(): ReactNode {
+  const parameters = useLocalSearchParams<{ businessId: string; state?: string }>();
+  const state = DEAL_STATES.find((candidate) => candidate === parameters.state) ?? 'live';
+  const query = useDeals(parameters.businessId, state);
+  const openNewDeal = (): void => router.push(`/owner/${parameters.businessId}/deals/new`);
+
+  return (
+    <ScreenFrame title="Deals" actions={<Button label="New deal" icon={Plus} isCompact onPress={openNewDeal} />}>
+      <PagedList
+        query={query}
+        getKey={(deal) => deal.id}
+        // The key resets a recycled card's busy and error state.
+        renderItem={(deal) => <DealCard key={deal.id} deal={deal} />}
+        header={
+          <SegmentedControl
+            choices={STATE_CHOICES}
+            value={state}
+            onChange={(value) => router.setParams({ state: value })}
+          />
+        }
+        skeleton={<ListSkeleton rowCount={3} imageSize={76} />}
+        empty={
+          <EmptyState
+            icon={TicketPercent}
+            {...EMPTY_TEXTS[state]}
+            action={{ label: 'Create a deal', onPress: openNewDeal }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}

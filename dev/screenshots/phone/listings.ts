@@ -1,0 +1,88 @@
+import { getBusiness } from '@halal/server/features/businesses/access';
+import { rejectChange } from '@halal/server/features/listings/admin-service';
+import { submitListingChange } from '@halal/server/features/listings/service';
+import { DEMO_EMAILS } from '../../demo/accounts.ts';
+import { DEMO_BUSINESS_NAMES } from '../../demo/directory/featured-businesses.ts';
+import type { LocalStack } from '../../local-stack.ts';
+import {
+  failRequests,
+  fillField,
+  findBusinessId,
+  pressButton,
+  setDeviceState,
+  stallRequests,
+  type PhoneScene,
+  type SceneContext,
+} from '../scene.ts';
+
+const { oliveGrill, ownersCafe } = DEMO_BUSINESS_NAMES;
+
+function createOwnerScene(name: string, subpath: string, businessName = oliveGrill): PhoneScene {
+  const path = async (stack: LocalStack): Promise<string> =>
+    `/owner/${await findBusinessId(stack, businessName)}/${subpath}`;
+  return { name, account: 'owner', path };
+}
+
+async function prepareChanges({ stack, userId }: SceneContext & { userId: string | null }): Promise<void> {
+  if (!userId) throw new Error('A listing scene needs a signed-in account');
+  const { context } = stack;
+  const business = await getBusiness(context.database, await findBusinessId(stack, ownersCafe));
+  const admin = await context.database('users').where({ email: DEMO_EMAILS.admin }).first<{ id: string }>('id');
+  const location = { address: '14 Sample Wharf, London E1', lat: business.lat, lng: business.lng };
+  const { changes } = await submitListingChange(context, { userId, business }, { kind: 'location', values: location });
+  for (const { id } of changes) await rejectChange(context, admin.id, id, 'The pin is still at your old address.');
+
+  const identity = { name: 'Cardamom Coffee & Books', category: business.category, cuisines: business.cuisines };
+  await submitListingChange(context, { userId, business }, { kind: 'name', values: identity });
+}
+
+async function enterIrregularHours({ page }: SceneContext): Promise<void> {
+  await pressButton(page, 'Day by day');
+  await page.getByRole('switch', { name: 'Monday' }).click();
+  await fillField(page, 'Friday: opening time', '09:00');
+  await fillField(page, 'Friday: closing time', '12:30');
+  await pressButton(page, 'Friday: add hours after a break');
+  await fillField(page, 'Saturday: opening time', '18:00');
+  await fillField(page, 'Saturday: closing time', '02:00');
+  await pressButton(page, 'Add Ramadan');
+  await pressButton(page, 'Add Eid');
+}
+
+async function openTakenDownDeal({ page, stack }: SceneContext): Promise<void> {
+  const deals = stack.context.database('deals').where({ title: 'Iftar set menu' });
+  await deals.clone().update({ is_taken_down: true });
+  await pressButton(page, 'Drafts');
+  await page.getByText('Taken down by our team').waitFor();
+  await deals.update({ is_taken_down: false });
+}
+
+export const scenes: PhoneScene[] = [
+  { ...createOwnerScene('listing', 'listing'), height: 1000, isMain: true },
+  { ...createOwnerScene('listing-changes', 'listing', ownersCafe), prepare: prepareChanges },
+  { ...createOwnerScene('listing-loading', 'listing'), prepare: (context) => stallRequests(context, /listing/) },
+  { ...createOwnerScene('listing-error', 'listing'), prepare: (context) => failRequests(context, /listing/) },
+  ...['photos', 'hours', 'contact', 'name', 'location', 'payout'].map((section) =>
+    createOwnerScene(`listing-${section}`, `listing/${section}`),
+  ),
+  { ...createOwnerScene('listing-halal', 'listing/halal'), height: 1500 },
+  {
+    ...createOwnerScene('listing-hours-irregular', 'listing/hours'),
+    act: enterIrregularHours,
+    height: 2100,
+    isMain: true,
+  },
+  {
+    ...createOwnerScene('listing-offline', 'listing/contact'),
+    act: ({ page }) => setDeviceState(page, { isOnline: false }),
+  },
+
+  { ...createOwnerScene('deals-live', 'deals'), isMain: true },
+  ...['scheduled', 'draft', 'ended'].map((state) => createOwnerScene(`deals-${state}`, `deals?state=${state}`)),
+  createOwnerScene('deals-empty', 'deals?state=scheduled', ownersCafe),
+  { ...createOwnerScene('deals-taken-down', 'deals'), act: openTakenDownDeal },
+  { ...createOwnerScene('deals-loading', 'deals'), prepare: (context) => stallRequests(context, /deals/) },
+  { ...createOwnerScene('deals-error', 'deals'), prepare: (context) => failRequests(context, /deals/) },
+  { ...createOwnerScene('deals-new', 'deals/new'), height: 1100, isMain: true },
+  { ...createOwnerScene('deals-invalid', 'deals/new'), act: ({ page }) => pressButton(page, 'Publish deal') },
+  { ...createOwnerScene('deals-edit', 'deals'), act: ({ page }) => pressButton(page, /^Edit: /), height: 1150 },
+];
