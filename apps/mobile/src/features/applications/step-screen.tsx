@@ -20,9 +20,12 @@ function pickStepValues(stepName: StepName, values: StepValues): StepValues {
 }
 
 function storeStepValues(scope: UserScope, stepName: StepName, values: StepValues): void {
-  if (stepName !== 'payout') return updateDraftValues(scope, values);
-  const { accountHolder = '', accountNumber = '', bankCode = '' } = values;
-  return getDraftStore(scope).setState({ payoutDetails: { accountHolder, accountNumber, bankCode } });
+  if (stepName === 'payout') {
+    const { accountHolder = '', accountNumber = '', bankCode = '' } = values;
+    getDraftStore(scope).setState({ payoutDetails: { accountHolder, accountNumber, bankCode } });
+  } else {
+    updateDraftValues(scope, values);
+  }
 }
 
 function StepForm({ stepName }: { stepName: StepName }): ReactNode {
