@@ -77,10 +77,12 @@ export async function launchApp({
     getSessionStore(services).setState({ session: { token: user.token, user: await getCurrentUser(user.client) } });
   if (isGuest) getSessionStore(services).setState({ isGuest: true });
 
-  const wrapper = ({ children }) => <ServicesContext value={services}>{children}</ServicesContext>;
+  function wrapper({ children }) {
+    // `renderRouter` turns fake timers on just before it renders, and the app's first timers must already be real.
+    jest.useRealTimers();
+    return <ServicesContext value={services}>{children}</ServicesContext>;
+  }
   const view = await renderRouter('apps/mobile/src/app', { initialUrl: path, wrapper });
-  jest.runOnlyPendingTimers();
-  jest.useRealTimers();
   return { ...phone, services, close: () => view.unmount(), getPathname: () => view.getPathname() };
 }
 
