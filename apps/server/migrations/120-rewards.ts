@@ -7,7 +7,7 @@ export async function up(database: Knex): Promise<void> {
     create table points_entries (
       id uuid primary key default gen_random_uuid(),
       user_id uuid not null references users on delete cascade,
-      delta integer not null,
+      delta bigint not null,
       reason text not null check (reason in ('payment', 'visit', 'recommendationApproved', 'donation', 'refund')),
       reference_id uuid not null,
       description text not null,

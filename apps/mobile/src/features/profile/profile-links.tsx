@@ -10,9 +10,9 @@ import { ListRow } from '../../ui/rows.tsx';
 
 const LINKS = [
   { title: 'Transactions', icon: ReceiptText, path: '/transactions' },
-  { title: 'Recommend a business', icon: MapPinPlus, path: '/recommendations/new' },
+  { title: 'Recommend a business', icon: MapPinPlus, path: '/recommend' },
   { title: 'My recommendations', icon: ListChecks, path: '/recommendations' },
-  { title: 'List your business', icon: Store, path: '/applications' },
+  { title: 'List your business', icon: Store, path: '/apply' },
   { title: 'Send feedback', icon: MessageSquare, path: '/feedback' },
 ];
 

@@ -18,8 +18,8 @@ import { useCurrentUser } from '../auth/session.ts';
 import { NotificationsButton } from '../notifications/notifications-button.tsx';
 import { BadgeGrid, BadgeGridSkeleton } from '../rewards/badge-grid.tsx';
 import { BADGE_ICONS } from '../rewards/badge-icons.ts';
-import { useRewards } from '../rewards/hooks.ts';
 import { PointsCard } from '../rewards/points-card.tsx';
+import { useRewards } from '../rewards/queries.ts';
 import { ProfileLinks } from './profile-links.tsx';
 
 function EarnedLabels({ badges }: { badges: Badge[] }): ReactNode {

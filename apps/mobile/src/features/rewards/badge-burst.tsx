@@ -40,7 +40,7 @@ export function BadgeBurst({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
       {particles}
       <Animated.View style={{ transform: [{ scale: progress }] }}>
         <Star size={120} color={colors.accentFill}>
-          <Icon source={BADGE_ICONS[badgeKey]} size={44} color="onAccentFill" />
+          <Icon source={BADGE_ICONS[badgeKey]} size={44} color="hero" />
         </Star>
       </Animated.View>
     </View>

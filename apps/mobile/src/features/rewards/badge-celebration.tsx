@@ -10,7 +10,7 @@ import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { BadgeBurst } from './badge-burst.tsx';
-import { useRewards } from './hooks.ts';
+import { useRewards } from './queries.ts';
 
 interface SeenBadgesState {
   /** Null until the first response, whose badges were earned before this sign-in and are not celebrated. */

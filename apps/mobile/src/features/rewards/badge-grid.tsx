@@ -40,7 +40,7 @@ function BadgeRing({ badge }: { badge: Badge }): ReactNode {
         )}
       </Svg>
       <View>
-        <Icon source={BADGE_ICONS[badge.key]} size={24} color={isEarned ? 'onAccentFill' : 'accent'} />
+        <Icon source={BADGE_ICONS[badge.key]} size={24} color={isEarned ? 'hero' : 'accent'} />
       </View>
     </View>
   );

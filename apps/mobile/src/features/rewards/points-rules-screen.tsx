@@ -1,5 +1,10 @@
 import { BADGE_KEYS, BADGES } from '@halal/domain/badges';
-import { MAX_REWARDED_VISITS_PER_DAY, RECOMMENDATION_POINTS, VISIT_POINTS, type PointsReason } from '@halal/domain/points';
+import {
+  MAX_REWARDED_VISITS_PER_DAY,
+  RECOMMENDATION_POINTS,
+  VISIT_POINTS,
+  type PointsReason,
+} from '@halal/domain/points';
 import type { ReactNode } from 'react';
 import { RowGroup } from '../../ui/card.tsx';
 import { IconBadge } from '../../ui/icon.tsx';
@@ -31,7 +36,9 @@ export function PointsRulesScreen(): ReactNode {
       <RowGroup>
         {EARNING_RULES.map(({ reason, title, rule }) => {
           const { icon, tone } = REASON_STYLES[reason];
-          return <ListRow key={reason} title={title} subtitle={rule} leading={<IconBadge source={icon} tone={tone} />} />;
+          return (
+            <ListRow key={reason} title={title} subtitle={rule} leading={<IconBadge source={icon} tone={tone} />} />
+          );
         })}
       </RowGroup>
       <Text variant="caption" color="textMuted">

@@ -8,9 +8,9 @@ import { formatMonth } from '../../ui/format.ts';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ScreenFrame } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { usePointsEntries, useRewards } from './hooks.ts';
 import { PointsCard } from './points-card.tsx';
 import { PointsEntryRow } from './points-entry-row.tsx';
+import { usePointsEntries, useRewards } from './queries.ts';
 
 function MonthHeading({ entry, previousEntry }: { entry: PointsEntry; previousEntry?: PointsEntry }): ReactNode {
   const month = formatMonth(entry.createdAt);

@@ -1,5 +1,5 @@
-import { hasErrorCode } from '@halal/contracts/client';
 import type { BusinessSummary } from '@halal/contracts/businesses';
+import { hasErrorCode } from '@halal/contracts/client';
 import { getBusinessDetail, type BusinessDetail } from '@halal/contracts/discover';
 import { DAY_MS, getLocalDate } from '@halal/domain/time';
 import { useMemo } from 'react';

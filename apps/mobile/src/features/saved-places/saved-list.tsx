@@ -38,7 +38,9 @@ function SavedRow({ place, listName }: { place: SavedPlace; listName: ListName }
     <BusinessRow
       business={business}
       note={listName === 'visited' ? formatVisits(place) : (business.address ?? undefined)}
-      accessory={listName === 'reacted' ? <ReactionButton business={business} /> : <FavoriteButton business={business} />}
+      accessory={
+        listName === 'reacted' ? <ReactionButton business={business} /> : <FavoriteButton business={business} />
+      }
     />
   );
 }

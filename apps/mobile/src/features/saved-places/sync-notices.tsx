@@ -44,7 +44,8 @@ export function SyncStatusNotice(): ReactNode {
 
   if (!isOnline) return <Banner icon={CloudOff} message={`You're offline. ${changesText} will sync later.`} />;
   if (!hasFailed) return null;
-  const consequence = changeCount > 0 ? `${changesText} will stay on this phone until we can.` : 'This may be out of date.';
+  const consequence =
+    changeCount > 0 ? `${changesText} will stay on this phone until we can.` : 'This may be out of date.';
   return (
     <ErrorBanner
       message={`We can't sync right now. ${consequence}`}

@@ -1,3 +1,5 @@
-export function useIsSaved(_businessId: string): boolean {
-  return false;
+import { useSavedPlace } from './hooks.ts';
+
+export function useIsSaved(businessId: string): boolean {
+  return useSavedPlace(businessId) !== undefined;
 }

@@ -124,7 +124,9 @@ const stepArbitrary = fc.oneof(
 const clockSkewArbitrary = fc.constantFrom(0, -3 * HOUR_MS, 5 * MINUTE_MS, 72 * 365 * DAY_MS);
 
 test('two devices converge and lose no change under any interleaving of edits, retries and restarts', async () => {
-  const businesses = (await createBusinesses(server, BUSINESS_COUNT)).map((row) => toBusinessSummary(row, row.created_at));
+  const businesses = (await createBusinesses(server, BUSINESS_COUNT)).map((row) =>
+    toBusinessSummary(row, row.created_at),
+  );
 
   await fc.assert(
     fc.asyncProperty(

@@ -64,7 +64,9 @@ export function updateAvailability(placesById: PlacesById, unavailableBusinessId
   const unavailableIds = new Set(unavailableBusinessIds);
   const changedPlaces = [...placesById.values()].flatMap((place) => {
     const isAvailable = !unavailableIds.has(place.businessId);
-    return isAvailable === place.business.isAvailable ? [] : [{ ...place, business: { ...place.business, isAvailable } }];
+    return isAvailable === place.business.isAvailable
+      ? []
+      : [{ ...place, business: { ...place.business, isAvailable } }];
   });
   return mergePlaces(placesById, changedPlaces);
 }

@@ -12,7 +12,14 @@ import { createStore, type StoreApi } from 'zustand';
 import type { KeyValueStorage } from '../../../device/services.ts';
 import { applyQueue } from './optimistic-places.ts';
 import { createQueueStore, type QueueState } from './queue-store.ts';
-import { mergePlaces, readReplica, updateAvailability, writeReplica, type PlacesById, type Replica } from './replica.ts';
+import {
+  mergePlaces,
+  readReplica,
+  updateAvailability,
+  writeReplica,
+  type PlacesById,
+  type Replica,
+} from './replica.ts';
 
 /** Well under the server's limits of 500 changes and 100 kB, so that a batch also passes a slow connection. */
 const BATCH_SIZE = 100;

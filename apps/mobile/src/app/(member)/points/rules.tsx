@@ -1,0 +1,1 @@
+export { PointsRulesScreen as default } from '../../../features/rewards/points-rules-screen.tsx';
