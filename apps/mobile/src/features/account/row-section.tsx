@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { RowGroup } from '../../ui/card.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** A group of rows under a small heading. */
+export function RowSection({ title, children }: { title: string; children: ReactNode }): ReactNode {
+  return (
+    <Column gap={8}>
+      <Text variant="captionStrong" color="textMuted" role="heading" style={styles.title}>
+        {title}
+      </Text>
+      <RowGroup>{children}</RowGroup>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ title: { paddingHorizontal: 4 } });

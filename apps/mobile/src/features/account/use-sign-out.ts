@@ -1,0 +1,45 @@
+import { revokeAllSessions } from '@halal/contracts/auth';
+import { useUserScope } from '../../data/scope.ts';
+import { formatQuantity } from '../../ui/format.ts';
+import { signOut } from '../auth/session.ts';
+import { useUnsyncedChangeCount } from '../saved-places/hooks.ts';
+
+interface SignOutActions {
+  signOutOfThisDevice: () => Promise<void>;
+  /** Rejects, and stays signed in, when the server cannot be told: the other devices would still have access. */
+  signOutOfAllDevices: () => Promise<void>;
+}
+
+/** Both actions ask first when they would discard unsynced changes. */
+export function useSignOut(): SignOutActions {
+  const scope = useUserScope();
+  const { dialogs } = scope.services;
+  const changeCount = useUnsyncedChangeCount();
+
+  async function confirmUnsyncedLoss(): Promise<boolean> {
+    if (changeCount === 0) return true;
+    return dialogs.confirm({
+      title: 'Sign out before syncing?',
+      message: `${formatQuantity(changeCount, 'change')} to your saved places will be lost. To keep everything, reconnect first.`,
+      confirmLabel: 'Sign out anyway',
+      isDestructive: true,
+    });
+  }
+
+  return {
+    async signOutOfThisDevice() {
+      if (await confirmUnsyncedLoss()) signOut(scope);
+    },
+    async signOutOfAllDevices() {
+      const isConfirmed = await dialogs.confirm({
+        title: 'Sign out of all devices?',
+        message: "You'll need a new e-mail code on each of them, including this one.",
+        confirmLabel: 'Sign out',
+        isDestructive: true,
+      });
+      if (!isConfirmed || !(await confirmUnsyncedLoss())) return;
+      await revokeAllSessions(scope.client);
+      signOut(scope);
+    },
+  };
+}

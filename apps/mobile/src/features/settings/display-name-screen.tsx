@@ -1,0 +1,49 @@
+import { updateProfile, updateProfileBodySchema, type UpdateProfileBody } from '@halal/contracts/auth';
+import { zodResolver } from '@hookform/resolvers/zod';
+import UserRound from 'lucide-react-native/icons/user-round';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useUserScope } from '../../data/scope.ts';
+import { useAction } from '../../data/use-action.ts';
+import { ErrorBanner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { goBack, Screen } from '../../ui/screen.tsx';
+import { FormTextField } from '../../ui/text-field.tsx';
+import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
+import { setSessionUser, useCurrentUser } from '../auth/session.ts';
+
+export function DisplayNameScreen(): ReactNode {
+  const scope = useUserScope();
+  const displayName = useCurrentUser()?.displayName ?? '';
+  const form = useForm({ resolver: zodResolver(updateProfileBodySchema), defaultValues: { displayName } });
+  const leaveScreen = useDiscardGuard(form.formState.isDirty);
+
+  async function saveProfile(body: UpdateProfileBody): Promise<void> {
+    setSessionUser(scope, await updateProfile(scope.client, body));
+    leaveScreen(goBack);
+  }
+  const submit = useAction(() => form.handleSubmit(saveProfile)());
+
+  const footer = (
+    <>
+      <ErrorBanner message={submit.errorText} />
+      <Button label="Save" isBusy={submit.isRunning} onPress={submit.run} />
+    </>
+  );
+  return (
+    <Screen title="Your name" footer={footer}>
+      <FormTextField
+        control={form.control}
+        name="displayName"
+        label="Display name"
+        hint="Only you and our team see it. Businesses never do."
+        icon={UserRound}
+        autoComplete="given-name"
+        autoCapitalize="words"
+        enterKeyHint="done"
+        autoFocus
+        onSubmitEditing={() => submit.run()}
+      />
+    </Screen>
+  );
+}
