@@ -3,6 +3,8 @@ import { businessStatusSchema, businessSummarySchema } from './businesses.ts';
 import type { ApiClient } from './client.ts';
 import { createPageSchema, idSchema, localDateSchema, pageQuerySchema, timestampSchema, type Page } from './common.ts';
 
+export const MAX_CONFIRMATION_CODE_QUERY_LENGTH = 20;
+
 export const ownedBusinessSchema = businessSummarySchema.extend({
   status: businessStatusSchema,
   /** False while the owner has paused payments. */
@@ -47,7 +49,7 @@ export const dashboardSchema = z.object({
 export type Dashboard = z.infer<typeof dashboardSchema>;
 
 export const receivedPaymentsQuerySchema = pageQuerySchema.extend({
-  confirmationCode: z.string().trim().toUpperCase().min(1).max(20).optional(),
+  confirmationCode: z.string().trim().toUpperCase().min(1).max(MAX_CONFIRMATION_CODE_QUERY_LENGTH).optional(),
 });
 export type ReceivedPaymentsQuery = z.infer<typeof receivedPaymentsQuerySchema>;
 

@@ -1,0 +1,1 @@
+export { FixedCodeScreen as default } from '../../../../../features/merchant-codes/fixed-code-screen.tsx';

@@ -1,0 +1,1 @@
+export { NewCodeScreen as default } from '../../../../../features/merchant-codes/new-code-screen.tsx';

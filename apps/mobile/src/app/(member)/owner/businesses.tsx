@@ -1,0 +1,1 @@
+export { BusinessSwitcherScreen as default } from '../../../features/dashboard/business-switcher-screen.tsx';

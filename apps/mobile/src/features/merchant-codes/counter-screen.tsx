@@ -1,0 +1,79 @@
+import type { MerchantCode } from '@halal/contracts/merchant-codes';
+import { useLocalSearchParams } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { IconButton } from '../../ui/button.tsx';
+import { Column } from '../../ui/layout.tsx';
+import { QueryPlaceholder, StaleNotice } from '../../ui/query-view.tsx';
+import { goBack, Screen } from '../../ui/screen.tsx';
+import { StarPattern } from '../../ui/star.tsx';
+import { Text } from '../../ui/text.tsx';
+import { RADIUS, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
+import { NewPaymentCard } from '../received-payments/new-payment-card.tsx';
+import { useLiveDashboard } from '../received-payments/use-live-dashboard.ts';
+import { AvailabilityNotice } from './availability-notice.tsx';
+import { CodeHeading } from './code-card.tsx';
+import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
+import { QrImage } from './qr-image.tsx';
+import { findCode, useBusinessCodes, type BusinessCodes } from './queries.ts';
+
+const MAX_QR_WIDTH = 420;
+const QR_MARGIN = 28;
+
+function CounterDisplay({ codes, merchantCode }: { codes: BusinessCodes; merchantCode: MerchantCode }): ReactNode {
+  const { query, newPayment, dismissNewPayment } = useLiveDashboard(codes.business.id);
+  const colors = useColors();
+  const { top, bottom } = useSafeAreaInsets();
+  const qrWidth = Math.min(MAX_QR_WIDTH, useWindowDimensions().width - 2 * QR_MARGIN);
+
+  return (
+    <View style={[styles.screen, { backgroundColor: colors.hero, paddingTop: top, paddingBottom: bottom }]}>
+      <StatusBar style="light" />
+      <StarPattern />
+      <View style={styles.header}>
+        <IconButton icon={X} accessibilityLabel="Close" onPress={goBack} />
+      </View>
+      <ScrollView contentContainerStyle={styles.content}>
+        <CodeHeading codes={codes} merchantCode={merchantCode} />
+        <QrImage code={merchantCode.code} width={qrWidth} />
+        <Text color="onHeroMuted" isCentered>
+          Open Halal Directory and tap Pay.
+        </Text>
+      </ScrollView>
+      <Column gap={8} style={styles.footer}>
+        <StaleNotice query={query} />
+        <AvailabilityNotice business={query.data?.business ?? codes.business} />
+        {newPayment && (
+          <View style={[styles.paymentOutline, { borderColor: colors.onHeroAccent }]}>
+            <NewPaymentCard payment={newPayment} onDismiss={dismissNewPayment} />
+          </View>
+        )}
+      </Column>
+    </View>
+  );
+}
+
+/** The code as large as the phone allows, for a customer to scan, with each payment shown as it arrives. */
+export function CounterScreen(): ReactNode {
+  const { businessId, code } = useLocalSearchParams<{ businessId: string; code: string }>();
+  const query = useBusinessCodes(businessId);
+  const merchantCode = query.data && findCode(query.data, code);
+  if (query.data && merchantCode) return <CounterDisplay codes={query.data} merchantCode={merchantCode} />;
+
+  return (
+    <Screen title="QR code">
+      {query.data ? <RevokedCodeState /> : <QueryPlaceholder query={query} skeleton={<CodeSkeleton />} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  header: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
+  content: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: SCREEN_PADDING },
+  footer: { minHeight: 60, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
+  paymentOutline: { borderWidth: 2, borderRadius: RADIUS.hero + 2 },
+});

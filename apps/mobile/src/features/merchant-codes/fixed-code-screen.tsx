@@ -1,0 +1,55 @@
+import { revokeMerchantCode } from '@halal/contracts/merchant-codes';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useUserScope } from '../../data/scope.ts';
+import { useAction } from '../../data/use-action.ts';
+import { ErrorBanner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { goBack, Screen } from '../../ui/screen.tsx';
+import { showToast } from '../../ui/toast.tsx';
+import { AvailabilityNotice } from './availability-notice.tsx';
+import { CodeCard } from './code-card.tsx';
+import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
+import { findCode, useBusinessCodes } from './queries.ts';
+
+export function FixedCodeScreen(): ReactNode {
+  const { businessId, code } = useLocalSearchParams<{ businessId: string; code: string }>();
+  const scope = useUserScope();
+  const query = useBusinessCodes(businessId);
+  const merchantCode = query.data && findCode(query.data, code);
+
+  const revoke = useAction(async () => {
+    const isConfirmed = await scope.services.dialogs.confirm({
+      title: 'Revoke this code?',
+      message: "Printed and shared copies stop working straight away. This can't be undone.",
+      confirmLabel: 'Revoke',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await revokeMerchantCode(scope.client, businessId, code);
+    await query.refresh();
+    showToast(scope.services, 'Code revoked');
+    goBack();
+  });
+
+  const footer = merchantCode && (
+    <>
+      <ErrorBanner message={revoke.errorText} />
+      <Button label="Revoke code" variant="danger" isBusy={revoke.isRunning} onPress={revoke.run} />
+    </>
+  );
+
+  return (
+    <Screen title="Fixed-amount code" footer={footer}>
+      <QueryView query={query} skeleton={<CodeSkeleton />}>
+        {(codes) => (
+          <>
+            <AvailabilityNotice business={codes.business} />
+            {merchantCode ? <CodeCard codes={codes} merchantCode={merchantCode} /> : <RevokedCodeState />}
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReceivedPayment } from '@halal/contracts/dashboard';
+import { formatMoney } from '@halal/domain/money';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { IconButton } from '../../ui/button.tsx';
+import { HeroCard } from '../../ui/card.tsx';
+import { formatTime } from '../../ui/format.ts';
+import { Icon } from '../../ui/icon.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** Large enough to read across a counter, and to compare with the code on the customer's screen. */
+export function NewPaymentCard({ payment, onDismiss }: { payment: ReceivedPayment; onDismiss: () => void }): ReactNode {
+  return (
+    <HeroCard role="alert" style={styles.card}>
+      <Row style={styles.heading}>
+        <Icon source={CircleCheck} size={18} color="onHeroAccent" />
+        <Column isFlexible>
+          <Text variant="bodyStrong" color="onHero">
+            Payment received at {formatTime(payment.paidAt, payment.timeZone)}
+          </Text>
+        </Column>
+        <IconButton icon={X} variant="plain" color="onHero" accessibilityLabel="Dismiss" onPress={onDismiss} />
+      </Row>
+      <Row isWrapping style={styles.values}>
+        <Text variant="display" color="onHero">
+          {formatMoney(payment.amountMinor, payment.currency)}
+        </Text>
+        <Text variant="display" color="onHeroAccent" style={styles.code}>
+          {payment.confirmationCode}
+        </Text>
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 6 },
+  heading: { marginEnd: -12 },
+  values: { justifyContent: 'space-between' },
+  code: { letterSpacing: 3 },
+});
