@@ -43,7 +43,27 @@ export interface BusinessRow {
   created_at: Date;
 }
 
-export function toBusinessSummary(row: BusinessRow, now: Date): BusinessSummary {
+/** The columns of a card or a row. Directory lists select only these. */
+export const SUMMARY_COLUMNS = [
+  'id',
+  'status',
+  'name',
+  'category',
+  'cuisines',
+  'halal_status',
+  'certificate_expires_on',
+  'is_declared_by_owner',
+  'is_muslim_owned',
+  'lat',
+  'lng',
+  'address',
+  'time_zone',
+  'hours',
+  'photos',
+] as const;
+export type BusinessSummaryRow = Pick<BusinessRow, (typeof SUMMARY_COLUMNS)[number]>;
+
+export function toBusinessSummary(row: BusinessSummaryRow, now: Date): BusinessSummary {
   const isExpired =
     row.halal_status === 'certified' &&
     isCertificateExpired(row.certificate_expires_on, getLocalDate(now, row.time_zone));

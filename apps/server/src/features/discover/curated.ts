@@ -8,12 +8,12 @@ import {
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
 import { buildPage, mapPage, PAGE_SIZE } from '../../infrastructure/paging.ts';
-import type { BusinessRow } from '../businesses/rows.ts';
+import type { BusinessSummaryRow } from '../businesses/rows.ts';
 import { getCuratedListRow } from '../curated-lists/service.ts';
 import { buildAfterCondition, buildAreaBindings, buildListingCondition } from './conditions.ts';
 import { decodeSortKey, getSortKey, SUMMARY_COLUMNS_SQL, toNearbyBusiness, type SortedBusinessRow } from './rows.ts';
 
-type PreviewRow = BusinessRow & { list_id: string; title: string };
+type PreviewRow = BusinessSummaryRow & { list_id: string; title: string };
 
 /** Returns the lists that have matching businesses within `MAX_RADIUS_KM`, each with the first of those. */
 export async function listCuratedPreviews(

@@ -105,7 +105,8 @@ test('limited time pages hold each deal once, the soonest to end first', async (
 
   const items = await listAllItems(server, '/deals/limited-time', LONDON);
 
-  expect(items.map((deal) => deal.endsOn + deal.id)).toEqual(deals.map((deal) => deal.ends_on + deal.id).toSorted());
+  const expectedKeys = deals.map((deal) => `${deal.ends_on} ${deal.id}`).toSorted();
+  expect(items.map((deal) => `${deal.endsOn} ${deal.id}`)).toEqual(expectedKeys);
 });
 
 test('a curated list pages its businesses at any distance, in the curated order', async () => {

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
 import { buildPage, decodeCursor, mapPage, PAGE_SIZE } from '../../infrastructure/paging.ts';
-import type { BusinessRow } from '../businesses/rows.ts';
+import type { BusinessRow, BusinessSummaryRow } from '../businesses/rows.ts';
 import { buildAreaBindings, buildListingCondition, LOCAL_DATE_SQL } from './conditions.ts';
 import { SUMMARY_COLUMNS_SQL, toNearbyBusiness } from './rows.ts';
 
@@ -58,7 +58,7 @@ export async function listLiveDeals({ database, clock }: Context, business: Busi
 export async function listLimitedTimeDeals(context: Context, query: AreaQuery): Promise<Page<LimitedTimeDeal>> {
   const now = context.clock.now();
   const after = query.cursor === undefined ? undefined : decodeCursor(dealKeySchema, query.cursor);
-  const rows = await queryRows<BusinessRow & LiveDealRow>(
+  const rows = await queryRows<BusinessSummaryRow & LiveDealRow>(
     context.database,
     `select ${DEAL_COLUMNS_SQL}, ${SUMMARY_COLUMNS_SQL}
      from deals join businesses on businesses.id = business_id

@@ -3,14 +3,12 @@ import type { NearbyBusiness } from '@halal/contracts/discover';
 import { getDistanceMeters, type Coordinates } from '@halal/domain/distance';
 import { z } from 'zod';
 import { decodeCursor } from '../../infrastructure/paging.ts';
-import { toBusinessSummary, type BusinessRow } from '../businesses/rows.ts';
+import { SUMMARY_COLUMNS, toBusinessSummary, type BusinessSummaryRow } from '../businesses/rows.ts';
 import type { SortKey } from './conditions.ts';
 
-export const SUMMARY_COLUMNS_SQL = `
-  businesses.id, status, name, category, cuisines, halal_status, certificate_expires_on, is_declared_by_owner,
-  is_muslim_owned, lat, lng, address, time_zone, hours, photos`;
+export const SUMMARY_COLUMNS_SQL = SUMMARY_COLUMNS.map((column) => `businesses.${column}`).join(', ');
 
-export type SortedBusinessRow = BusinessRow & { sort_key: number };
+export type SortedBusinessRow = BusinessSummaryRow & { sort_key: number };
 
 export function decodeSortKey(cursor: string | undefined): SortKey | undefined {
   return cursor === undefined ? undefined : decodeCursor(z.tuple([z.number(), idSchema]), cursor);
@@ -20,6 +18,6 @@ export function getSortKey(row: SortedBusinessRow): SortKey {
   return [row.sort_key, row.id];
 }
 
-export function toNearbyBusiness(row: BusinessRow, origin: Coordinates, now: Date): NearbyBusiness {
+export function toNearbyBusiness(row: BusinessSummaryRow, origin: Coordinates, now: Date): NearbyBusiness {
   return { ...toBusinessSummary(row, now), distanceMeters: Math.round(getDistanceMeters(origin, row)) };
 }

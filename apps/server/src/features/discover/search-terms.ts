@@ -9,15 +9,33 @@ const MAX_JOINED_WORD_LENGTH = 20;
 /** Words that people add to a name that does not have them. */
 const OPTIONAL_WORDS = new Set(['the', 'and', 'halal', 'restaurant', 'cafe', 'shop']);
 
+/**
+ * Established spellings of one word. They match each other as good matches; otherwise `kebap` in London would list
+ * every Kebap in Germany before the Kebab next door.
+ */
+const SPELLING_GROUPS = [
+  ['kebab', 'kebap', 'kabab', 'kabob'],
+  ['shawarma', 'shwarma', 'shawerma', 'schawarma', 'chawarma', 'shoarma'],
+  ['biryani', 'biriyani', 'biriani', 'briyani'],
+  ['doner', 'donner', 'doener'],
+  ['falafel', 'felafel'],
+  ['halal', 'halaal', 'hallal', 'helal'],
+];
+
 /** Returns distinct words of only letters and digits, which are safe to quote in a tsquery. */
 export function parseSearchWords(text: string): string[] {
   const words = normalizeName(text).split(' ');
   return [...new Set(words)].filter((word) => word !== '').slice(0, MAX_WORD_COUNT);
 }
 
+function buildWordQuery(word: string): string {
+  const spellings = SPELLING_GROUPS.find((group) => group.includes(word)) ?? [word];
+  return `(${spellings.map((spelling) => `'${spelling}':*`).join(' | ')})`;
+}
+
 /** Returns the tsquery of a good match: each of `words` starts a word of the name, in any order. */
 export function buildPrefixQuery(words: string[]): string {
-  return words.map((word) => `'${word}':*`).join(' & ');
+  return words.map(buildWordQuery).join(' & ');
 }
 
 /** Returns a tsquery for each way to read `word` as two words, such as `alnoor` for `Al Noor`. */
@@ -34,7 +52,11 @@ function listSplitQueries(word: string): string[] {
 
 async function buildAlternativesQuery(database: Database, word: string): Promise<string> {
   const similarWords = await findSimilarWords(database, word);
-  const alternatives = [`'${word}':*`, ...similarWords.map((similar) => `'${similar}'`), ...listSplitQueries(word)];
+  const alternatives = [
+    buildWordQuery(word),
+    ...similarWords.map((similar) => `'${similar}'`),
+    ...listSplitQueries(word),
+  ];
   return `(${alternatives.join(' | ')})`;
 }
 

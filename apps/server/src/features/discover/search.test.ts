@@ -47,6 +47,7 @@ test.each([
   ['cafe', 'Café Zahra'],
   ['kebap', 'Anatolia Kebab'],
   ['shwarma', 'Beirut Shawarma'],
+  ['anatolya', 'Anatolia Kebab'],
   ['shwar', 'Beirut Shawarma'],
   ['biriyani', 'Dhaka Biryani'],
   ['olvie', 'Olive Grill'],
@@ -95,11 +96,18 @@ test('a word that is two edits from a short query does not match', async () => {
 });
 
 test('good matches nearby precede distant ones, which precede approximate ones', async () => {
-  await createBusiness(server, { name: 'Kebap Corner', ...getPositionAtDistance(100) });
-  await createBusiness(server, { name: 'Kebab Lumpur', lat: 3.139, lng: 101.687 });
-  await createBusiness(server, { name: 'Kebab Express', ...getPositionAtDistance(5000) });
+  await createBusiness(server, { name: 'Falcan Corner', ...getPositionAtDistance(100) });
+  await createBusiness(server, { name: 'Falcon Lumpur', lat: 3.139, lng: 101.687 });
+  await createBusiness(server, { name: 'Falcon Express', ...getPositionAtDistance(5000) });
 
-  expect(await searchNames('kebab')).toEqual(['Kebab Express', 'Kebab Lumpur', 'Kebap Corner']);
+  expect(await searchNames('falcon')).toEqual(['Falcon Express', 'Falcon Lumpur', 'Falcan Corner']);
+});
+
+test('another established spelling nearby precedes the typed spelling far away', async () => {
+  await createBusiness(server, { name: 'Berlin Kebap', lat: 52.52, lng: 13.405 });
+  await createBusiness(server, { name: 'Anatolia Kebab', ...getPositionAtDistance(500) });
+
+  expect(await searchNames('kebap')).toEqual(['Anatolia Kebab', 'Berlin Kebap']);
 });
 
 test('a result has its distance from the origin', async () => {
@@ -115,11 +123,11 @@ test('pages hold each match once, in order, across tied distances and match qual
     const columnsList = Array.from({ length }, () => ({ name, ...getPositionAtDistance(distanceMeters) }));
     return getIds(await createBusinesses(server, columnsList)).toSorted();
   };
-  const nearIds = await createGroup('Kebab House', 1000, 45);
-  const distantIds = await createGroup('Kebab House', 900_000, 10);
-  const approximateIds = await createGroup('Kebap House', 500, 30);
+  const nearIds = await createGroup('Falcon House', 1000, 45);
+  const distantIds = await createGroup('Falcon House', 900_000, 10);
+  const approximateIds = await createGroup('Falcan House', 500, 30);
 
-  const items = await listAllItems(server, '/businesses/search', { query: 'kebab', ...LONDON });
+  const items = await listAllItems(server, '/businesses/search', { query: 'falcon', ...LONDON });
 
   expect(getIds(items)).toEqual([...nearIds, ...distantIds, ...approximateIds]);
 });

@@ -1,7 +1,7 @@
 import type { AreaQuery, NearbyBusiness } from '@halal/contracts/discover';
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
-import type { BusinessRow } from '../businesses/rows.ts';
+import type { BusinessSummaryRow } from '../businesses/rows.ts';
 import { buildAreaBindings, buildListingCondition } from './conditions.ts';
 import { SUMMARY_COLUMNS_SQL, toNearbyBusiness } from './rows.ts';
 
@@ -9,7 +9,7 @@ const TRENDING_COUNT = 20;
 
 export async function listTrending(context: Context, query: AreaQuery): Promise<NearbyBusiness[]> {
   // Sorting the scores before the join lets the query stop reading businesses at the limit.
-  const rows = await queryRows<BusinessRow>(
+  const rows = await queryRows<BusinessSummaryRow>(
     context.database,
     `select ${SUMMARY_COLUMNS_SQL}
      from (
