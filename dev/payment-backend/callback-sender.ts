@@ -8,7 +8,7 @@ const DELIVERY_TIMEOUT_MS = 10_000;
 const REPEAT_COUNT = 3;
 
 /** Overrides that produce a forged or a stale callback. */
-export interface SigningOptions {
+interface SigningOptions {
   secret?: string;
   signedAt?: Date;
 }

@@ -12,7 +12,7 @@ export interface StoredCharge extends Omit<Charge, 'checkoutUrl'> {
   expiresAt: Date;
 }
 
-export type NewCharge = Pick<StoredCharge, 'reference' | 'amountMinor' | 'currency' | 'expiresAt'>;
+type NewCharge = Pick<StoredCharge, 'reference' | 'amountMinor' | 'currency' | 'expiresAt'>;
 
 export interface ChargeStoreOptions {
   clock: Clock;
