@@ -22,9 +22,13 @@ async function loadImage(theme: PhotoTheme): Promise<Buffer> {
     .toBuffer();
 }
 
-/** Stores an attached upload of the administrator, for one record, and returns its path. */
-export async function createDemoPhoto(context: Context, accounts: DemoAccounts, theme: PhotoTheme): Promise<string> {
-  const userId = accounts.admin.id;
+/** Stores an attached upload of `userId`, for one record, and returns its path. */
+export async function createDemoPhoto(
+  context: Context,
+  accounts: DemoAccounts,
+  theme: PhotoTheme,
+  userId = accounts.admin.id,
+): Promise<string> {
   const photoPath = await storeUpload(context, { userId, purpose: 'photo', content: await loadImage(theme) });
   await attachUploads(context.database, userId, [photoPath]);
   return photoPath;

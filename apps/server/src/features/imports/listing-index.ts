@@ -64,12 +64,20 @@ export function createListingIndex(): ListingIndex {
     },
     findDuplicate(candidate) {
       const parsedName = parseName(candidate.name);
-      const getDistance = ({ listing }: Entry): number => getDistanceMeters(candidate, listing);
-      const matches = listCellKeysAround(candidate)
-        .flatMap((cellKey) => entriesByCellKey.get(cellKey) ?? [])
-        .filter((entry) => getDistance(entry) <= DUPLICATE_RADIUS_METERS)
-        .filter((entry) => areParsedNamesSimilar(parsedName, entry.parsedName))
-        .toSorted((first, second) => getDistance(first) - getDistance(second));
+      const matches: (Entry & { distanceMeters: number })[] = [];
+      for (const cellKey of listCellKeysAround(candidate)) {
+        for (const entry of entriesByCellKey.get(cellKey) ?? []) {
+          const distanceMeters = getDistanceMeters(candidate, entry.listing);
+          if (distanceMeters <= DUPLICATE_RADIUS_METERS && areParsedNamesSimilar(parsedName, entry.parsedName)) {
+            matches.push({ ...entry, distanceMeters });
+          }
+        }
+      }
+      // The id breaks ties, so that every import of a file picks the same listing.
+      matches.sort(
+        (first, second) =>
+          first.distanceMeters - second.distanceMeters || first.listing.id.localeCompare(second.listing.id),
+      );
       return (matches.find((entry) => entry.parsedName.compactName === parsedName.compactName) ?? matches[0])?.listing;
     },
   };

@@ -21,7 +21,10 @@ const DATE_FORMATS = [
 const TIME_SUFFIX_PATTERN = /[T ]\d{1,2}:\d{2}.*$/;
 
 export function parseDate(text: string): LocalDate {
-  const dateText = text.replace(TIME_SUFFIX_PATTERN, '');
+  const dateText = text.normalize('NFKC').replace(TIME_SUFFIX_PATTERN, '');
+  // Trying every format takes longer than the rest of a row's parsing.
+  if (localDateSchema.safeParse(dateText).success) return dateText;
+
   const dates = DATE_FORMATS.map((dateFormat) => parse(dateText, dateFormat, 0))
     .filter(isValid)
     .map((date) => format(date, 'yyyy-MM-dd'))

@@ -27,6 +27,7 @@ describe('CSV', () => {
     ['a BOM and CRLF', '\uFEFF"name",lat,lng,halal\r\nOlive Grill,51.5,-0.07,yes\r\n'],
     ['header synonyms', ' Business Name ,LATITUDE,Longitude (°),Halal Status\nOlive Grill,51.5,-0.07,YES'],
     ['a title and empty rows', 'Halal places, 2026\n\nname;lat;lng;halal\n;;;\nOlive Grill;51.5;-0.07;yes\n\n'],
+    ['exponents', 'name,lat,lng,halal\nOlive Grill,5.15E+01,-7E-02,yes'],
     ['hemispheres', 'name,lat,lng,halal\nOlive Grill,51.5° N,0.07° W,yes'],
   ])('reads %s', (_, text) => {
     expect(parseRows(text)).toMatchObject([{ name: 'Olive Grill', lat: 51.5, lng: -0.07, isHalal: true }]);

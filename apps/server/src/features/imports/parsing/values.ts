@@ -6,7 +6,7 @@ import { InvalidValueError, quoteValue } from './invalid-value-error.ts';
 
 /** Seven decimals are about a centimeter. */
 const COORDINATE_DECIMAL_COUNT = 7;
-const COORDINATE_PATTERN = /^(?<number>[+-]?\d*\.?\d+(?:E-\d+)?)°?(?<hemisphere>[NSEW])?$/;
+const COORDINATE_PATTERN = /^(?<number>[+-]?\d*\.?\d+(?:E[+-]?\d+)?)°?(?<hemisphere>[NSEW])?$/;
 const AXES = {
   lat: { limit: 90, hemispheres: 'NS' },
   lng: { limit: 180, hemispheres: 'EW' },
@@ -17,7 +17,13 @@ function createVocabulary<Value>(entries: [keywords: string, value: Value][]): (
   const valuesByKeyword = new Map(
     entries.flatMap(([keywords, value]) => keywords.split(/\s+/).map((keyword) => [keyword, value] as const)),
   );
-  return (text) => valuesByKeyword.get(text.toLowerCase().replace(/(?<=.)[\s_-]/g, ''));
+  return (text) =>
+    valuesByKeyword.get(
+      text
+        .normalize('NFKC')
+        .toLowerCase()
+        .replace(/(?<=.)[\s_-]|\.$/g, ''),
+    );
 }
 
 export interface HalalClaim {
@@ -79,7 +85,12 @@ export function parseMenuScope(text: string): MenuScope {
 
 export function parseCoordinate(text: string, axis: keyof typeof AXES): number {
   const { limit, hemispheres } = AXES[axis];
-  const canonicalText = text.toUpperCase().replaceAll(' ', '').replace(',', '.').replace(/^[−–]/, '-');
+  const canonicalText = text
+    .normalize('NFKC')
+    .toUpperCase()
+    .replaceAll(' ', '')
+    .replace(',', '.')
+    .replace(/^[−–]/, '-');
   const { number, hemisphere = '' } = COORDINATE_PATTERN.exec(canonicalText)?.groups ?? {};
   const magnitude = Math.abs(Number(number));
   if (!(magnitude <= limit) || !hemispheres.includes(hemisphere)) {

@@ -1,3 +1,4 @@
+import { queryNumberSchema } from '@halal/contracts/common';
 import type { Coordinates } from '@halal/domain/distance';
 import { z } from 'zod';
 import { mapColumns, readFields } from './fields.ts';
@@ -18,7 +19,9 @@ const documentSchema = z.union([
   z.looseObject({ type: z.literal('Feature') }).transform((feature) => [feature]),
 ]);
 
-const positionsSchema = z.array(z.tuple([z.number(), z.number()], z.unknown())).min(1);
+// Files converted from spreadsheets have their numbers as text.
+const degreesSchema = z.union([z.number(), queryNumberSchema]);
+const positionsSchema = z.array(z.tuple([degreesSchema, degreesSchema], z.unknown())).min(1);
 
 function parseFeatures(text: string): unknown[] {
   let document: unknown;
