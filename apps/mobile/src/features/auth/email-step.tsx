@@ -35,7 +35,7 @@ export function EmailStep({ cancelledEmail, onCodeSent, onBrowse }: EmailStepPro
 
   return (
     <>
-      <StepHeading title="Sign in" message="We'll e-mail you a six-digit code. No password needed." />
+      <StepHeading title="Sign in" message="We'll e-mail you a six-digit code." />
       {cancelledEmail !== null && !form.formState.isSubmitted && (
         <Banner message="Sign-in cancelled. You can ask for a new code." />
       )}

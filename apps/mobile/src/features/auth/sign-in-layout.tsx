@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  tagline: { fontSize: 16, lineHeight: 23, maxWidth: 300 },
+  tagline: { fontSize: 16, lineHeight: 23, maxWidth: 270 },
   sheet: {
     minHeight: 400,
     marginTop: -RADIUS.hero,

@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, SplashScreen, ThemeProvider } from 'expo-route
 import { StatusBar } from 'expo-status-bar';
 import { Fragment, useEffect, type ReactNode } from 'react';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { QueryProvider } from '../../data/query-provider.tsx';
 import { useColors, useIsDark } from '../../ui/theme.ts';
 import { ToastHost } from '../../ui/toast.tsx';
@@ -41,18 +42,20 @@ export function RootLayout(): ReactNode {
   if (!areFontsReady) return null;
   return (
     <ThemeProvider value={{ ...baseTheme, colors: { ...baseTheme.colors, background } }}>
-      <KeyboardProvider>
-        <QueryProvider>
-          <SessionProvider>
-            <StatusBar style="auto" />
-            <LockGate>
-              <RootStack />
-              <MemberTasks />
-              <ToastHost />
-            </LockGate>
-          </SessionProvider>
-        </QueryProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <QueryProvider>
+            <SessionProvider>
+              <StatusBar style="auto" />
+              <LockGate>
+                <RootStack />
+                <MemberTasks />
+                <ToastHost />
+              </LockGate>
+            </SessionProvider>
+          </QueryProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </ThemeProvider>
   );
 }
