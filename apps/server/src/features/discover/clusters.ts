@@ -2,7 +2,7 @@ import type { Cluster, ViewportQuery } from '@halal/contracts/discover';
 import type { BoundingBox } from '@halal/domain/distance';
 import type { Knex } from 'knex';
 import type { Context } from '../../infrastructure/context.ts';
-import { queryRows, type Database } from '../../infrastructure/database.ts';
+import { queryRows } from '../../infrastructure/database.ts';
 import { buildBoxesCondition, getLngSpan, splitAtAntimeridian } from './boxes.ts';
 import { buildListingCondition, hasFilter } from './conditions.ts';
 import { CELL_SIZES } from './map-cells.ts';
@@ -11,6 +11,10 @@ import { CELL_SIZES } from './map-cells.ts';
 const MAX_GRID_SQUARES_PER_SIDE = 12;
 /** Smaller cells leave fewer businesses in the margins to count, but there are more cells to read. */
 const MIN_CELLS_PER_SIDE = 24;
+
+interface Interior extends BoundingBox {
+  cellSize: number;
+}
 
 function getSpan(box: BoundingBox): number {
   return Math.max(getLngSpan(box), box.north - box.south);
@@ -22,8 +26,12 @@ export function getClusterGridSize(box: BoundingBox): number {
 }
 
 /** Returns the largest box of whole cells inside `box`, if there is one. */
-function findInterior(box: BoundingBox, cellSize: number): BoundingBox | undefined {
+function findInterior(box: BoundingBox, maxCellSize: number): Interior | undefined {
+  const cellSize = CELL_SIZES.find((size) => size <= maxCellSize);
+  if (cellSize === undefined) return undefined;
+
   const interior = {
+    cellSize,
     west: Math.ceil(box.west / cellSize) * cellSize,
     south: Math.ceil(box.south / cellSize) * cellSize,
     east: Math.floor(box.east / cellSize) * cellSize,
@@ -49,29 +57,34 @@ function selectBusinessTotals(context: Context, query: ViewportQuery, box: Bound
   ]);
 }
 
-/** Selects the same totals without a filter: precomputed cells for `interior`, and businesses for the margins. */
-function selectCellTotals(database: Database, box: BoundingBox, interior: BoundingBox, cellSize: number): Knex.Raw {
+/** Selects the same totals from precomputed cells for `interior`, and from businesses only for the margins. */
+function selectCellTotals(context: Context, query: ViewportQuery, box: BoundingBox, interior: Interior): Knex.Raw {
   // A cell includes its west and south edges, and excludes the other two.
   const isInteriorSql = 'lng >= :west and lng < :east and lat >= :south and lat < :north';
-  return database.raw(
+  return context.database.raw(
     `select west, south, business_count, lat_sum, lng_sum from map_cells
-     where cell_size = :cellSize and west >= :west and west < :east and south >= :south and south < :north
+     where category = :category and cell_size = :cellSize
+       and west >= :west and west < :east and south >= :south and south < :north
      union all
-     select lng, lat, count_delta, lat * count_delta, lng * count_delta from map_cell_changes where ${isInteriorSql}
+     select lng, lat, count_delta, lat * count_delta, lng * count_delta from map_cell_changes
+     where :category in (category, 'all') and ${isInteriorSql}
      union all
      select lng, lat, 1, lat, lng from businesses
-     where status = 'approved' and :marginCondition and not (${isInteriorSql})`,
-    { ...interior, cellSize, marginCondition: buildBoxesCondition(database, listMargins(box, interior)) },
+     where :listingCondition and :marginCondition and not (${isInteriorSql})`,
+    {
+      ...interior,
+      category: query.category ?? 'all',
+      listingCondition: buildListingCondition(context, query),
+      marginCondition: buildBoxesCondition(context.database, listMargins(box, interior)),
+    },
   );
 }
 
 function selectTotals(context: Context, query: ViewportQuery, box: BoundingBox): Knex.Raw {
-  const cellSize = CELL_SIZES.find((size) => size <= getSpan(query.bbox) / MIN_CELLS_PER_SIDE);
-  if (cellSize === undefined || hasFilter(query)) return selectBusinessTotals(context, query, box);
-
-  const interior = findInterior(box, cellSize);
-  if (!interior) return selectBusinessTotals(context, query, box);
-  return selectCellTotals(context.database, box, interior, cellSize);
+  // Cells have totals per category, and for no other filter.
+  const canUseCells = !hasFilter({ ...query, category: undefined });
+  const interior = canUseCells ? findInterior(box, getSpan(query.bbox) / MIN_CELLS_PER_SIDE) : undefined;
+  return interior ? selectCellTotals(context, query, box, interior) : selectBusinessTotals(context, query, box);
 }
 
 /** Groups the viewport's businesses by a grid that is fixed to the globe, so clusters stay in place while panning. */

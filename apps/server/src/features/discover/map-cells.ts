@@ -7,13 +7,16 @@ export const CELL_SIZES = [4, 1, 1 / 4, 1 / 16, 1 / 64, 1 / 256];
 export async function mergeMapCellChanges({ database }: Pick<Context, 'database'>): Promise<void> {
   await database.raw(
     `with changes as (delete from map_cell_changes returning *)
-     insert into map_cells (cell_size, west, south, business_count, lat_sum, lng_sum)
-     select cell_size, floor(lng / cell_size) * cell_size as west, floor(lat / cell_size) * cell_size as south,
+     insert into map_cells (category, cell_size, west, south, business_count, lat_sum, lng_sum)
+     select cell_category, cell_size,
+       floor(lng / cell_size) * cell_size as west, floor(lat / cell_size) * cell_size as south,
        sum(count_delta), sum(lat * count_delta), sum(lng * count_delta)
-     from changes, unnest(cast(:cellSizes as double precision[])) as cell_size
-     group by cell_size, west, south
-     order by cell_size, west, south
-     on conflict (cell_size, west, south) do update set
+     from changes,
+       unnest(array[category, 'all']) as cell_category,
+       unnest(cast(:cellSizes as double precision[])) as cell_size
+     group by cell_category, cell_size, west, south
+     order by cell_category, cell_size, west, south
+     on conflict (category, cell_size, west, south) do update set
        business_count = map_cells.business_count + excluded.business_count,
        lat_sum = map_cells.lat_sum + excluded.lat_sum,
        lng_sum = map_cells.lng_sum + excluded.lng_sum`,

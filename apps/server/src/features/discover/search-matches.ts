@@ -9,13 +9,16 @@ import {
   buildEarlyLimitSql,
   buildListingCondition,
   buildPosition,
+  hasFilter,
   type SortKey,
 } from './conditions.ts';
 import { SUMMARY_COLUMNS_SQL, type SortedBusinessRow } from './rows.ts';
 
-// These bound the scan for a word that is common, but not near the origin.
+/** Bounds the scan for a word that is common, but not near the origin. */
 const MAX_SCAN_COUNT = 5000;
-const SCAN_RADIUS_KM = 300;
+/** Businesses that a filter rejects do not count toward `MAX_SCAN_COUNT`, so a filtered scan needs its own bound. */
+const FILTERED_SCAN_RADIUS_KM = 500;
+const WHOLE_EARTH_RADIUS_KM = 20_000;
 
 interface MatchRequest {
   filters: DirectoryFilters;
@@ -51,6 +54,7 @@ function scanNearestBusinesses(
   origin: Coordinates,
   request: MatchRequest,
 ): Promise<SortedBusinessRow[]> {
+  const radiusKm = hasFilter(request.filters) ? FILTERED_SCAN_RADIUS_KM : WHOLE_EARTH_RADIUS_KM;
   return queryRows<SortedBusinessRow>(
     context.database,
     `select * from (
@@ -68,7 +72,7 @@ function scanNearestBusinesses(
      order by sort_key, id
      limit ${request.rowCount}`,
     {
-      ...buildAreaBindings(context.database, { ...origin, radiusKm: SCAN_RADIUS_KM }),
+      ...buildAreaBindings(context.database, { ...origin, radiusKm }),
       ...buildMatchBindings(context, request),
     },
   );
