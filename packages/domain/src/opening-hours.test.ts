@@ -45,7 +45,7 @@ test('a dated override replaces the weekly hours through its end date', () => {
   expect(state).toMatchObject({ status: 'closed', nextChange: { date: '2027-03-11', minuteOfDay: 600 } });
 });
 
-test('open status equals membership in the set of open minutes of the week', () => {
+test('open status equals membership in the set of open minutes of the week', async () => {
   const interval = fc
     .tuple(fc.integer({ min: 0, max: 1439 }), fc.integer({ min: 1, max: 1440 }))
     .map(([opensAt, duration]) => ({ opensAt, closesAt: opensAt + duration }));
@@ -53,7 +53,7 @@ test('open status equals membership in the set of open minutes of the week', () 
   const instant = fc.date({ min: new Date('2027-01-01'), max: new Date('2028-01-01'), noInvalidDate: true });
   const zone = fc.constantFrom('Europe/London', 'Asia/Kathmandu', 'Pacific/Auckland', 'America/New_York');
 
-  fc.assert(
+  await fc.assert(
     fc.property(week, instant, zone, (weekly, now, timeZone) => {
       const openMinutes = new Set();
       for (const [dayIndex, intervals] of weekly.entries()) {

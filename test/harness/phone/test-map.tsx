@@ -1,7 +1,11 @@
 import { useEffect, useImperativeHandle } from 'react';
 import { Pressable, View } from 'react-native';
 
+/** The label of each marker render, in order. */
+export const markerRenderLabels = [];
+
 function Marker({ accessibilityLabel, onPress, children }) {
+  markerRenderLabels.push(accessibilityLabel);
   return (
     <Pressable role={onPress ? 'button' : 'img'} aria-label={accessibilityLabel} onPress={onPress}>
       {children}

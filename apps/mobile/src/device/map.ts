@@ -7,6 +7,10 @@ export interface MapRegion extends Coordinates {
   lngDelta: number;
 }
 
+export function createRegion({ lat, lng }: Coordinates, spanDegrees: number): MapRegion {
+  return { lat, lng, latDelta: spanDegrees, lngDelta: spanDegrees };
+}
+
 export interface MapHandle {
   moveToRegion: (region: MapRegion) => void;
 }

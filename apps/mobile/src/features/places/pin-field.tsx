@@ -6,7 +6,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import type { MapHandle, MapRegion } from '../../device/map.ts';
+import { createRegion, type MapHandle, type MapRegion } from '../../device/map.ts';
 import { Button } from '../../ui/button.tsx';
 import { Field } from '../../ui/field.tsx';
 import { RADIUS, useColors } from '../../ui/theme.ts';
@@ -16,10 +16,6 @@ import { getCityStore } from './city-store.ts';
 const STREET_SPAN_DEGREES = 0.005;
 const CITY_SPAN_DEGREES = 0.06;
 const WORLD_REGION: MapRegion = { lat: 35, lng: 20, latDelta: 80, lngDelta: 100 };
-
-function createRegion({ lat, lng }: Coordinates, spanDegrees: number): MapRegion {
-  return { lat, lng, latDelta: spanDegrees, lngDelta: spanDegrees };
-}
 
 interface PinFieldProps {
   /** The text of the form's address field. */

@@ -1,0 +1,1 @@
+export { BusinessScreen as default } from '../../features/discover/detail/business-screen.tsx';

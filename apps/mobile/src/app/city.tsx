@@ -1,0 +1,1 @@
+export { CityScreen as default } from '../features/discover/city-screen.tsx';

@@ -1,0 +1,107 @@
+import type { Cluster, Pin } from '@halal/contracts/discover';
+import type { Coordinates } from '@halal/domain/distance';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../../../device/services.ts';
+import { formatCount, formatQuantity } from '../../../ui/format.ts';
+import { Text } from '../../../ui/text.tsx';
+import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../../ui/theme.ts';
+import { CATEGORY_STYLES } from '../../businesses/categories.ts';
+import { CategoryPin } from '../../businesses/category-pin.tsx';
+
+const POSITION_COLOR = '#2F7BF6';
+const Z_INDEX = { position: 2, selected: 3 };
+
+function formatMarkerCount(count: number): string {
+  return count < 10_000 ? formatCount(count) : `${formatCount(Math.round(count / 1000))}k`;
+}
+
+function CountBubble({ count }: { count: number }): ReactNode {
+  const colors = useColors();
+  const size = 28 + 6 * Math.min(String(count).length, 4);
+  const frameSize = Math.max(MIN_TOUCH_SIZE, size);
+  return (
+    <View style={[styles.centered, { width: frameSize, height: frameSize }]}>
+      <View
+        style={[
+          styles.centered,
+          styles.circle,
+          { width: size, height: size, backgroundColor: colors.hero, borderColor: colors.onHero },
+        ]}
+      >
+        <Text variant="tag" color="onHero" maxFontSizeMultiplier={1}>
+          {formatMarkerCount(count)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+interface StackMarkerProps extends Omit<Pin, 'id'> {
+  stackKey: string;
+  pinCount: number;
+  isSelected: boolean;
+  onSelect: (stackKey: string) => void;
+}
+
+/** Its props are primitives, so a new viewport response re-renders only the markers that changed. */
+export const StackMarker = memo(function StackMarkerView({
+  stackKey,
+  name,
+  category,
+  lat,
+  lng,
+  pinCount,
+  isSelected,
+  onSelect,
+}: StackMarkerProps): ReactNode {
+  const { Marker } = useServices().map;
+  return (
+    <Marker
+      key={`${category} ${pinCount} ${isSelected}`}
+      lat={lat}
+      lng={lng}
+      zIndex={isSelected ? Z_INDEX.selected : undefined}
+      accessibilityLabel={
+        pinCount > 1 ? `${pinCount} places at this address` : `${name}, ${CATEGORY_STYLES[category].label}`
+      }
+      onPress={() => onSelect(stackKey)}
+    >
+      {pinCount > 1 ? <CountBubble count={pinCount} /> : <CategoryPin category={category} isSelected={isSelected} />}
+    </Marker>
+  );
+});
+
+export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress: () => void }): ReactNode {
+  const { Marker } = useServices().map;
+  return (
+    <Marker
+      lat={cluster.lat}
+      lng={cluster.lng}
+      accessibilityLabel={`${formatQuantity(cluster.businessCount, 'place')}, zoom in`}
+      onPress={onPress}
+    >
+      <CountBubble count={cluster.businessCount} />
+    </Marker>
+  );
+}
+
+/** Drawn from the last reading. The map's own location dot would keep reading in other tabs. */
+export function PositionMarker({ position }: { position: Coordinates }): ReactNode {
+  const { Marker } = useServices().map;
+  const { onHero } = useColors();
+  return (
+    <Marker lat={position.lat} lng={position.lng} zIndex={Z_INDEX.position} accessibilityLabel="Your location">
+      <View style={[styles.centered, styles.halo]}>
+        <View style={[styles.circle, styles.dot, { borderColor: onHero }]} />
+      </View>
+    </Marker>
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { alignItems: 'center', justifyContent: 'center' },
+  circle: { borderRadius: RADIUS.pill, borderWidth: 2 },
+  halo: { width: 36, height: 36, borderRadius: RADIUS.pill, backgroundColor: `${POSITION_COLOR}38` },
+  dot: { width: 18, height: 18, borderWidth: 3, backgroundColor: POSITION_COLOR },
+});
