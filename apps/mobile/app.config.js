@@ -18,10 +18,12 @@ module.exports = {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/icon-foreground.png', backgroundColor: BRAND_COLOR },
     allowBackup: false,
+    // Libraries declare these. DETECT_SCREEN_CAPTURE must stay: expo-screen-capture uses it at startup on Android 14.
     blockedPermissions: [
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.READ_MEDIA_IMAGES',
+      'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
@@ -35,6 +37,7 @@ module.exports = {
         locationWhenInUsePermission: 'Your location shows halal places near you. It is never stored.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
+        locationFullAccuracyPermission: false,
         motionUsagePermission: false,
       },
     ],
@@ -49,7 +52,10 @@ module.exports = {
     ],
     ['expo-local-authentication', { faceIDPermission: FACE_ID_PERMISSION }],
     ['expo-secure-store', { faceIDPermission: FACE_ID_PERMISSION }],
-    ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
+    [
+      'expo-notifications',
+      { icon: './assets/notification-icon.png', color: BRAND_COLOR, enableRemoteNotifications: false },
+    ],
     ['react-native-maps', { androidGoogleMapsApiKey: process.env.ANDROID_GOOGLE_MAPS_API_KEY }],
   ],
 };

@@ -11,11 +11,12 @@ import { location } from './native/location.ts';
 import { map } from './native/map.tsx';
 import { observeIsOnline } from './native/network.ts';
 import { scanner } from './native/scanner.tsx';
-import { sharing } from './native/sharing.ts';
+import { deleteSharedFiles, sharing } from './native/sharing.ts';
 import { secureStorage, storage } from './native/storage.ts';
 import type { Services } from './services.ts';
 
 export function createNativeServices(apiUrl: string): Services {
+  deleteSharedFiles();
   return {
     apiUrl,
     clock: systemClock,

@@ -12,12 +12,13 @@ async function convertToJpeg({ assets }: ImagePicker.ImagePickerResult): Promise
   const asset = assets?.[0];
   if (!asset) return { status: 'canceled' };
 
-  const context = ImageManipulator.manipulate(asset.uri);
-  if (Math.max(asset.width, asset.height) > MAX_EDGE_PIXELS) {
-    context.resize(asset.width > asset.height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
-  }
+  // Downsampling while decoding keeps a 48-megapixel photo out of memory.
+  const context = ImageManipulator.manipulate(asset.uri, { maxWidth: MAX_EDGE_PIXELS, maxHeight: MAX_EDGE_PIXELS });
   const image = await context.renderAsync();
   const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  // The garbage collector does not see the native bitmaps' size.
+  context.release();
+  image.release();
   return { status: 'picked', file: { uri, name: 'photo.jpg', mimeType: 'image/jpeg' } };
 }
 

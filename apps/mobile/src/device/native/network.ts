@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import { AppState } from 'react-native';
 import { createStore } from 'zustand';
 import type { Observable } from '../services.ts';
 
@@ -7,5 +8,9 @@ export function observeIsOnline(): Observable<boolean> {
   NetInfo.configure({ reachabilityShouldRun: () => false });
   const store = createStore<boolean>(() => true);
   NetInfo.addEventListener(({ isConnected }) => store.setState(isConnected !== false));
+  // iOS sends no event for a change that happens while the app is in the background.
+  AppState.addEventListener('change', (state) => {
+    if (state === 'active') void NetInfo.refresh();
+  });
   return { getValue: store.getState, subscribe: store.subscribe };
 }

@@ -11,8 +11,9 @@ export const storage: EnumerableStorage = {
   listKeys: () => Storage.getAllKeysSync(),
 };
 
+// The library deletes only asynchronously, which could undo a later write. An empty value stands for a removed one.
 export const secureStorage: KeyValueStorage = {
-  getItem: (key) => SecureStore.getItem(key, SECURE_OPTIONS),
+  getItem: (key) => SecureStore.getItem(key, SECURE_OPTIONS) || null,
   setItem: (key, value) => SecureStore.setItem(key, value, SECURE_OPTIONS),
-  removeItem: (key) => void SecureStore.deleteItemAsync(key, SECURE_OPTIONS),
+  removeItem: (key) => SecureStore.setItem(key, '', SECURE_OPTIONS),
 };

@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@halal/domain/time';
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { useUserScope } from '../../data/scope.ts';
@@ -28,6 +28,8 @@ function useArrivals(): void {
 }
 
 function useAlertTaps(): void {
+  // The imported `router` throws during the first render, which is when the tap that launched the app arrives.
+  const router = useRouter();
   const scope = useUserScope();
   useEffect(
     () =>
@@ -35,7 +37,7 @@ function useAlertTaps(): void {
         router.navigate(path);
         if (id !== SUMMARY_ALERT_ID) void markRead(scope, id);
       }),
-    [scope],
+    [scope, router],
   );
 }
 
