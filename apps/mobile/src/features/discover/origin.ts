@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useAppStatus } from '../../device/hooks.ts';
 import { useServices, type Services } from '../../device/services.ts';
+import { useIsAppCovered } from '../lock/use-lock-cover.ts';
 import { getCityStore } from '../places/city-store.ts';
 import { getDiscoverStore, useDiscoverState } from './store.ts';
 
@@ -45,7 +46,8 @@ async function readPosition(services: Services, isCancelled: () => boolean): Pro
 export function usePositionUpdates(): void {
   const services = useServices();
   const isFocused = useIsFocused();
-  const isActive = useAppStatus() === 'active';
+  const isCovered = useIsAppCovered();
+  const isActive = useAppStatus() === 'active' && !isCovered;
 
   useEffect(() => {
     if (!isFocused || !isActive) return undefined;

@@ -61,7 +61,10 @@ function NoMatches({ text }: { text: string }): ReactNode {
   const hasFilters = useFilterCount() > 0;
   const clearFilters = useDiscoverState((state) => state.clearFilters);
   const runAsMember = useMemberGate();
-  const recommend = { label: 'Recommend a business', onPress: () => runAsMember(() => router.push('/recommend')) };
+  const recommend = {
+    label: 'Recommend a business',
+    onPress: () => runAsMember(() => router.push({ pathname: '/recommend', params: { name: text } })),
+  };
   return (
     <EmptyState
       icon={SearchX}

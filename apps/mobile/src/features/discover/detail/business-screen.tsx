@@ -20,7 +20,7 @@ import { useRefreshControl } from '../../../ui/use-refresh-control.tsx';
 import { useMemberGate } from '../../auth/session.ts';
 import { useBusinessDetail } from '../../businesses/queries.ts';
 import { FavoriteButton } from '../../saved-places/favorite-button.tsx';
-import { useIsSaved } from '../../saved-places/use-is-saved.ts';
+import { useOfflineDetail } from '../../saved-places/offline-details.ts';
 import { DetailContent } from './detail-content.tsx';
 import { GALLERY_HEIGHT, PhotoGallery } from './photo-gallery.tsx';
 
@@ -121,7 +121,9 @@ function DetailSkeleton(): ReactNode {
 
 export function BusinessScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useBusinessDetail(id, useIsSaved(id));
+  const onlineQuery = useBusinessDetail(id);
+  const offlineDetail = useOfflineDetail(id);
+  const query = { ...onlineQuery, data: onlineQuery.data ?? offlineDetail };
   if (query.data) return <LoadedBusiness business={query.data} query={query} />;
   return (
     <Screen>
