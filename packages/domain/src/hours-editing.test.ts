@@ -20,20 +20,20 @@ test('equal opening and closing times mean 24 hours', () => {
   expect(createInterval(0, 0)).toEqual({ opensAt: 0, closesAt: 1440 });
 });
 
-test('any two clock times give a storable interval', () => {
+test('any two clock times give a storable interval', async () => {
   const property = fc.property(minuteArbitrary, minuteArbitrary, (opensAt, closesAt) =>
     isStorable(createInterval(opensAt, closesAt)),
   );
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
-test('the interval suggested after any other is storable', () => {
+test('the interval suggested after any other is storable', async () => {
   const property = fc.property(minuteArbitrary, minuteArbitrary, (opensAt, closesAt) =>
     isStorable(suggestNextInterval([createInterval(opensAt, closesAt)])),
   );
 
-  fc.assert(property, PROPERTY_OPTIONS);
+  await fc.assert(property, PROPERTY_OPTIONS);
 });
 
 test('closed days do not affect whether hours are uniform', () => {
