@@ -15,6 +15,7 @@ import { SectionHeader } from '../../ui/section-header.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { GuestState } from '../auth/guest-state.tsx';
 import { useCurrentUser } from '../auth/session.ts';
+import { NotificationsButton } from '../notifications/notifications-button.tsx';
 import { BadgeGrid, BadgeGridSkeleton } from '../rewards/badge-grid.tsx';
 import { BADGE_ICONS } from '../rewards/badge-icons.ts';
 import { PointsCard } from '../rewards/points-card.tsx';
@@ -41,6 +42,7 @@ function MemberProfile({ user }: { user: User }): ReactNode {
 
   const actions = (
     <Row>
+      <NotificationsButton />
       <IconButton icon={Settings} accessibilityLabel="Settings" onPress={() => router.push('/settings')} />
     </Row>
   );
