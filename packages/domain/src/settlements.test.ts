@@ -16,8 +16,8 @@ test.each([
   expect(calculateFee(amountMinor, basisPoints)).toBe(feeMinor);
 });
 
-test('a fee is the nearest minor unit to the exact fee, and the higher one on a tie', () => {
-  fc.assert(
+test('a fee is the nearest minor unit to the exact fee, and the higher one on a tie', async () => {
+  await fc.assert(
     fc.property(amountMinorArbitrary, basisPointsArbitrary, (amountMinor, basisPoints) => {
       const scaledFee = BigInt(calculateFee(amountMinor, basisPoints)) * 10_000n;
       const scaledRoundingError = scaledFee - BigInt(amountMinor) * BigInt(basisPoints);
@@ -29,8 +29,8 @@ test('a fee is the nearest minor unit to the exact fee, and the higher one on a 
   );
 });
 
-test('a fee never exceeds its amount', () => {
-  fc.assert(
+test('a fee never exceeds its amount', async () => {
+  await fc.assert(
     fc.property(amountMinorArbitrary, basisPointsArbitrary, (amountMinor, basisPoints) => {
       expect(calculateFee(amountMinor, basisPoints)).toBeLessThanOrEqual(amountMinor);
     }),

@@ -14,7 +14,7 @@ const getSelectionStore = createOncePerOwner((scope: UserScope) =>
 );
 
 export function useOwnedBusinesses(): Query<OwnedBusiness[]> {
-  return useApiQuery(['owned-businesses'], listOwnedBusinesses, { isPersisted: true });
+  return useApiQuery(['dashboard', 'businesses'], listOwnedBusinesses, { isPersisted: true });
 }
 
 export function selectBusiness(scope: UserScope, businessId: string): void {

@@ -35,7 +35,7 @@ export async function changeAcceptsPayments(
   acceptsPayments: boolean,
 ): Promise<void> {
   await setAcceptsPayments(scope.client, businessId, acceptsPayments);
-  invalidateResources(scope, [RESOURCE, 'dashboard', 'owned-businesses', 'business']);
+  invalidateResources(scope, [RESOURCE, 'dashboard', 'business']);
 }
 
 /** Returns undefined for a code that has been revoked. */
