@@ -29,15 +29,17 @@ export const recommendationNoteSchema = z
   .trim()
   .max(MAX_RECOMMENDATION_NOTE_LENGTH, `Use at most ${MAX_RECOMMENDATION_NOTE_LENGTH} characters.`);
 
+export const positionSchema = z.object({ lat: latSchema, lng: lngSchema }, 'Place the pin on the map.');
+
 /** Without `position`, `address` must match at street level; otherwise the answer is 400 `position_required`. */
 export const createRecommendationBodySchema = z.object({
   name: businessNameSchema,
   category: categorySchema,
   halalClaim: halalStatusSchema,
   address: addressSchema.optional(),
-  position: z.object({ lat: latSchema, lng: lngSchema }).optional(),
+  position: positionSchema.optional(),
   note: recommendationNoteSchema.optional(),
-  photo: photoPathSchema.optional(),
+  photo: photoPathSchema.nullish(),
 });
 export type CreateRecommendationBody = z.infer<typeof createRecommendationBodySchema>;
 

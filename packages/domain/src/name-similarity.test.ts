@@ -31,11 +31,11 @@ test.each([
   expect(areNamesSimilar(firstName, secondName)).toBe(false);
 });
 
-test('similarity is symmetric', () => {
+test('similarity is symmetric', async () => {
   const word = fc.constantFrom('olive', 'olvie', 'olives', 'grill', 'market', 'halal', 'noor', 'tree', '12');
   const name = fc.array(word, { minLength: 1, maxLength: 4 }).map((words) => words.join(' '));
 
-  fc.assert(
+  await fc.assert(
     fc.property(name, name, (first, second) => areNamesSimilar(first, second) === areNamesSimilar(second, first)),
     { seed: 1 },
   );

@@ -161,7 +161,7 @@ describe('hours', () => {
     },
   );
 
-  test('any interval of up to 24 hours survives formatting and parsing', () => {
+  test('any interval of up to 24 hours survives formatting and parsing', async () => {
     const property = fc.property(fc.nat(1439), fc.integer({ min: 1, max: 1440 }), (opensAt, duration) => {
       const closesAt = opensAt + duration;
       const hours = parseHours(`Mo ${formatMinuteOfDay(opensAt)}-${formatMinuteOfDay(closesAt)}`);
@@ -169,6 +169,6 @@ describe('hours', () => {
       expect(hours.weekly[0]).toEqual([{ opensAt, closesAt }]);
     });
 
-    fc.assert(property, { seed: 1 });
+    await fc.assert(property, { seed: 1 });
   });
 });

@@ -1,0 +1,1 @@
+export { RecommendScreen as default } from '../../features/recommendations/recommend-screen.tsx';

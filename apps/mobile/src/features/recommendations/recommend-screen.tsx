@@ -1,0 +1,83 @@
+import { createRecommendation, type Recommendation } from '@halal/contracts/recommendations';
+import { RECOMMENDATION_POINTS } from '@halal/domain/points';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useLocalSearchParams } from 'expo-router';
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { useState, type ReactNode } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { invalidateResources } from '../../data/invalidation.ts';
+import { useUserScope } from '../../data/scope.ts';
+import { useAction } from '../../data/use-action.ts';
+import { useIsOnline } from '../../device/hooks.ts';
+import { Banner, ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
+import { useUploads } from '../uploads/use-uploads.ts';
+import { RECOMMENDATIONS_RESOURCE } from './queries.ts';
+import { RecommendationFields } from './recommendation-fields.tsx';
+import { recommendationFormSchema, summarizeErrors } from './recommendation-form.ts';
+import { RecommendationResult } from './recommendation-result.tsx';
+
+const ERROR_TEXTS = { rate_limited: "That's a lot of places at once. Please send this one in an hour." };
+
+function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) => void }): ReactNode {
+  const scope = useUserScope();
+  const isOnline = useIsOnline();
+  const { name = '' } = useLocalSearchParams<{ name?: string }>();
+  const { control, formState, handleSubmit } = useForm({
+    resolver: zodResolver(recommendationFormSchema),
+    defaultValues: { name, address: '', note: '' },
+  });
+  const photo = useController({ control, name: 'photo' }).field;
+  const uploads = useUploads({
+    purpose: 'photo',
+    maxCount: 1,
+    paths: photo.value ? [photo.value] : [],
+    onChange: ([path]) => photo.onChange(path ?? null),
+  });
+  useDiscardGuard(Object.keys(formState.dirtyFields).length > 0 || uploads.hasPendingUploads);
+
+  const submit = useAction(
+    () =>
+      handleSubmit(async (body) => {
+        const recommendation = await createRecommendation(scope.client, body);
+        invalidateResources(scope, [RECOMMENDATIONS_RESOURCE]);
+        scope.services.playHaptic('success');
+        onSent(recommendation);
+      })(),
+    ERROR_TEXTS,
+  );
+
+  return (
+    <Screen
+      title="Recommend a business"
+      footer={
+        <>
+          <OfflineBanner message="You're offline. Connect to send this." />
+          {uploads.hasPendingUploads && <Banner message="Finish or cancel the photo upload to send this." />}
+          <ErrorBanner message={submit.errorText ?? summarizeErrors(formState.errors)} />
+          <Button
+            label="Send recommendation"
+            isBusy={submit.isRunning}
+            isDisabled={!isOnline || uploads.hasPendingUploads}
+            onPress={submit.run}
+          />
+        </>
+      }
+    >
+      <Banner tone="accent" icon={Sparkles} message={`Earn ${RECOMMENDATION_POINTS} points when we add your place.`} />
+      <RecommendationFields control={control} uploads={uploads} />
+    </Screen>
+  );
+}
+
+/** The route's `name` parameter fills the first field, such as from a search without results. */
+export function RecommendScreen(): ReactNode {
+  const [recommendation, setRecommendation] = useState<Recommendation | null>(null);
+  return recommendation ? (
+    <RecommendationResult recommendation={recommendation} />
+  ) : (
+    <RecommendForm onSent={setRecommendation} />
+  );
+}

@@ -1,0 +1,62 @@
+import { RECOMMENDATION_POINTS } from '@halal/domain/points';
+import { router } from 'expo-router';
+import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { IconButton } from '../../ui/button.tsx';
+import { EmptyState } from '../../ui/empty-state.tsx';
+import { PagedList } from '../../ui/paged-list.tsx';
+import { ScreenFrame } from '../../ui/screen.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
+import { RADIUS } from '../../ui/theme.ts';
+import { useRecommendations } from './queries.ts';
+import { RecommendationCard } from './recommendation-card.tsx';
+
+function openForm(): void {
+  router.push('/recommend');
+}
+
+function RecommendationsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[0, 1, 2].map((index) => (
+        <SkeletonBlock key={index} height={176} radius={RADIUS.card} />
+      ))}
+    </Skeleton>
+  );
+}
+
+export function RecommendationsScreen(): ReactNode {
+  const query = useRecommendations();
+  const hasRecommendations = Boolean(query.data?.length);
+  return (
+    <ScreenFrame
+      title="My recommendations"
+      actions={
+        hasRecommendations && <IconButton icon={Plus} accessibilityLabel="Recommend a business" onPress={openForm} />
+      }
+    >
+      <PagedList
+        query={query}
+        getKey={({ id }) => id}
+        renderItem={(recommendation) => (
+          <View style={styles.item}>
+            <RecommendationCard recommendation={recommendation} />
+          </View>
+        )}
+        skeleton={<RecommendationsSkeleton />}
+        empty={
+          <EmptyState
+            icon={MapPinPlus}
+            title="No recommendations yet"
+            message={`Know a place that's missing? Tell us, and earn ${RECOMMENDATION_POINTS} points when it's listed.`}
+            action={{ label: 'Recommend a business', onPress: openForm }}
+          />
+        }
+      />
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({ item: { paddingBottom: 12 } });
