@@ -1,0 +1,53 @@
+import { DEMO_MERCHANT_CODES } from '../../demo/merchant-codes.ts';
+import { addPayment, createOwnerPath, setUpNewOwner } from '../owner-fixtures.ts';
+import { failRequests, fillField, pressButton, stallRequests, type PhoneScene } from '../scene.ts';
+
+const { openAmount, fixedAmount, revoked } = DEMO_MERCHANT_CODES;
+const codes = { account: 'owner', path: createOwnerPath('qr') } as const;
+const newCode = { account: 'owner', path: createOwnerPath('qr/new') } as const;
+
+export const scenes: PhoneScene[] = [
+  { ...codes, name: 'qr', isMain: true, height: 1000 },
+  { ...codes, name: 'qr-loading', prepare: (context) => stallRequests(context, /merchant-codes/) },
+  { ...codes, name: 'qr-error', prepare: (context) => failRequests(context, /merchant-codes/) },
+  {
+    ...setUpNewOwner('Tamarind Table', { accepts_payments: false }),
+    name: 'qr-paused',
+    path: createOwnerPath('qr', 'Tamarind Table'),
+    height: 1000,
+  },
+  { name: 'qr-full-screen', account: 'owner', path: createOwnerPath(`counter/${openAmount.code}`), isMain: true },
+  {
+    ...setUpNewOwner('Pistachio House'),
+    name: 'qr-full-screen-paid',
+    path: createOwnerPath('qr', 'Pistachio House'),
+    async act({ page, stack }) {
+      await pressButton(page, 'Full screen');
+      await page.waitForResponse(/\/dashboard$/);
+      await page.waitForResponse(/\/dashboard$/);
+      await addPayment(stack, 'Pistachio House', 1240);
+      await page.getByText(/^Payment received/).waitFor();
+    },
+  },
+  {
+    ...codes,
+    name: 'qr-counter-card',
+    async act({ page }) {
+      await pressButton(page, 'Print card');
+      const html = await page.waitForFunction('fakeDevice.getState().sharedTexts[0]');
+      await page.setViewportSize({ width: 440, height: 844 });
+      await page.setContent(String(await html.jsonValue()));
+    },
+  },
+  { name: 'qr-fixed-amount', account: 'owner', path: createOwnerPath(`qr/${fixedAmount.code}`) },
+  { name: 'qr-revoked', account: 'owner', path: createOwnerPath(`qr/${revoked.code}`) },
+  { ...newCode, name: 'qr-new' },
+  {
+    ...newCode,
+    name: 'qr-new-invalid',
+    async act({ page }) {
+      await fillField(page, 'Amount (GBP)', '0.20');
+      await pressButton(page, 'Create code');
+    },
+  },
+];
