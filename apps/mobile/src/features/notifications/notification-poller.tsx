@@ -10,7 +10,7 @@ import { takeNewNotifications } from './new-notifications.ts';
 import { markRead, useLatestNotifications } from './queries.ts';
 import { SUBJECTS } from './subjects.ts';
 
-const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const POLL_INTERVAL_MS = 20 * SECOND_MS;
 
 /** Alerts each new notification once, and refreshes what it is about. Arrivals wait while the app is locked. */
 function useArrivals(): void {
