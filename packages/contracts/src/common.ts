@@ -11,8 +11,11 @@ export const localDateSchema = z.iso
   .date('Enter a valid date.')
   .refine((date) => date >= '1970-01-01', 'Enter a date from 1970 on.');
 
-export const latSchema = z.number().min(-90).max(90);
-export const lngSchema = z.number().min(-180).max(180);
+/** PostgreSQL's trigonometry raises an underflow error on smaller magnitudes. */
+const degreesSchema = z.number().refine((degrees) => degrees === 0 || Math.abs(degrees) >= 1e-100, 'expected 0 or a magnitude of at least 1e-100');
+
+export const latSchema = degreesSchema.min(-90).max(90);
+export const lngSchema = degreesSchema.min(-180).max(180);
 
 /** A number in a query string. Unlike `z.coerce.number()`, it rejects the empty string. */
 export const queryNumberSchema = z.string().trim().min(1).transform(Number).pipe(z.number());

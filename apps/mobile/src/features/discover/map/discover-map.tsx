@@ -11,12 +11,12 @@ import { locateUser, type Origin } from '../origin.ts';
 import { useViewport } from '../queries.ts';
 import { getDiscoverStore, useDiscoverState } from '../store.ts';
 import { ViewSwitch } from '../view-switch.tsx';
-import { ClusterMarker, PositionMarker, StackMarker } from './markers.tsx';
+import { ClusterMarker, PositionMarker, StackMarker, type PinSize } from './markers.tsx';
 import { PreviewCard } from './preview-card.tsx';
-import { stackPins, toBoundingBox } from './regions.ts';
+import { findCrowdedStacks, getPinSpacing, stackPins, toBoundingBox } from './regions.ts';
 import { ViewportNotice } from './viewport-notice.tsx';
 
-const NEIGHBORHOOD_SPAN_DEGREES = 0.025;
+const NEIGHBORHOOD_SPAN_DEGREES = 0.02;
 const CITY_SPAN_DEGREES = 0.08;
 const MAX_SPAN_DEGREES = 90;
 const ZOOM_FACTOR = 4;
@@ -42,8 +42,15 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
 
   const viewport = useViewport(toBoundingBox(region));
   const stacks = useMemo(() => stackPins(viewport.data?.pins ?? []), [viewport.data]);
+  const pinSpacing = getPinSpacing(region);
+  const crowdedKeys = useMemo(() => findCrowdedStacks(stacks, pinSpacing), [stacks, pinSpacing]);
   const selectedStack = selectedKey === null ? undefined : stacks.get(selectedKey);
   const visibleSpan = Math.min(region.latDelta, region.lngDelta);
+
+  function getPinSize(stackKey: string): PinSize {
+    if (stackKey === selectedKey) return 'selected';
+    return crowdedKeys.has(stackKey) ? 'dot' : 'normal';
+  }
 
   function moveTo(center: Coordinates, spanDegrees: number): void {
     mapRef.current?.moveToRegion(createRegion(center, Math.min(spanDegrees, MAX_SPAN_DEGREES)));
@@ -72,7 +79,7 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
             lat={lat}
             lng={lng}
             pinCount={otherPins.length + 1}
-            isSelected={key === selectedKey}
+            size={getPinSize(key)}
             onSelect={setSelectedKey}
           />
         ))}

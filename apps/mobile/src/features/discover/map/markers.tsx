@@ -10,7 +10,11 @@ import { CATEGORY_STYLES } from '../../businesses/categories.ts';
 import { CategoryPin } from '../../businesses/category-pin.tsx';
 
 const POSITION_COLOR = '#2F7BF6';
-const Z_INDEX = { position: 2, selected: 3 };
+
+export type PinSize = 'dot' | 'normal' | 'selected';
+
+/** The position marker lies beneath all of them. */
+const Z_INDEXES: Record<PinSize, number> = { dot: 1, normal: 2, selected: 3 };
 
 function formatMarkerCount(count: number): string {
   return count < 10_000 ? formatCount(count) : `${formatCount(Math.round(count / 1000))}k`;
@@ -40,8 +44,20 @@ function CountBubble({ count }: { count: number }): ReactNode {
 interface StackMarkerProps extends Omit<Pin, 'id'> {
   stackKey: string;
   pinCount: number;
-  isSelected: boolean;
+  size: PinSize;
   onSelect: (stackKey: string) => void;
+}
+
+function StackShape({ category, pinCount, size }: Pick<StackMarkerProps, 'category' | 'pinCount' | 'size'>): ReactNode {
+  const { onHero } = useColors();
+  if (size === 'dot') {
+    return (
+      <View style={[styles.centered, styles.dotFrame]}>
+        <View style={[styles.circle, styles.pinDot, { backgroundColor: CATEGORY_STYLES[category].color, borderColor: onHero }]} />
+      </View>
+    );
+  }
+  return pinCount > 1 ? <CountBubble count={pinCount} /> : <CategoryPin category={category} isSelected={size === 'selected'} />;
 }
 
 /** Its props are primitives, so a new viewport response re-renders only the markers that changed. */
@@ -52,22 +68,22 @@ export const StackMarker = memo(function StackMarkerView({
   lat,
   lng,
   pinCount,
-  isSelected,
+  size,
   onSelect,
 }: StackMarkerProps): ReactNode {
   const { Marker } = useServices().map;
   return (
     <Marker
-      key={`${category} ${pinCount} ${isSelected}`}
+      key={`${category} ${pinCount} ${size}`}
       lat={lat}
       lng={lng}
-      zIndex={isSelected ? Z_INDEX.selected : undefined}
+      zIndex={Z_INDEXES[size]}
       accessibilityLabel={
         pinCount > 1 ? `${pinCount} places at this address` : `${name}, ${CATEGORY_STYLES[category].label}`
       }
       onPress={() => onSelect(stackKey)}
     >
-      {pinCount > 1 ? <CountBubble count={pinCount} /> : <CategoryPin category={category} isSelected={isSelected} />}
+      <StackShape category={category} pinCount={pinCount} size={size} />
     </Marker>
   );
 });
@@ -78,6 +94,7 @@ export function ClusterMarker({ cluster, onPress }: { cluster: Cluster; onPress:
     <Marker
       lat={cluster.lat}
       lng={cluster.lng}
+      zIndex={Z_INDEXES.normal}
       accessibilityLabel={`${formatQuantity(cluster.businessCount, 'place')}, zoom in`}
       onPress={onPress}
     >
@@ -91,9 +108,9 @@ export function PositionMarker({ position }: { position: Coordinates }): ReactNo
   const { Marker } = useServices().map;
   const { onHero } = useColors();
   return (
-    <Marker lat={position.lat} lng={position.lng} zIndex={Z_INDEX.position} accessibilityLabel="Your location">
+    <Marker lat={position.lat} lng={position.lng} accessibilityLabel="Your location">
       <View style={[styles.centered, styles.halo]}>
-        <View style={[styles.circle, styles.dot, { borderColor: onHero }]} />
+        <View style={[styles.circle, styles.positionDot, { borderColor: onHero }]} />
       </View>
     </Marker>
   );
@@ -102,6 +119,8 @@ export function PositionMarker({ position }: { position: Coordinates }): ReactNo
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   circle: { borderRadius: RADIUS.pill, borderWidth: 2 },
+  dotFrame: { width: 28, height: 28 },
+  pinDot: { width: 13, height: 13 },
   halo: { width: 36, height: 36, borderRadius: RADIUS.pill, backgroundColor: `${POSITION_COLOR}38` },
-  dot: { width: 18, height: 18, borderWidth: 3, backgroundColor: POSITION_COLOR },
+  positionDot: { width: 18, height: 18, borderWidth: 3, backgroundColor: POSITION_COLOR },
 });

@@ -1,5 +1,5 @@
 import type { Pin } from '@halal/contracts/discover';
-import type { BoundingBox, Coordinates } from '@halal/domain/distance';
+import { toRadians, type BoundingBox, type Coordinates } from '@halal/domain/distance';
 import type { MapRegion } from '../../../device/map.ts';
 
 /** Four decimals are about 11 m: pins closer than that overlap at every zoom level. */
@@ -30,4 +30,26 @@ export function stackPins(pins: Pin[]): Map<string, [Pin, ...Pin[]]> {
     else stacks.set(getStackKey(pin), [pin]);
   }
   return stacks;
+}
+
+/** About this many pins fit side by side across the map. */
+const PINS_PER_VIEW_WIDTH = 13;
+
+/** Returns the width of a pin in degrees of longitude, in steps, so that a pan does not change it. */
+export function getPinSpacing({ lngDelta }: MapRegion): number {
+  return 2 ** (Math.round(2 * Math.log2(lngDelta / PINS_PER_VIEW_WIDTH)) / 2);
+}
+
+/** Returns the keys of the stacks that would overlap an earlier one, and are therefore drawn as dots. */
+export function findCrowdedStacks(stacks: Map<string, [Pin, ...Pin[]]>, spacingDegrees: number): Set<string> {
+  const crowdedKeys = new Set<string>();
+  const fullSizePins: Pin[] = [];
+  // Ordering by id keeps the same pins at full size while the map pans.
+  for (const [key, [pin]] of [...stacks].sort(([, [first]], [, [second]]) => (first.id < second.id ? -1 : 1))) {
+    const latStretch = 1 / Math.cos(toRadians(pin.lat));
+    const isCrowded = fullSizePins.some(({ lat, lng }) => Math.hypot((lat - pin.lat) * latStretch, lng - pin.lng) < spacingDegrees);
+    if (isCrowded) crowdedKeys.add(key);
+    else fullSizePins.push(pin);
+  }
+  return crowdedKeys;
 }
