@@ -18,10 +18,14 @@ async function findBundleProblems(exportDirectory: string, platform: string): Pr
   const { sources } = sourceMapSchema.parse(JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')));
   console.log(`${platform}: ${size} bytes of bytecode from ${sources.length} modules`);
 
-  const problems = sources.filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source)).map((source) => `${platform} bundle contains ${source}`);
+  const problems = sources
+    .filter((source) => DEVELOPMENT_MODULE_PATTERN.test(source))
+    .map((source) => `${platform} bundle contains ${source}`);
   // If the format of the paths changed, the pattern above would match nothing and pass.
-  if (!sources.some((source) => APP_ENTRY_PATTERN.test(source))) problems.push(`${platform} source map lacks apps/mobile/index.ts`);
-  if (size > MAX_BYTECODE_BYTES) problems.push(`${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}`);
+  if (!sources.some((source) => APP_ENTRY_PATTERN.test(source)))
+    problems.push(`${platform} source map lacks apps/mobile/index.ts`);
+  if (size > MAX_BYTECODE_BYTES)
+    problems.push(`${platform} bytecode has ${size} bytes; the limit is ${MAX_BYTECODE_BYTES}`);
   return problems;
 }
 

@@ -1,1 +1,1 @@
-export { ScanScreen as default } from '../features/payments/scan-screen.tsx';
+export { ScanScreen as default } from '../features/payments/scanner/scan-screen.tsx';

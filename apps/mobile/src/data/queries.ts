@@ -7,12 +7,13 @@ import { useRevalidation } from './invalidation.ts';
 import { persistQuery, readPersistedQuery, type QueryKey } from './persisted-queries.ts';
 import { useUserScope, type UserScope } from './scope.ts';
 
-export interface QueryOptions {
+export interface QueryOptions<Data> {
   /** Keeps the response (of a list, its first page) on disk, for a start without a connection. */
   isPersisted?: boolean;
   /** For keys that follow typing or panning: aborts the previous request and shows its data until the next arrives. */
   isSuperseding?: boolean;
-  pollIntervalMs?: number;
+  /** 0 stops polling. A function must keep its identity between renders. */
+  pollIntervalMs?: number | ((data: Data | undefined) => number);
 }
 
 export interface Query<Data> {
@@ -52,7 +53,7 @@ function getVisibleError(error: unknown): unknown {
 }
 
 /** Fetches and caches one response for the current user. A null `key` disables the query. */
-export function useApiQuery<Data>(key: QueryKey | null, fetchData: Fetcher<Data>, options: QueryOptions = {}): Query<Data> {
+export function useApiQuery<Data>(key: QueryKey | null, fetchData: Fetcher<Data>, options: QueryOptions<Data> = {}): Query<Data> {
   const scope = useUserScope();
   const createSignal = useSignalFactory(options.isSuperseding);
   const persistedData = usePersistedData<Data>(scope, key, options.isPersisted);
@@ -76,7 +77,7 @@ export function useApiQuery<Data>(key: QueryKey | null, fetchData: Fetcher<Data>
 export function usePagedQuery<Item>(
   key: QueryKey | null,
   fetchPage: Fetcher<Page<Item>>,
-  options: Omit<QueryOptions, 'pollIntervalMs'> = {},
+  options: Omit<QueryOptions<Item[]>, 'pollIntervalMs'> = {},
 ): PagedQuery<Item> {
   const scope = useUserScope();
   const createSignal = useSignalFactory(options.isSuperseding);

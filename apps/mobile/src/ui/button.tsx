@@ -16,7 +16,8 @@ const BUTTON_COLORS = {
 
 interface ButtonProps {
   label: string;
-  onPress: () => unknown;
+  /** May be omitted only while `isDisabled`. */
+  onPress?: () => unknown;
   variant?: keyof typeof BUTTON_COLORS;
   icon?: IconSource;
   isCompact?: boolean;
@@ -46,7 +47,7 @@ export function Button({
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={() => {
-        if (!isBusy) onPress();
+        if (!isBusy) onPress?.();
       }}
       style={[styles.button, isCompact && styles.compact, background && { backgroundColor: colors[background] }, style]}
     >
@@ -112,7 +113,7 @@ export function TextButton({
   onPress,
   accessibilityLabel,
   color = 'brand',
-}: Pick<ButtonProps, 'label' | 'onPress' | 'accessibilityLabel'> & { color?: ColorName }): ReactNode {
+}: Pick<ButtonProps, 'label' | 'accessibilityLabel'> & { onPress: () => unknown; color?: ColorName }): ReactNode {
   return (
     <Touchable aria-label={accessibilityLabel ?? label} onPress={() => onPress()} style={styles.textButton}>
       <Text variant="captionStrong" color={color} style={styles.textButtonLabel}>

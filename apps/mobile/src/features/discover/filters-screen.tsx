@@ -6,12 +6,12 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Button, TextButton } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { ChoiceField } from '../../ui/choice-field.tsx';
 import { Field } from '../../ui/field.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { ListRow, SwitchRow } from '../../ui/rows.tsx';
 import { goBack } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
+import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { SCREEN_PADDING, useColors } from '../../ui/theme.ts';
 import { CategoryChips, CuisineChips } from './filter-chips.tsx';
 import { TOGGLE_FILTERS } from './filter-options.ts';
@@ -22,7 +22,7 @@ import { WithOrigin } from './with-origin.tsx';
 
 const RADIUS_CHOICES = [MIN_RADIUS_KM, 2, 5, DEFAULT_RADIUS_KM, 25, MAX_RADIUS_KM].map((value) => ({
   value,
-  label: `${value} km`,
+  label: String(value),
 }));
 
 function FilterForm({ origin }: { origin: Origin }): ReactNode {
@@ -58,7 +58,9 @@ function FilterForm({ origin }: { origin: Origin }): ReactNode {
             onPress={() => router.replace('/city')}
           />
         </RowGroup>
-        <ChoiceField label="Distance" choices={RADIUS_CHOICES} value={radiusKm} onChange={setRadius} />
+        <Field label="Distance in km">
+          <SegmentedControl choices={RADIUS_CHOICES} value={radiusKm} onChange={setRadius} />
+        </Field>
         <RowGroup>
           {TOGGLE_FILTERS.map(({ name, label, icon }) => (
             <SwitchRow

@@ -53,11 +53,21 @@ function StackShape({ category, pinCount, size }: Pick<StackMarkerProps, 'catego
   if (size === 'dot') {
     return (
       <View style={[styles.centered, styles.dotFrame]}>
-        <View style={[styles.circle, styles.pinDot, { backgroundColor: CATEGORY_STYLES[category].color, borderColor: onHero }]} />
+        <View
+          style={[
+            styles.circle,
+            styles.pinDot,
+            { backgroundColor: CATEGORY_STYLES[category].color, borderColor: onHero },
+          ]}
+        />
       </View>
     );
   }
-  return pinCount > 1 ? <CountBubble count={pinCount} /> : <CategoryPin category={category} isSelected={size === 'selected'} />;
+  return pinCount > 1 ? (
+    <CountBubble count={pinCount} />
+  ) : (
+    <CategoryPin category={category} isSelected={size === 'selected'} />
+  );
 }
 
 /** Its props are primitives, so a new viewport response re-renders only the markers that changed. */

@@ -47,7 +47,9 @@ export function findCrowdedStacks(stacks: Map<string, [Pin, ...Pin[]]>, spacingD
   // Ordering by id keeps the same pins at full size while the map pans.
   for (const [key, [pin]] of [...stacks].sort(([, [first]], [, [second]]) => (first.id < second.id ? -1 : 1))) {
     const latStretch = 1 / Math.cos(toRadians(pin.lat));
-    const isCrowded = fullSizePins.some(({ lat, lng }) => Math.hypot((lat - pin.lat) * latStretch, lng - pin.lng) < spacingDegrees);
+    const isCrowded = fullSizePins.some(
+      ({ lat, lng }) => Math.hypot((lat - pin.lat) * latStretch, lng - pin.lng) < spacingDegrees,
+    );
     if (isCrowded) crowdedKeys.add(key);
     else fullSizePins.push(pin);
   }

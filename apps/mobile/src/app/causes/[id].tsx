@@ -1,0 +1,1 @@
+export { CauseScreen as default } from '../../features/causes/cause-screen.tsx';

@@ -1,0 +1,55 @@
+import type { Contributions } from '@halal/contracts/causes';
+import { formatMoney } from '@halal/domain/money';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from '../../ui/bar-chart.tsx';
+import { HeroCard } from '../../ui/card.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+import { buildMonthBars, describeMonths, formatDonationCounts } from './contributions-chart.ts';
+
+const PREVIEW_MONTH_COUNT = 6;
+
+export function ContributionsCard({
+  contributions,
+  hasChart,
+}: {
+  contributions: Contributions;
+  hasChart?: boolean;
+}): ReactNode {
+  const bars = buildMonthBars(contributions)
+    .slice(-PREVIEW_MONTH_COUNT)
+    .map((bar) => ({ ...bar, label: undefined }));
+  return (
+    <HeroCard>
+      <Row gap={12} isWrapping style={styles.content}>
+        <Column style={styles.total}>
+          <Text color="onHeroMuted">My contributions</Text>
+          <Text variant="display" color="onHero">
+            {formatMoney(contributions.totalMinor, contributions.currency)}
+          </Text>
+          <Text variant="caption" color="onHeroMuted">
+            {formatDonationCounts(contributions)}
+          </Text>
+        </Column>
+        {hasChart && (
+          <View style={styles.chart}>
+            <BarChart
+              bars={bars}
+              height={60}
+              color="onHero"
+              highlightColor="onHeroAccent"
+              accessibilityLabel={describeMonths(contributions)}
+            />
+          </View>
+        )}
+      </Row>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { alignItems: 'flex-end', justifyContent: 'space-between' },
+  total: { flexShrink: 1 },
+  chart: { width: 96 },
+});

@@ -1,0 +1,138 @@
+import { ApiError, type ApiClient } from '@halal/contracts/client';
+import {
+  createDonation,
+  createPayment,
+  type CreateDonationBody,
+  type CreatePaymentBody,
+} from '@halal/contracts/payments';
+import type { Transaction } from '@halal/contracts/transactions';
+import { MINUTE_MS } from '@halal/domain/time';
+import { createStore } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import { invalidateResources } from '../../data/invalidation.ts';
+import { createOncePerOwner, type UserScope } from '../../data/scope.ts';
+import type { Payee } from '../transactions/payee-cover.tsx';
+
+const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
+const RESOURCES_CHANGED_BY_PAYING = ['me', 'rewards', 'transactions', 'contributions', 'causes'];
+
+export interface Charge {
+  request: ({ type: 'payment' } & CreatePaymentBody) | ({ type: 'donation' } & CreateDonationBody);
+  payee: Payee;
+  currency: string;
+}
+
+/** One confirmed tap on Pay. With neither `transaction` nor `refusalCode`, its outcome is unknown. */
+export interface Attempt extends Charge {
+  idempotencyKey: string;
+  startedAtMs: number;
+  transaction?: Transaction;
+  /** The error code of an answer which guarantees that nothing was charged. */
+  refusalCode?: string;
+  /** False until the user has seen how it ended. The next launch reopens such an attempt. */
+  isAcknowledged: boolean;
+}
+
+interface AttemptsState {
+  attempts: Attempt[];
+  /** The keys whose request is in progress. Not persisted: a restart ends every request. */
+  sendingKeys: string[];
+}
+
+export const getAttemptsStore = createOncePerOwner((scope: UserScope) =>
+  createStore(
+    persist((): AttemptsState => ({ attempts: [], sendingKeys: [] }), {
+      name: 'payment-attempts',
+      storage: createJSONStorage(() => scope.storage),
+      partialize: ({ attempts }) => ({ attempts }),
+    }),
+  ),
+);
+
+function isRecent(scope: UserScope, attempt: Attempt): boolean {
+  return scope.services.clock.now().getTime() - attempt.startedAtMs < REPEAT_WINDOW_MS;
+}
+
+function getPayeeId({ business, cause }: Payee): string | undefined {
+  return business?.id ?? cause?.id;
+}
+
+/** True when the same payee was paid the same amount in the last two minutes, or that payment is unfinished. */
+export function isRepeatedCharge(scope: UserScope, charge: Charge): boolean {
+  return getAttemptsStore(scope)
+    .getState()
+    .attempts.filter((attempt) => !attempt.refusalCode && attempt.transaction?.status !== 'failed')
+    .filter((attempt) => isRecent(scope, attempt) || !attempt.isAcknowledged)
+    .some(
+      (attempt) =>
+        getPayeeId(attempt.payee) === getPayeeId(charge.payee) &&
+        attempt.request.amountMinor === charge.request.amountMinor,
+    );
+}
+
+export function updateAttempt(scope: UserScope, idempotencyKey: string, changes: Partial<Attempt>): void {
+  getAttemptsStore(scope).setState(({ attempts }) => ({
+    attempts: attempts.map((attempt) =>
+      attempt.idempotencyKey === idempotencyKey ? { ...attempt, ...changes } : attempt,
+    ),
+  }));
+}
+
+export function recordTransaction(scope: UserScope, idempotencyKey: string, transaction: Transaction): void {
+  const previous = getAttemptsStore(scope)
+    .getState()
+    .attempts.find((attempt) => attempt.idempotencyKey === idempotencyKey)?.transaction;
+  // A slow response must not turn a finished transaction back into a pending one.
+  if (previous && previous.status !== 'pending' && transaction.status === 'pending') return;
+  updateAttempt(scope, idempotencyKey, { transaction });
+  if (previous?.status !== transaction.status) invalidateResources(scope, RESOURCES_CHANGED_BY_PAYING);
+}
+
+function postCharge(client: ApiClient, { request, idempotencyKey }: Attempt): Promise<Transaction> {
+  const { amountMinor } = request;
+  return request.type === 'payment'
+    ? createPayment(client, { qrCode: request.qrCode, amountMinor }, idempotencyKey)
+    : createDonation(client, { causeId: request.causeId, amountMinor }, idempotencyKey);
+}
+
+/** A proxy's 4xx and an expired session say nothing about an earlier request with the same key. */
+function isRefusal(error: unknown): error is ApiError {
+  if (!(error instanceof ApiError)) return false;
+  return (
+    error.code === 'payment_backend_unavailable' ||
+    ([400, 404, 409].includes(error.status) && error.code !== 'unexpected_response')
+  );
+}
+
+/** Safe to repeat: the server charges once per key. Only a tap by the user calls it. */
+export async function sendAttempt(scope: UserScope, attempt: Attempt): Promise<void> {
+  const store = getAttemptsStore(scope);
+  const { idempotencyKey } = attempt;
+  store.setState(({ sendingKeys }) => ({ sendingKeys: [...sendingKeys, idempotencyKey] }));
+  try {
+    const transaction = await postCharge(scope.client, attempt);
+    recordTransaction(scope, idempotencyKey, transaction);
+    if (transaction.checkoutUrl) void scope.services.links.openBrowser(transaction.checkoutUrl);
+  } catch (error) {
+    // After any other error the outcome is unknown, and the result screen asks the server for it.
+    if (isRefusal(error)) updateAttempt(scope, idempotencyKey, { refusalCode: error.code });
+  } finally {
+    store.setState(({ sendingKeys }) => ({ sendingKeys: sendingKeys.filter((key) => key !== idempotencyKey) }));
+  }
+}
+
+/** Writes the key to disk, and only then sends the request. Returns the key without waiting for the answer. */
+export function startAttempt(scope: UserScope, charge: Charge): string {
+  const { createUuid, clock } = scope.services;
+  const attempt = {
+    ...charge,
+    idempotencyKey: createUuid(),
+    startedAtMs: clock.now().getTime(),
+    isAcknowledged: false,
+  };
+  getAttemptsStore(scope).setState(({ attempts }) => ({
+    attempts: [...attempts.filter((earlier) => !earlier.isAcknowledged || isRecent(scope, earlier)), attempt],
+  }));
+  void sendAttempt(scope, attempt);
+  return attempt.idempotencyKey;
+}

@@ -1,0 +1,132 @@
+import { formatDecimalAmount, formatMoney } from '@halal/domain/money';
+import { Redirect, router, useLocalSearchParams } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import X from 'lucide-react-native/icons/x';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useUserScope } from '../../../data/scope.ts';
+import { useIsOnline } from '../../../device/hooks.ts';
+import { useServices } from '../../../device/services.ts';
+import { Banner, OfflineBanner } from '../../../ui/banner.tsx';
+import { Button } from '../../../ui/button.tsx';
+import { explainStatus, FAILURE_TEXTS, getPayeeName } from '../../transactions/descriptions.ts';
+import { getAttemptsStore, sendAttempt, updateAttempt, type Attempt } from '../attempts.ts';
+import { REFUSAL_TEXTS } from '../error-texts.ts';
+import { ResultLayout } from './result-layout.tsx';
+import { SuccessResult } from './success-result.tsx';
+import { useAttemptStatus } from './use-attempt-status.ts';
+
+function formatAttempt({ request, payee, currency }: Attempt): string {
+  return `${formatMoney(request.amountMinor, currency)} to ${getPayeeName(payee)}`;
+}
+
+function leaveResult({ request }: Attempt): void {
+  router.dismissTo(request.type === 'donation' ? '/give' : '/');
+}
+
+/** Returns to the amount, from which the next confirmation takes a new key. */
+function reopenAmount({ request, currency }: Attempt): void {
+  const path = request.type === 'payment' ? `/pay/${request.qrCode}` : `/donate/${request.causeId}`;
+  router.replace(`${path}?amount=${formatDecimalAmount(request.amountMinor, currency)}`);
+}
+
+function ProcessingResult({ attempt }: { attempt: Attempt }): ReactNode {
+  const { links } = useServices();
+  const checkoutUrl = attempt.transaction?.checkoutUrl;
+  const message = checkoutUrl
+    ? 'Finish paying on the secure payment page. This screen updates by itself.'
+    : "You can leave this screen. Don't pay again: we'll tell you as soon as it's confirmed.";
+  const footer = (
+    <>
+      {checkoutUrl && (
+        <Button label="Open the payment page" icon={ExternalLink} onPress={() => links.openBrowser(checkoutUrl)} />
+      )}
+      <Button label="Close" variant="secondary" onPress={() => leaveResult(attempt)} />
+    </>
+  );
+  return (
+    <ResultLayout tone="accent" title="Processing" subtitle={formatAttempt(attempt)} footer={footer}>
+      <Banner tone="neutral" message={message} />
+      <OfflineBanner message="You're offline. We'll check on this payment when you're connected again." />
+    </ResultLayout>
+  );
+}
+
+function FailedResult({ attempt }: { attempt: Attempt }): ReactNode {
+  const { transaction, refusalCode = '' } = attempt;
+  const { title, message } = transaction?.failureReason
+    ? FAILURE_TEXTS[transaction.failureReason]
+    : {
+        title: 'Not paid',
+        message: `${REFUSAL_TEXTS[refusalCode] ?? "We couldn't accept this payment."} You haven't been charged.`,
+      };
+  const footer = (
+    <>
+      <Button label="Try again" onPress={() => reopenAmount(attempt)} />
+      <Button label="Close" variant="secondary" onPress={() => leaveResult(attempt)} />
+    </>
+  );
+  return (
+    <ResultLayout tone="danger" icon={X} title={title} subtitle={formatAttempt(attempt)} footer={footer}>
+      <Banner tone="neutral" message={(transaction?.refund && explainStatus(transaction)) ?? message} />
+    </ResultLayout>
+  );
+}
+
+function NotReceivedResult({ attempt }: { attempt: Attempt }): ReactNode {
+  const scope = useUserScope();
+  const isOnline = useIsOnline();
+
+  function dismissAttempt(): void {
+    updateAttempt(scope, attempt.idempotencyKey, { isAcknowledged: true });
+    leaveResult(attempt);
+  }
+
+  const footer = (
+    <>
+      <Button label="Send it again" isDisabled={!isOnline} onPress={() => sendAttempt(scope, attempt)} />
+      <Button label="Close" variant="secondary" onPress={dismissAttempt} />
+    </>
+  );
+  return (
+    <ResultLayout
+      tone="info"
+      icon={CloudOff}
+      title="It didn't reach us"
+      subtitle={formatAttempt(attempt)}
+      footer={footer}
+    >
+      <Banner
+        tone="neutral"
+        message="We have no record of this payment, so you haven't been charged. Sending it again can't charge you twice."
+      />
+    </ResultLayout>
+  );
+}
+
+function AttemptResult({ attempt }: { attempt: Attempt }): ReactNode {
+  const scope = useUserScope();
+  const status = useAttemptStatus(attempt);
+  const { idempotencyKey, transaction, isAcknowledged } = attempt;
+
+  useEffect(() => {
+    if (isAcknowledged || status === 'pending' || status === 'notReceived') return;
+    scope.services.playHaptic(status === 'succeeded' ? 'success' : 'error');
+    updateAttempt(scope, idempotencyKey, { isAcknowledged: true });
+  }, [scope, idempotencyKey, status, isAcknowledged]);
+
+  if (transaction?.status === 'succeeded')
+    return <SuccessResult transaction={transaction} onDone={() => leaveResult(attempt)} />;
+  if (transaction?.status === 'refunded') return <Redirect href={`/transactions/${transaction.id}`} />;
+  if (status === 'failed') return <FailedResult attempt={attempt} />;
+  return status === 'notReceived' ? <NotReceivedResult attempt={attempt} /> : <ProcessingResult attempt={attempt} />;
+}
+
+export function ResultScreen(): ReactNode {
+  const { key } = useLocalSearchParams<{ key: string }>();
+  const attempt = useStore(getAttemptsStore(useUserScope()), ({ attempts }) =>
+    attempts.find(({ idempotencyKey }) => idempotencyKey === key),
+  );
+  return attempt ? <AttemptResult attempt={attempt} /> : <Redirect href="/transactions" />;
+}

@@ -1,0 +1,108 @@
+import type { Transaction } from '@halal/contracts/transactions';
+import { formatMoney } from '@halal/domain/money';
+import { router, useLocalSearchParams } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import HandHeart from 'lucide-react-native/icons/hand-heart';
+import Share from 'lucide-react-native/icons/share';
+import Store from 'lucide-react-native/icons/store';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCurrentMinute } from '../../device/hooks.ts';
+import { useServices } from '../../device/services.ts';
+import { Banner } from '../../ui/banner.tsx';
+import { Button } from '../../ui/button.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { formatCount, formatDateTime } from '../../ui/format.ts';
+import { Column } from '../../ui/layout.tsx';
+import { QueryView } from '../../ui/query-view.tsx';
+import { DetailRow, ListRow } from '../../ui/rows.tsx';
+import { Screen } from '../../ui/screen.tsx';
+import { Tag } from '../../ui/tag.tsx';
+import { Text } from '../../ui/text.tsx';
+import { openBusiness } from '../businesses/business-row.tsx';
+import { ConfirmationCode } from './confirmation-code.tsx';
+import { explainStatus, formatReceiptText, formatTransactionType, getPayeeName, STATUS_TAGS } from './descriptions.ts';
+import { PayeeCover } from './payee-cover.tsx';
+import { useTransaction } from './queries.ts';
+
+function Receipt({ transaction }: { transaction: Transaction }): ReactNode {
+  const { id, status, amountMinor, currency, business, cause, confirmationCode, pointsAwarded, createdAt } =
+    transaction;
+  const explanation = explainStatus(transaction);
+  const now = useCurrentMinute();
+  return (
+    <>
+      <Column gap={6} style={styles.summary}>
+        <PayeeCover payee={transaction} size={64} />
+        <Text variant="rowTitle" isCentered>
+          {getPayeeName(transaction)}
+        </Text>
+        <Text variant="amount" isCentered>
+          {formatMoney(amountMinor, currency)}
+        </Text>
+        <Tag {...STATUS_TAGS[status]} />
+      </Column>
+      {explanation !== null && <Banner tone={STATUS_TAGS[status].tone} message={explanation} />}
+      <RowGroup>
+        {confirmationCode && status === 'succeeded' && (
+          <DetailRow label="Confirmation code">
+            <ConfirmationCode code={confirmationCode} />
+          </DetailRow>
+        )}
+        <DetailRow label="Type">{formatTransactionType(transaction)}</DetailRow>
+        <DetailRow label="When">{formatDateTime(createdAt, now)}</DetailRow>
+        {status === 'succeeded' && pointsAwarded > 0 && (
+          <DetailRow label="Points">{`+${formatCount(pointsAwarded)}`}</DetailRow>
+        )}
+        <ListRow title="Reference" subtitle={id} />
+      </RowGroup>
+      <RowGroup>
+        {business?.isAvailable && (
+          <ListRow
+            icon={Store}
+            title="View business"
+            subtitle={business.address ?? undefined}
+            onPress={() => openBusiness(business.id)}
+          />
+        )}
+        {business?.isAvailable === false && (
+          <ListRow icon={Store} title="Unavailable" subtitle="This business is no longer listed." />
+        )}
+        {cause && <ListRow icon={HandHeart} title="View cause" onPress={() => router.push(`/causes/${cause.id}`)} />}
+      </RowGroup>
+    </>
+  );
+}
+
+function ReceiptActions({ transaction }: { transaction: Transaction }): ReactNode {
+  const { links, sharing } = useServices();
+  const { checkoutUrl } = transaction;
+  return (
+    <>
+      {checkoutUrl && (
+        <Button label="Finish paying" icon={ExternalLink} onPress={() => links.openBrowser(checkoutUrl)} />
+      )}
+      <Button
+        label="Share receipt"
+        icon={Share}
+        variant="secondary"
+        onPress={() => sharing.shareText(formatReceiptText(transaction))}
+      />
+    </>
+  );
+}
+
+export function ReceiptScreen(): ReactNode {
+  const query = useTransaction(useLocalSearchParams<{ id: string }>().id);
+  return (
+    <Screen
+      title="Receipt"
+      onRefresh={query.refresh}
+      footer={query.data && <ReceiptActions transaction={query.data} />}
+    >
+      <QueryView query={query}>{(transaction) => <Receipt transaction={transaction} />}</QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { alignItems: 'center' } });
