@@ -76,7 +76,7 @@ export function FeedbackScreen(): ReactNode {
   if (isSent) {
     const message = businessId
       ? "Your report is with our team. We'll check the listing and put it right."
-      : 'Your message is with our team. We read every one.';
+      : 'Your message is with our team.';
     return (
       <Screen footer={<Button label="Done" onPress={goBack} />}>
         <EmptyState icon={MailCheck} title="Thank you" message={message} />

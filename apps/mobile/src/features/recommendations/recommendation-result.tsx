@@ -24,7 +24,7 @@ export function RecommendationResult({ recommendation }: { recommendation: Recom
           icon={MapPinned}
           tone="info"
           title="We know this one"
-          message="A business with a similar name is at that spot. If yours is a different one, our team can still add it."
+          message="A business with a similar name is already there. If you meant another, tell us in Feedback."
         />
       ) : (
         <EmptyState

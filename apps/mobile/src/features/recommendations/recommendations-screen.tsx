@@ -5,11 +5,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ScreenFrame } from '../../ui/screen.tsx';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
-import { RADIUS } from '../../ui/theme.ts';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../ui/skeleton.tsx';
+import { BUSINESS_ROW_COVER_SIZE } from '../businesses/business-row.tsx';
 import { useRecommendations } from './queries.ts';
 import { RecommendationCard } from './recommendation-card.tsx';
 
@@ -21,7 +22,11 @@ function RecommendationsSkeleton(): ReactNode {
   return (
     <Skeleton>
       {[0, 1, 2].map((index) => (
-        <SkeletonBlock key={index} height={176} radius={RADIUS.card} />
+        <Card key={index}>
+          <SkeletonBlock width={80} height={20} />
+          <SkeletonRow imageSize={BUSINESS_ROW_COVER_SIZE} />
+          <SkeletonBlock width="70%" height={12} />
+        </Card>
       ))}
     </Skeleton>
   );
