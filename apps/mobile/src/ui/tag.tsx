@@ -11,10 +11,18 @@ export interface TagProps {
   icon?: IconSource;
 }
 
-export function Tag({ label, tone, icon }: TagProps): ReactNode {
+export function Tag({ label, tone, icon, isIconOnly }: TagProps & { isIconOnly?: boolean }): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
+  const backgroundColor = useColors()[background];
+  if (icon && isIconOnly) {
+    return (
+      <Row role="img" aria-label={label} style={[styles.iconOnly, { backgroundColor }]}>
+        <Icon source={icon} size={13} color={foreground} />
+      </Row>
+    );
+  }
   return (
-    <Row gap={4} style={[styles.tag, { backgroundColor: useColors()[background] }]}>
+    <Row gap={4} style={[styles.tag, { backgroundColor }]}>
       {icon && <Icon source={icon} size={13} color={foreground} />}
       <Text variant="tag" color={foreground} style={styles.label}>
         {label}
@@ -25,5 +33,6 @@ export function Tag({ label, tone, icon }: TagProps): ReactNode {
 
 const styles = StyleSheet.create({
   tag: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: 12, maxWidth: '100%' },
+  iconOnly: { padding: 4.5, borderRadius: 12 },
   label: { flexShrink: 1 },
 });

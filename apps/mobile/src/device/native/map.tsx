@@ -1,7 +1,16 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type ReactNode } from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { Platform, StyleSheet, useColorScheme } from 'react-native';
 import NativeMapView, { Marker as NativeMarker, type MapPressEvent, type Region } from 'react-native-maps';
 import type { MapRegion, MapService, MapViewProps, MarkerProps } from '../map.ts';
+import { appStatus } from './app-status.ts';
 
 const LOAD_TIMEOUT_MS = 15_000;
 const MOVE_DURATION_MS = 350;
@@ -24,6 +33,8 @@ function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Reg
 function MapView({ ref, initialRegion, onRegionChange, onPress, onLoadFailure, children }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const [isLoaded, setIsLoaded] = useState(false);
+  // A map in the background loads nothing.
+  const isActive = useSyncExternalStore(appStatus.subscribe, appStatus.getValue) === 'active';
   const colorScheme = useColorScheme();
 
   useImperativeHandle(
@@ -37,10 +48,10 @@ function MapView({ ref, initialRegion, onRegionChange, onPress, onLoadFailure, c
   // The library has no event for failed tiles, so a map that does not load in time counts as failed.
   const reportFailure = useEffectEvent(() => onLoadFailure?.());
   useEffect(() => {
-    if (isLoaded) return undefined;
+    if (isLoaded || !isActive) return undefined;
     const timer = setTimeout(() => reportFailure(), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isLoaded]);
+  }, [isLoaded, isActive]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
@@ -59,6 +70,7 @@ function MapView({ ref, initialRegion, onRegionChange, onPress, onLoadFailure, c
       userInterfaceStyle={colorScheme === 'dark' ? 'dark' : 'light'}
       customMapStyle={GOOGLE_MAP_STYLE}
       showsPointsOfInterests={false}
+      poiClickEnabled={false}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

@@ -26,10 +26,14 @@ export function HalalTags({ business }: { business: BusinessSummary }): ReactNod
       </Row>
     );
   }
+  // Beside the longer labels, a second one would not fit on the line.
+  const hasLongLabel = business.halalStatus === 'declared';
   return (
     <Row gap={4} isWrapping>
       <Tag {...getHalalTag(business)} />
-      {business.isMuslimOwned && business.halalStatus !== 'muslimOwned' && <Tag {...MUSLIM_OWNED_TAG} />}
+      {business.isMuslimOwned && business.halalStatus !== 'muslimOwned' && (
+        <Tag {...MUSLIM_OWNED_TAG} isIconOnly={hasLongLabel} />
+      )}
     </Row>
   );
 }

@@ -38,11 +38,7 @@ export function DiscoverLists({ origin, feed, nearby }: DiscoverListsProps): Rea
 
   const notice = (
     <>
-      {isOnline ? (
-        <StaleNotice query={query} />
-      ) : (
-        <OfflineBanner message="You're offline, so the map can't load. Here's the list." />
-      )}
+      {isOnline ? <StaleNotice query={query} /> : <OfflineBanner message="You're offline, so the map can't load." />}
       {isOnline && hasMapFailed && (
         <Banner
           icon={MapIcon}
