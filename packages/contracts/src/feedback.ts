@@ -2,14 +2,14 @@ import { z } from 'zod';
 import type { ApiClient } from './client.ts';
 import { idSchema } from './common.ts';
 
-export const MIN_FEEDBACK_LENGTH = 10;
+const MIN_FEEDBACK_LENGTH = 10;
 export const MAX_FEEDBACK_LENGTH = 2000;
 
-export const FEEDBACK_TOPICS = ['bug', 'idea', 'businessInfo'] as const;
+const FEEDBACK_TOPICS = ['bug', 'idea', 'businessInfo'] as const;
 export const feedbackTopicSchema = z.enum(FEEDBACK_TOPICS, 'Choose a topic.');
 export type FeedbackTopic = z.infer<typeof feedbackTopicSchema>;
 
-export const BUSINESS_PROBLEMS = ['closed', 'notHalal', 'wrongDetails'] as const;
+const BUSINESS_PROBLEMS = ['closed', 'notHalal', 'wrongDetails'] as const;
 export const businessProblemSchema = z.enum(BUSINESS_PROBLEMS, 'Choose what is wrong.');
 export type BusinessProblem = z.infer<typeof businessProblemSchema>;
 

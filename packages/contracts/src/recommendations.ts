@@ -20,7 +20,7 @@ import { photoPathSchema } from './uploads.ts';
 
 export const MAX_RECOMMENDATION_NOTE_LENGTH = 500;
 
-export const RECOMMENDATION_STATUSES = ['pending', 'accepted', 'duplicate', 'rejected'] as const;
+const RECOMMENDATION_STATUSES = ['pending', 'accepted', 'duplicate', 'rejected'] as const;
 export const recommendationStatusSchema = z.enum(RECOMMENDATION_STATUSES);
 export type RecommendationStatus = z.infer<typeof recommendationStatusSchema>;
 

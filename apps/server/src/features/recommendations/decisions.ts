@@ -120,7 +120,7 @@ export function markDuplicate(context: Context, target: DecisionTarget, business
   return decideRecommendation(context, target, async (transaction, row) => {
     const business = await getBusiness(transaction, businessId);
     return {
-      auditAction: 'recommendation.mark-duplicate',
+      auditAction: 'recommendation.markDuplicate',
       changes: { status: 'duplicate', business_id: business.id },
       notification: { title: `We already know ${row.name}`, body: 'Thank you for the recommendation all the same.' },
     };
