@@ -33,7 +33,7 @@ async function syncChangeAt(
 export async function seedSavedPlaces(context: Context, { member }: DemoAccounts): Promise<void> {
   const nowMs = context.clock.now().getTime();
   const restaurants = await listBusinesses(context, 'restaurant', VISITED_RESTAURANT_COUNT);
-  for (const [index, { id }] of restaurants.toReversed().entries()) {
+  for (const [index, { id }] of restaurants.entries()) {
     const time = new Date(nowMs - (restaurants.length - index - 0.5) * VISIT_INTERVAL_MS);
     const flags = { favorite: index % 2 === 0, reacted: index % 3 === 1 };
     await syncChangeAt(context, member.id, time, { businessId: id, visitedAt: time.toISOString(), ...flags });

@@ -5,9 +5,10 @@ import { router, useFocusEffect } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { useUserScope } from '../../data/scope.ts';
-import { IconButton } from '../../ui/button.tsx';
+import { Button, IconButton } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
 import { QueryPlaceholder, StaleNotice } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
@@ -26,7 +27,7 @@ function EarnedLabels({ badges }: { badges: Badge[] }): ReactNode {
   const earnedBadges = badges.filter((badge) => badge.earnedAt !== null);
   if (earnedBadges.length === 0) return null;
   return (
-    <Row gap={6} isWrapping style={{ marginTop: -8, marginBottom: -4 }}>
+    <Row gap={6} isWrapping style={styles.labels}>
       {earnedBadges.map(({ key }) => (
         <Tag key={key} label={BADGES[key].name} tone="accent" icon={BADGE_ICONS[key]} />
       ))}
@@ -70,7 +71,10 @@ export function ProfileScreen(): ReactNode {
   const user = useCurrentUser();
   if (user) return <MemberProfile user={user} />;
   return (
-    <Screen title="Profile">
+    <Screen
+      title="Profile"
+      footer={<Button variant="plain" label="Privacy and data credits" onPress={() => router.push('/privacy')} />}
+    >
       <GuestState
         icon={Award}
         title="Get more from every visit"
@@ -79,3 +83,5 @@ export function ProfileScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ labels: { marginVertical: -4 } });

@@ -1,6 +1,6 @@
 import { BADGES, type BadgeKey } from '@halal/domain/badges';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createOncePerOwner, useUserScope, type UserScope } from '../../data/scope.ts';
@@ -47,21 +47,23 @@ function CelebrationDialog({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
   // Not a native `Modal`, which would appear above the app lock.
   return (
     <View role="dialog" aria-modal aria-label="New badge" style={styles.backdrop}>
-      <Card style={styles.dialog}>
-        <BadgeBurst badgeKey={badgeKey} />
-        <Column gap={6}>
-          <Text variant="captionStrong" color="accent" isCentered>
-            New badge
-          </Text>
-          <Text variant="title" role="heading" isCentered>
-            {name}
-          </Text>
-          <Text color="textMuted" isCentered>
-            {achievement}
-          </Text>
-        </Column>
-        <Button label="Continue" onPress={() => markBadgeSeen(scope, badgeKey)} />
-      </Card>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Card style={styles.dialog}>
+          <BadgeBurst badgeKey={badgeKey} />
+          <Column gap={6}>
+            <Text variant="captionStrong" color="accent" isCentered>
+              New badge
+            </Text>
+            <Text variant="title" role="heading" isCentered>
+              {name}
+            </Text>
+            <Text color="textMuted" isCentered>
+              {achievement}
+            </Text>
+          </Column>
+          <Button label="Continue" onPress={() => markBadgeSeen(scope, badgeKey)} />
+        </Card>
+      </ScrollView>
     </View>
   );
 }
@@ -84,10 +86,8 @@ const styles = StyleSheet.create({
   backdrop: {
     position: 'absolute',
     inset: 0,
-    padding: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
     backgroundColor: 'rgba(6, 12, 10, 0.6)',
   },
+  content: { flexGrow: 1, paddingHorizontal: 24, paddingVertical: 60, alignItems: 'center', justifyContent: 'center' },
   dialog: { width: '100%', maxWidth: 340, padding: 20, gap: 16, borderRadius: RADIUS.hero },
 });

@@ -21,6 +21,9 @@ const RING_CENTER = RING_SIZE / 2;
 const RING_RADIUS = RING_CENTER - RING_WIDTH / 2;
 const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
 
+/** Keeps "Community" on one line in a half-width tile of a 320-point screen. */
+const MAX_NAME_FONT_SCALE = 1.4;
+
 function BadgeRing({ badge }: { badge: Badge }): ReactNode {
   const colors = useColors();
   const isEarned = badge.earnedAt !== null;
@@ -56,7 +59,7 @@ function BadgeTile({ badge }: { badge: Badge }): ReactNode {
       <Card style={styles.card}>
         <BadgeRing badge={badge} />
         <Column gap={2}>
-          <Text variant="bodyStrong" isCentered>
+          <Text variant="bodyStrong" isCentered maxFontSizeMultiplier={MAX_NAME_FONT_SCALE}>
             {name}
           </Text>
           <Text variant="caption" color="textMuted" isCentered>

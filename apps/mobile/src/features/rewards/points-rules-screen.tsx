@@ -1,4 +1,5 @@
 import { BADGE_KEYS, BADGES } from '@halal/domain/badges';
+import { formatMoney, getMinorUnitsPerUnit } from '@halal/domain/money';
 import {
   MAX_REWARDED_VISITS_PER_DAY,
   RECOMMENDATION_POINTS,
@@ -12,29 +13,44 @@ import { ListRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Text } from '../../ui/text.tsx';
+import { usePaymentSettings } from '../transactions/payment-settings.ts';
 import { BADGE_ICONS } from './badge-icons.ts';
 import { REASON_STYLES } from './points-reasons.ts';
 
-const EARNING_RULES: { reason: PointsReason; title: string; rule: string }[] = [
-  {
-    reason: 'visit',
-    title: 'Visit a place',
-    rule: `${VISIT_POINTS} points for each of your first ${MAX_REWARDED_VISITS_PER_DAY} visits of the day.`,
-  },
-  { reason: 'payment', title: 'Pay by scan', rule: '1 point for every 1.00 you pay.' },
-  { reason: 'donation', title: 'Give to a cause', rule: '1 point for every 2.00 you give.' },
-  {
-    reason: 'recommendationApproved',
-    title: 'Recommend a business',
-    rule: `${RECOMMENDATION_POINTS} points when it joins the directory.`,
-  },
-];
+interface EarningRule {
+  reason: PointsReason;
+  title: string;
+  rule: string;
+}
+
+/** `currency` is undefined until the payment settings have loaded. */
+function listEarningRules(currency: string | undefined): EarningRule[] {
+  const formatUnits = (unitCount: number): string =>
+    currency
+      ? formatMoney(unitCount * getMinorUnitsPerUnit(currency), currency, { omitZeroFraction: true })
+      : unitCount.toFixed(2);
+  return [
+    {
+      reason: 'visit',
+      title: 'Visit a place',
+      rule: `${VISIT_POINTS} points each, for up to ${MAX_REWARDED_VISITS_PER_DAY} visits a day.`,
+    },
+    { reason: 'payment', title: 'Pay by scan', rule: `1 point for every ${formatUnits(1)} you pay.` },
+    { reason: 'donation', title: 'Give to a cause', rule: `1 point for every ${formatUnits(2)} you give.` },
+    {
+      reason: 'recommendationApproved',
+      title: 'Recommend a business',
+      rule: `${RECOMMENDATION_POINTS} points when it joins the directory.`,
+    },
+  ];
+}
 
 export function PointsRulesScreen(): ReactNode {
+  const currency = usePaymentSettings().data?.currency;
   return (
     <Screen title="How to earn">
       <RowGroup>
-        {EARNING_RULES.map(({ reason, title, rule }) => {
+        {listEarningRules(currency).map(({ reason, title, rule }) => {
           const { icon, tone } = REASON_STYLES[reason];
           return (
             <ListRow key={reason} title={title} subtitle={rule} leading={<IconBadge source={icon} tone={tone} />} />

@@ -9,7 +9,7 @@ import { SyncEngine, type PlaceEdit } from './sync/sync-engine.ts';
 
 function reportSyncedBatch(scope: UserScope, { pointsAwarded, rejections }: SyncResult): void {
   invalidateResources(scope, ['rewards']);
-  if (rejections.length > 0) showToast(scope.services, "A change couldn't be saved. See Saved for details.");
+  if (rejections.length > 0) showToast(scope.services, "One of your changes wasn't saved. The Saved tab says why.");
   else if (pointsAwarded > 0) showToast(scope.services, `You earned ${pointsAwarded} points for visiting.`);
 }
 

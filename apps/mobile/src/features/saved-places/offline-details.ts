@@ -1,7 +1,8 @@
 import type { BusinessSummary } from '@halal/contracts/businesses';
 import { hasErrorCode } from '@halal/contracts/client';
 import { getBusinessDetail, type BusinessDetail } from '@halal/contracts/discover';
-import { DAY_MS, getLocalDate } from '@halal/domain/time';
+import { isCertificateExpired } from '@halal/domain/halal-status';
+import { DAY_MS, getLocalDate, type LocalDate } from '@halal/domain/time';
 import { useMemo } from 'react';
 import { useUserScope, type UserScope } from '../../data/scope.ts';
 import { useSavedPlace } from './hooks.ts';
@@ -74,6 +75,13 @@ function createDetailFromSummary(business: BusinessSummary): BusinessDetail {
   };
 }
 
+/** A deal or a certificate can expire while the phone is offline. */
+function applyExpiryDates(detail: BusinessDetail, today: LocalDate): BusinessDetail {
+  const current = { ...detail, deals: detail.deals.filter((deal) => deal.endsOn >= today) };
+  const hasExpired = detail.halalStatus === 'certified' && isCertificateExpired(detail.certificateExpiresOn, today);
+  return hasExpired ? { ...current, halalStatus: 'declared', isCertificateExpired: true } : current;
+}
+
 /** Returns what the phone holds about a saved business: its stored detail, or else its summary. */
 export function useOfflineDetail(businessId: string): BusinessDetail | undefined {
   const scope = useUserScope();
@@ -82,7 +90,6 @@ export function useOfflineDetail(businessId: string): BusinessDetail | undefined
     if (!business) return undefined;
     const stored = business.isAvailable ? readStoredDetail(scope, business.id) : null;
     if (!stored) return createDetailFromSummary(business);
-    const today = getLocalDate(scope.services.clock.now(), business.timeZone);
-    return { ...stored.detail, deals: stored.detail.deals.filter((deal) => deal.endsOn >= today) };
+    return applyExpiryDates(stored.detail, getLocalDate(scope.services.clock.now(), business.timeZone));
   }, [scope, business]);
 }

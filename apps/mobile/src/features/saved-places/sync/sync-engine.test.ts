@@ -6,7 +6,7 @@ import { VISIT_POINTS } from '@halal/domain/points';
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@halal/domain/time';
 import { toBusinessSummary } from '@halal/server/features/businesses/rows';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { createBusinesses } from '../../../../../../test/factories/saved-places.ts';
 import { setUpTestServer } from '../../../../../../test/harness/vitest-server.ts';
 import { SyncEngine } from './sync-engine.ts';
@@ -14,6 +14,10 @@ import { SyncEngine } from './sync-engine.ts';
 const BUSINESS_COUNT = 2;
 const MAX_DAY_INDEX = 5;
 const server = await setUpTestServer();
+
+async function createSummaries(businessCount) {
+  return (await createBusinesses(server, businessCount)).map((row) => toBusinessSummary(row, row.created_at));
+}
 
 function createMemoryStorage() {
   const values = new Map();
@@ -124,9 +128,7 @@ const stepArbitrary = fc.oneof(
 const clockSkewArbitrary = fc.constantFrom(0, -3 * HOUR_MS, 5 * MINUTE_MS, 72 * 365 * DAY_MS);
 
 test('two devices converge and lose no change under any interleaving of edits, retries and restarts', async () => {
-  const businesses = (await createBusinesses(server, BUSINESS_COUNT)).map((row) =>
-    toBusinessSummary(row, row.created_at),
-  );
+  const businesses = await createSummaries(BUSINESS_COUNT);
 
   await fc.assert(
     fc.asyncProperty(
@@ -152,4 +154,40 @@ test('two devices converge and lose no change under any interleaving of edits, r
     ),
     { seed: 20_270_110, numRuns: 60 },
   );
+});
+
+describe('a device with 250 unsent favorites', () => {
+  let device;
+
+  beforeEach(async () => {
+    device = createDevice(await server.createMember(), 0);
+    for (const business of await createSummaries(250)) device.engine.enqueueEdit(business, { favorite: true });
+  });
+
+  test('sends them in batches of 100', async () => {
+    await device.engine.sync();
+
+    expect(device.deliveredRequests.map(({ body }) => body.changes.length)).toEqual([100, 100, 50]);
+  });
+
+  test('holds all of them after a sync and a restart', async () => {
+    await device.engine.sync();
+
+    device.restart();
+
+    expect(device.engine.placesStore.getState().placesById.size).toBe(250);
+  });
+});
+
+test('a renamed business reaches the device with the first sync after 12 hours', async () => {
+  const [business] = await createSummaries(1);
+  const { engine } = createDevice(await server.createMember(), 0);
+  engine.enqueueEdit(business, { favorite: true });
+  await engine.sync();
+  await server.database('businesses').update({ name: 'New Name' });
+  server.clock.advanceTime(12 * HOUR_MS);
+
+  await engine.sync();
+
+  expect(engine.placesStore.getState().placesById.get(business.id).business.name).toBe('New Name');
 });
