@@ -43,6 +43,12 @@ async function suspendBusiness({ context }: LocalStack, name: string): Promise<v
   await context.database('businesses').where({ name }).update({ status: 'suspended' });
 }
 
+async function saveSuspendedBusiness(stack: LocalStack, userId: string | null): Promise<void> {
+  const { id, name } = await insertRemoteBusiness(stack, 'Mint & Date Tea Room');
+  await savePlaces(stack, userId, [id], 'favorites');
+  await suspendBusiness(stack, name);
+}
+
 async function removeFirstFavorite({ page }: SceneContext): Promise<void> {
   await pressButton(page, /^Remove .* from favorites$/);
 }
@@ -90,11 +96,10 @@ export const scenes: PhoneScene[] = [
     name: 'saved-unavailable',
     isMain: true,
     async prepare({ stack, userId }) {
-      const { id } = await insertRemoteBusiness(stack, 'Mint & Date Tea Room');
       const { longName, arabicName } = DEMO_BUSINESS_NAMES;
       const demoIds = await Promise.all([longName, arabicName].map((name) => findBusinessId(stack, name)));
-      await savePlaces(stack, userId, [id, ...demoIds], 'favorites');
-      await suspendBusiness(stack, 'Mint & Date Tea Room');
+      await savePlaces(stack, userId, demoIds, 'favorites');
+      await saveSuspendedBusiness(stack, userId);
     },
   },
   {
@@ -111,5 +116,22 @@ export const scenes: PhoneScene[] = [
       await pressButton(page, 'Add Cardamom Corner to favorites');
       await page.getByRole('button', { name: 'Dismiss' }).waitFor();
     },
+  },
+  {
+    name: 'saved-detail-marked',
+    account: 'member',
+    path: async (stack) => `/businesses/${await findBusinessId(stack, DEMO_BUSINESS_NAMES.oliveGrill)}`,
+    async act({ page }) {
+      await page.getByRole('button', { name: 'Mark visited' }).waitFor();
+      // Offline, so that the edits do not reach the demo data that other scenes show.
+      await setDeviceState(page, { isOnline: false });
+      for (const name of ['Mark visited', 'Go again', /^Add .* to favorites$/]) await pressButton(page, name);
+    },
+  },
+  {
+    ...newMemberScene,
+    name: 'saved-detail-unavailable',
+    prepare: ({ stack, userId }) => saveSuspendedBusiness(stack, userId),
+    act: ({ page }) => pressButton(page, /^Mint/),
   },
 ];
