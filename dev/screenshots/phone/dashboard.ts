@@ -14,12 +14,6 @@ import {
 
 const { oliveGrill } = DEMO_BUSINESS_NAMES;
 
-async function switchToOliveGrill({ page }: SceneContext): Promise<void> {
-  await pressButton(page, 'Switch business');
-  await pressButton(page, new RegExp(`^${oliveGrill}`));
-  await page.getByRole('heading', { name: oliveGrill }).waitFor();
-}
-
 /** The tab appears once the app has read the role that `setUpNewOwner` gave the account. */
 async function openBusinessTab({ page }: SceneContext): Promise<void> {
   await pressButton(page, 'Business');
@@ -42,7 +36,7 @@ const demoOwner = { account: 'owner', path: '/dashboard' } as const;
 const newOwner = { path: '/profile', act: openBusinessTab };
 
 export const scenes: PhoneScene[] = [
-  { ...demoOwner, name: 'dashboard', isMain: true, act: switchToOliveGrill },
+  { ...demoOwner, name: 'dashboard', isMain: true },
   { ...demoOwner, name: 'dashboard-switcher', act: ({ page }) => pressButton(page, 'Switch business') },
   { ...demoOwner, name: 'dashboard-loading', prepare: (context) => stallRequests(context, /\/dashboard$/) },
   { ...demoOwner, name: 'dashboard-error', prepare: (context) => failRequests(context, /\/dashboard$/) },

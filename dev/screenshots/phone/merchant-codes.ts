@@ -33,10 +33,12 @@ export const scenes: PhoneScene[] = [
     ...codes,
     name: 'qr-counter-card',
     async act({ page }) {
-      await pressButton(page, 'Print card');
-      const html = await page.waitForFunction('fakeDevice.getState().sharedTexts[0]');
-      await page.setViewportSize({ width: 440, height: 844 });
-      await page.setContent(String(await html.jsonValue()));
+      // The preview opens what it would print in a new tab.
+      const [printTab] = await Promise.all([page.waitForEvent('popup'), pressButton(page, 'Print card')]);
+      await printTab.getByRole('main').waitFor();
+      await page.setViewportSize({ width: 440, height: 640 });
+      await page.goto('about:blank');
+      await page.setContent(await printTab.content());
     },
   },
   { name: 'qr-fixed-amount', account: 'owner', path: createOwnerPath(`qr/${fixedAmount.code}`) },

@@ -55,7 +55,7 @@ export type ReceivedPaymentsQuery = z.infer<typeof receivedPaymentsQuerySchema>;
 
 const ownedBusinessesSchema = z.object({ items: z.array(ownedBusinessSchema) });
 
-/** Ordered by name. */
+/** Oldest listing first. */
 export async function listOwnedBusinesses(client: ApiClient): Promise<OwnedBusiness[]> {
   const { items } = await client.request(ownedBusinessesSchema, { method: 'GET', path: '/owner/businesses' });
   return items;

@@ -1,9 +1,11 @@
 import type { OwnedBusiness } from '@halal/contracts/dashboard';
+import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
 import { RowGroup } from '../../ui/card.tsx';
-import { Icon } from '../../ui/icon.tsx';
+import { Icon, IconBadge } from '../../ui/icon.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
@@ -40,6 +42,11 @@ export function BusinessSwitcherScreen(): ReactNode {
                 onPress={() => switchBusiness(business.id)}
               />
             ))}
+            <ListRow
+              leading={<IconBadge source={Plus} size={52} />}
+              title="Add another business"
+              onPress={() => router.push('/apply')}
+            />
           </RowGroup>
         )}
       </QueryView>

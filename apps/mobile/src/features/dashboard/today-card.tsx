@@ -35,7 +35,7 @@ function describeHourlyTotals({ today, currency }: Dashboard): string {
   const descriptions = today.hourlyTotalsMinor.flatMap((totalMinor, hour) =>
     totalMinor > 0 ? [`${formatMoney(totalMinor, currency)} from ${formatHour(hour)}`] : [],
   );
-  return `Payments per hour: ${descriptions.join(', ') || 'none yet'}`;
+  return `Payments per hour: ${descriptions.join(', ')}`;
 }
 
 function HourlyChart({ dashboard }: { dashboard: Dashboard }): ReactNode {
@@ -80,7 +80,7 @@ export function TodayCard({ dashboard, isLive }: { dashboard: Dashboard; isLive:
           {formatQuantity(today.paymentCount, 'payment') + payoutText}
         </Text>
       </Column>
-      <HourlyChart dashboard={dashboard} />
+      {today.paymentCount > 0 && <HourlyChart dashboard={dashboard} />}
     </Card>
   );
 }

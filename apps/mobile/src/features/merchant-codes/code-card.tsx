@@ -81,7 +81,7 @@ export function CodeCard({ codes, merchantCode }: CodeCardProps): ReactNode {
         <ActionTile label="Print card" icon={Printer} onPress={print.run} />
       </ActionTileRow>
       <ErrorBanner message={share.errorText && "The image couldn't be shared. Please try again."} />
-      <ErrorBanner message={print.errorText && "The card wasn't printed. Check your printer and try again."} />
+      <ErrorBanner message={print.errorText && "The card wasn't printed. You can try again, or share the image."} />
     </>
   );
 }

@@ -46,7 +46,7 @@ function PaymentDetails({ payment }: { payment: ReceivedPayment }): ReactNode {
         </Text>
       </Column>
       <RowGroup>
-        <DetailRow label="Confirmation code">
+        <DetailRow label="Code">
           <Text variant="section" style={styles.code}>
             {payment.confirmationCode}
           </Text>

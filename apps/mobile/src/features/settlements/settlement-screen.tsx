@@ -2,6 +2,7 @@ import { exportSettlement, type Settlement, type SettlementLine } from '@halal/c
 import { formatMoney } from '@halal/domain/money';
 import { formatPeriod } from '@halal/domain/settlements';
 import { useLocalSearchParams } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Query } from '../../data/queries.ts';
@@ -75,10 +76,16 @@ function SettlementDetails({
   const header = (
     <>
       <SettlementSummary settlement={settlement} />
-      <SectionHeader title="Transactions">
-        <Button label="Export CSV" variant="secondary" isCompact isBusy={exportCsv.isRunning} onPress={exportCsv.run} />
-      </SectionHeader>
+      <Button
+        label="Export CSV"
+        variant="secondary"
+        icon={Download}
+        isCompact
+        isBusy={exportCsv.isRunning}
+        onPress={exportCsv.run}
+      />
       <ErrorBanner message={exportCsv.errorText} />
+      <SectionHeader title="Transactions" />
     </>
   );
 

@@ -18,7 +18,7 @@ export const STATUS_TAGS: Record<SettlementStatus, TagProps> = {
 export function describeStatus({ status, netMinor, periodEnd, paidAt, timeZone }: Settlement): string {
   if (paidAt)
     return netMinor === 0 ? 'There was nothing to pay out.' : `Sent to your bank on ${formatDate(paidAt, timeZone)}.`;
-  if (status === 'processing') return "The week has closed, and we're preparing your transfer.";
+  if (status === 'processing') return "We're preparing the transfer to your bank.";
   if (status === 'failed') return "The transfer didn't go through. The money is still yours.";
   if (status === 'writtenOff') return 'This balance has been cancelled.';
   if (netMinor < 0) return 'Refunds are higher than payments. This carries over until new payments cover it.';

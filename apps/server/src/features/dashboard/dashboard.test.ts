@@ -21,14 +21,15 @@ function getMerchantDashboard({ owner, business }) {
   return getDashboard(owner.client, business.id);
 }
 
-test('an owner’s businesses are listed by name, without those of others', async () => {
+test('an owner’s businesses are listed oldest first, without those of others', async () => {
   const { owner } = await createMerchant(server, { name: 'Olive Grill' });
+  server.clock.advanceTime(MINUTE_MS);
   await createBusiness(server, { name: 'Cardamom Café', owner_id: owner.id });
   await createMerchant(server, { name: 'Another Owner’s Shop' });
 
   const businesses = await listOwnedBusinesses(owner.client);
 
-  expect(businesses.map((business) => business.name)).toEqual(['Cardamom Café', 'Olive Grill']);
+  expect(businesses.map((business) => business.name)).toEqual(['Olive Grill', 'Cardamom Café']);
 });
 
 test('a business without payments has an empty dashboard', async () => {

@@ -16,7 +16,7 @@ function toOwnedBusiness(row: BusinessRow, now: Date): OwnedBusiness {
 }
 
 export async function listBusinessesOfOwner({ database, clock }: Context, userId: string): Promise<OwnedBusiness[]> {
-  const rows = await database<BusinessRow>('businesses').where({ owner_id: userId }).orderBy(['name', 'id']);
+  const rows = await database<BusinessRow>('businesses').where({ owner_id: userId }).orderBy(['created_at', 'id']);
   return rows.map((row) => toOwnedBusiness(row, clock.now()));
 }
 
