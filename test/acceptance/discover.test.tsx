@@ -59,7 +59,7 @@ test('a picked city is the origin, and its rows show no distance', async () => {
   await launchApp({ isGuest: true, device: { locationPermission: 'blocked' } });
 
   await typeText('Search for a city', 'London');
-  await press(/^London.*United Kingdom/);
+  await press(/^London ?United Kingdom/);
   await press('List');
 
   expect(await screen.findByRole('button', { name: /^Olive Grill/ })).not.toHaveTextContent(/km/);

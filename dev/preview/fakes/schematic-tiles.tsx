@@ -5,7 +5,7 @@ import { projectPosition, type Camera, type Size } from './map-projection.ts';
 const TILE_SIZE = 900;
 const STREET_OFFSETS = [40, 115, 205, 265, 350, 430, 520, 585, 670, 760, 830];
 const LIGHT_COLORS = { land: '#EEEBE1', street: '#FFFFFF', park: '#D2E4C4', water: '#BFDCE8' };
-const DARK_COLORS = { land: '#161F1C', street: '#27332E', park: '#1B3324', water: '#16303C' };
+const DARK_COLORS = { land: '#0F1614', street: '#1F2925', park: '#1B3324', water: '#16303C' };
 
 /** Invented streets, parks and a river that move with `camera`. They show no real geography. */
 export function SchematicTiles({ camera, size }: { camera: Camera; size: Size }): ReactNode {

@@ -47,7 +47,7 @@ const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '21%',
+    minWidth: '18%',
     minHeight: 66,
     paddingHorizontal: 4,
     paddingVertical: 8,

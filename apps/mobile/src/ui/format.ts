@@ -59,5 +59,5 @@ export function formatDateTime(timestamp: string, now: Date, timeZone?: string):
 /** `0.8 km`, `12 km`. The position is rounded to about 100 m, so nothing finer is shown. */
 export function formatDistance(distanceMeters: number): string {
   const kilometers = Math.max(0.1, distanceMeters / 1000);
-  return `${kilometers < 9.95 ? kilometers.toFixed(1) : formatCount(Math.round(kilometers))} km`;
+  return `${kilometers < 9.95 ? kilometers.toFixed(1) : formatCount(Math.round(kilometers))}\u00A0km`;
 }

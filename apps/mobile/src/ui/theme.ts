@@ -68,8 +68,8 @@ export const SCREEN_PADDING = 16;
 export const MIN_TOUCH_SIZE = 44;
 export const RADIUS = { input: 14, card: 18, hero: 22, pill: 999 };
 
-/** Only for what floats above the map or a photo. */
-export const FLOATING_SHADOW = '0 2px 10px rgba(20, 32, 28, 0.18)';
+/** Only for what floats above the map or a photo. The light ring outlines it in the dark theme. */
+export const FLOATING_SHADOW = '0 0 0 1px rgba(255, 255, 255, 0.1), 0 2px 10px rgba(20, 32, 28, 0.18)';
 
 export const FONT_FAMILIES = {
   regular: 'PlusJakartaSans_400Regular',
