@@ -1,3 +1,4 @@
+import type { Application } from '@halal/contracts/applications';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { invalidateResources } from '../../data/invalidation.ts';
@@ -12,12 +13,26 @@ import { DraftCard } from './draft-card.tsx';
 import { useDraftState } from './draft-store.ts';
 import { Introduction } from './introduction.tsx';
 import { useApplications } from './queries.ts';
+import { StatusHeading } from './status-heading.tsx';
 
 function StartButton({ hasDraft, hasApplied }: { hasDraft: boolean; hasApplied: boolean }): ReactNode {
   const openSearch = (): void => router.push('/apply/find');
   if (hasDraft) return <Button label="Continue your application" onPress={() => router.push('/apply/review')} />;
   if (hasApplied) return <Button label="List another business" variant="secondary" onPress={openSearch} />;
   return <Button label="Get started" onPress={openSearch} />;
+}
+
+function ApplicationList({ applications, hasDraft }: { applications: Application[]; hasDraft: boolean }): ReactNode {
+  const [latestApplication] = applications;
+  if (!latestApplication) return <Introduction />;
+  return (
+    <>
+      {!hasDraft && <StatusHeading status={latestApplication.status} />}
+      {applications.map((application) => (
+        <ApplicationCard key={application.id} application={application} />
+      ))}
+    </>
+  );
 }
 
 /** Introduces listing a business, and afterwards follows the user's draft and applications. */
@@ -46,13 +61,7 @@ export function ApplicationsScreen(): ReactNode {
     <Screen title="List your business" footer={footer} onRefresh={query.refresh}>
       {hasDraft && <DraftCard state={draftState} />}
       <QueryView query={query} skeleton={skeleton}>
-        {(applications) =>
-          applications.length === 0 ? (
-            <Introduction />
-          ) : (
-            applications.map((application) => <ApplicationCard key={application.id} application={application} />)
-          )
-        }
+        {(applications) => <ApplicationList applications={applications} hasDraft={hasDraft} />}
       </QueryView>
       {query.hasNextPage && <Button label="Show older applications" variant="plain" onPress={query.loadNextPage} />}
     </Screen>

@@ -85,13 +85,7 @@ export function FindBusinessScreen(): ReactNode {
           )}
           header={newBusinessRow}
           skeleton={<ListSkeleton imageSize={BUSINESS_ROW_COVER_SIZE} />}
-          empty={
-            <EmptyState
-              icon={Store}
-              title="Not listed yet"
-              message="Add it as a new business. It takes about five minutes."
-            />
-          }
+          empty={<EmptyState icon={Store} title="Not listed yet" message="Add it as a new business above." />}
         />
       ) : (
         <ScreenBody>

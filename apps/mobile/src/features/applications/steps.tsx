@@ -96,7 +96,7 @@ export const STEPS: Record<StepName, Step> = {
   halal: {
     ...SECTION_HEADINGS.halal,
     question: 'Your halal details',
-    explanation: 'People rely on these, so state only what is always true.',
+    explanation: 'People rely on these, so please be exact.',
     schema: halalClaimSchema,
     renderFields: () => <HalalFields />,
     summarize: summarizeHalalClaim,
@@ -114,7 +114,7 @@ export const STEPS: Record<StepName, Step> = {
   payout: {
     ...SECTION_HEADINGS.payout,
     question: 'Where should we pay you?',
-    explanation: 'What customers pay in the app is settled every week.',
+    explanation: 'In-app payments are settled every week.',
     schema: payoutDetailsSchema,
     renderFields: () => <PayoutFields />,
     summarize: ({ accountHolder, accountNumber = '' }) =>

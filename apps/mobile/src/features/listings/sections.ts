@@ -1,9 +1,9 @@
 import type { Listing, ListingChange, ListingChangeKind } from '@halal/contracts/listings';
-import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Clock from 'lucide-react-native/icons/clock';
 import Images from 'lucide-react-native/icons/images';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import MoonStar from 'lucide-react-native/icons/moon-star';
 import Phone from 'lucide-react-native/icons/phone';
 import Store from 'lucide-react-native/icons/store';
 import type { IconSource } from '../../ui/icon.tsx';
@@ -17,7 +17,7 @@ export const SECTION_HEADINGS: Record<SectionName, { title: string; icon: IconSo
   contact: { title: 'Contact', icon: Phone },
   name: { title: 'Name and category', icon: Store },
   location: { title: 'Location', icon: MapPin },
-  halal: { title: 'Halal details', icon: BadgeCheck },
+  halal: { title: 'Halal details', icon: MoonStar },
   payout: { title: 'Payout account', icon: Landmark },
 };
 

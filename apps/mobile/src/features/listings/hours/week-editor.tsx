@@ -126,13 +126,6 @@ export function WeekEditor({ weekly, onChange }: WeekProps): ReactNode {
 
 const styles = StyleSheet.create({
   uniformCard: { gap: 20 },
-  day: {
-    flexGrow: 1,
-    minWidth: 40,
-    maxWidth: 64,
-    minHeight: MIN_TOUCH_SIZE,
-    borderRadius: 12,
-    justifyContent: 'center',
-  },
+  day: { minWidth: 41, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 6, borderRadius: 12, justifyContent: 'center' },
   openDay: { paddingBottom: 12 },
 });
