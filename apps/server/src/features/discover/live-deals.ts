@@ -1,12 +1,13 @@
 import { idSchema, localDateSchema, type Page } from '@halal/contracts/common';
 import type { AreaQuery, LimitedTimeDeal, LiveDeal } from '@halal/contracts/discover';
 import { LIMITED_TIME_DAY_COUNT } from '@halal/domain/deals';
-import { addDays, getLocalDate, type LocalDate } from '@halal/domain/time';
+import { addDays, getLocalDate } from '@halal/domain/time';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
 import { buildPage, decodeCursor, mapPage, PAGE_SIZE } from '../../infrastructure/paging.ts';
 import type { BusinessRow, BusinessSummaryRow } from '../businesses/rows.ts';
+import type { DealRow } from '../deals/rows.ts';
 import { buildAreaBindings, buildListingCondition, LOCAL_DATE_SQL } from './conditions.ts';
 import { SUMMARY_COLUMNS_SQL, toNearbyBusiness } from './rows.ts';
 
@@ -16,15 +17,9 @@ const IS_LIVE_SQL = `
 
 const dealKeySchema = z.tuple([localDateSchema, idSchema]);
 
-interface LiveDealRow {
+type LiveDealRow = Pick<DealRow, 'title' | 'description' | 'starts_on' | 'ends_on' | 'code' | 'photo'> & {
   deal_id: string;
-  title: string;
-  description: string;
-  starts_on: LocalDate;
-  ends_on: LocalDate;
-  code: string | null;
-  photo: string | null;
-}
+};
 
 function toLiveDeal(row: LiveDealRow): LiveDeal {
   return {
