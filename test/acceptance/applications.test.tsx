@@ -6,7 +6,12 @@ import {
 } from '@halal/contracts/admin-applications';
 import { getBusinessDetail } from '@halal/contracts/discover';
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createApplication, DECLARED_DECISION, PAYOUT_DETAILS } from '../factories/applications.ts';
+import {
+  createApplication,
+  createApprovedOwner,
+  DECLARED_DECISION,
+  PAYOUT_DETAILS,
+} from '../factories/applications.ts';
 import { createBusiness, LONDON } from '../factories/businesses.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 
@@ -85,6 +90,16 @@ test('acceptance check 10: after approval, the reopened app shows the dashboard 
     cuisines: ['persian'],
     deals: [{ title: 'Free saffron tea' }],
   });
+});
+
+test('an approved application leads to the dashboard of its business', async () => {
+  const { owner } = await createApprovedOwner(server);
+  await launchApp({ user: owner, path: '/apply' });
+
+  await press('Open your dashboard');
+
+  expect(await screen.findByRole('button', { name: 'Deals' })).toBeOnTheScreen();
+  expect(screen.getByRole('heading', { name: 'Saffron House' })).toBeOnTheScreen();
 });
 
 test('a draft survives a restart, including text of an unfinished step', async () => {

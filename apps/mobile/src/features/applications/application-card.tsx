@@ -10,6 +10,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useCurrentUser } from '../auth/session.ts';
 import { BusinessCover } from '../businesses/business-cover.tsx';
+import { selectBusiness } from '../dashboard/owned-businesses.ts';
 import { createResubmissionDraft, getDraftStore, replaceDraft } from './draft-store.ts';
 import { Timeline } from './timeline.tsx';
 
@@ -33,6 +34,11 @@ export function ApplicationCard({ application }: { application: Application }): 
     router.push('/apply/review');
   }
 
+  function openDashboard(): void {
+    selectBusiness(scope, application.businessId);
+    router.dismissTo('/dashboard');
+  }
+
   return (
     <Card>
       <Row gap={12}>
@@ -48,9 +54,7 @@ export function ApplicationCard({ application }: { application: Application }): 
       <Timeline application={application} />
       {reviewerNote !== null && <Banner tone="danger" icon={MessageSquareText} message={reviewerNote} />}
       {status === 'rejected' && <Button label="Edit and send again" isCompact onPress={openResubmission} />}
-      {status === 'approved' && isOwner && (
-        <Button label="Open your dashboard" isCompact onPress={() => router.dismissTo('/dashboard')} />
-      )}
+      {status === 'approved' && isOwner && <Button label="Open your dashboard" isCompact onPress={openDashboard} />}
     </Card>
   );
 }

@@ -3,13 +3,15 @@ import { router, useLocalSearchParams } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
 import type { Choice } from '../../ui/choice-field.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
-import { ScreenFrame } from '../../ui/screen.tsx';
+import { ScreenFrame, useBottomInset } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
 import { ListSkeleton } from '../../ui/skeleton.tsx';
+import { SCREEN_PADDING } from '../../ui/theme.ts';
 import { DealCard } from './deal-card.tsx';
 import { useDeals } from './queries.ts';
 
@@ -34,10 +36,13 @@ export function DealsScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ businessId: string; state?: string }>();
   const state = DEAL_STATES.find((candidate) => candidate === parameters.state) ?? 'live';
   const query = useDeals(parameters.businessId, state);
+  const bottomInset = useBottomInset();
+  // The empty state has its own button.
+  const hasPinnedButton = query.data ? query.data.length > 0 : Boolean(query.error);
   const openNewDeal = (): void => router.push(`/owner/${parameters.businessId}/deals/new`);
 
   return (
-    <ScreenFrame title="Deals" actions={<Button label="New deal" icon={Plus} isCompact onPress={openNewDeal} />}>
+    <ScreenFrame title="Deals">
       <PagedList
         query={query}
         getKey={(deal) => deal.id}
@@ -55,10 +60,17 @@ export function DealsScreen(): ReactNode {
           <EmptyState
             icon={TicketPercent}
             {...EMPTY_TEXTS[state]}
-            action={{ label: 'Create a deal', onPress: openNewDeal }}
+            action={{ label: 'New deal', onPress: openNewDeal }}
           />
         }
       />
+      {hasPinnedButton && (
+        <View style={[styles.footer, { paddingBottom: bottomInset + 12 }]}>
+          <Button label="New deal" icon={Plus} onPress={openNewDeal} />
+        </View>
+      )}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 } });

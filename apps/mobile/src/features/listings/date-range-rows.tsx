@@ -1,9 +1,20 @@
-import type { LocalDate } from '@halal/domain/time';
+import { addDays, countDaysBetween, type LocalDate } from '@halal/domain/time';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useServices } from '../../device/services.ts';
 import { Divider } from '../../ui/card.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { ListRow } from '../../ui/rows.tsx';
+import { Column, Row } from '../../ui/layout.tsx';
+import { Text } from '../../ui/text.tsx';
+
+/** A label and its picker, which moves below the label when the text is large. */
+export function PickerRow({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <Row isWrapping style={styles.row}>
+      <Text variant="bodyStrong">{label}</Text>
+      {children}
+    </Row>
+  );
+}
 
 interface DateRange {
   startsOn: LocalDate;
@@ -17,30 +28,31 @@ interface DateRangeRowsProps {
   onChange: (range: DateRange) => void;
 }
 
-/** The first and last day, both inclusive. Moving one past the other takes the other along. */
+/** The first and last day, both inclusive. As in a calendar, moving the first day keeps the length of the range. */
 export function DateRangeRows({ name, range: { startsOn, endsOn }, onChange }: DateRangeRowsProps): ReactNode {
   const { DateTimeInput } = useServices().dialogs;
-  const firstDayInput = (
-    <DateTimeInput
-      mode="date"
-      accessibilityLabel={`${name}: first day`}
-      value={startsOn}
-      onChange={(date) => onChange({ startsOn: date, endsOn: date > endsOn ? date : endsOn })}
-    />
-  );
-  const lastDayInput = (
-    <DateTimeInput
-      mode="date"
-      accessibilityLabel={`${name}: last day`}
-      value={endsOn}
-      onChange={(date) => onChange({ startsOn: date < startsOn ? date : startsOn, endsOn: date })}
-    />
-  );
   return (
     <Column>
-      <ListRow title="First day" trailing={firstDayInput} />
+      <PickerRow label="First day">
+        <DateTimeInput
+          mode="date"
+          accessibilityLabel={`${name}: first day`}
+          value={startsOn}
+          onChange={(date) => onChange({ startsOn: date, endsOn: addDays(date, countDaysBetween(startsOn, endsOn)) })}
+        />
+      </PickerRow>
       <Divider />
-      <ListRow title="Last day" trailing={lastDayInput} />
+      <PickerRow label="Last day">
+        <DateTimeInput
+          mode="date"
+          accessibilityLabel={`${name}: last day`}
+          value={endsOn}
+          minimumDate={startsOn}
+          onChange={(date) => onChange({ startsOn, endsOn: date < startsOn ? startsOn : date })}
+        />
+      </PickerRow>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ row: { minHeight: 54, paddingVertical: 8, justifyContent: 'space-between' } });

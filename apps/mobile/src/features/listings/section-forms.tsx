@@ -172,7 +172,7 @@ function HalalForm({ listing }: SectionProps): ReactNode {
         purpose="evidence"
         maxCount={MAX_EVIDENCE_COUNT}
         label="Evidence"
-        hint="A new certificate or a supplier's letter. Only our team sees it."
+        hint="A certificate or a supplier's letter. It stays private."
         isOptional
       />
     </ChangeForm>

@@ -6,8 +6,9 @@ import { useServices } from '../../../device/services.ts';
 import { TextButton } from '../../../ui/button.tsx';
 import { RowGroup } from '../../../ui/card.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
-import { ListRow, SwitchRow } from '../../../ui/rows.tsx';
+import { SwitchRow } from '../../../ui/rows.tsx';
 import { FormTextField } from '../../../ui/text-field.tsx';
+import { PickerRow } from '../date-range-rows.tsx';
 import { useToday } from '../use-today.ts';
 import { OptionalTextField } from './optional-text-field.tsx';
 
@@ -25,7 +26,7 @@ function ExpiryRow(): ReactNode {
   ) : (
     <TextButton label="Add date" accessibilityLabel="Add an expiry date" onPress={() => field.onChange(today)} />
   );
-  return <ListRow title="Expires" trailing={input} />;
+  return <PickerRow label="Expires">{input}</PickerRow>;
 }
 
 export function CertificateFields(): ReactNode {

@@ -1,12 +1,19 @@
 import type { MenuScope } from '@halal/contracts/businesses';
 import type { HalalClaim } from '@halal/contracts/listings';
+import MoonStar from 'lucide-react-native/icons/moon-star';
+import Utensils from 'lucide-react-native/icons/utensils';
 import type { ReactNode } from 'react';
-import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { RowGroup } from '../../../ui/card.tsx';
 import { ChoiceField, type Choice } from '../../../ui/choice-field.tsx';
+import { RadioField, type RadioOption } from '../../../ui/radio-field.tsx';
 import { SwitchRow } from '../../../ui/rows.tsx';
 import { CertificateFields, NO_CERTIFICATE } from './certificate-fields.tsx';
-import { HalalStatusField } from './halal-status-field.tsx';
+
+const STATUS_OPTIONS: RadioOption<HalalClaim['halalStatus']>[] = [
+  { value: 'declared', icon: Utensils, title: 'Halal food', subtitle: 'We serve or sell halal food.' },
+  { value: 'muslimOwned', icon: MoonStar, title: 'Muslim-owned', subtitle: 'We make no claim about food.' },
+];
 
 const MENU_SCOPE_CHOICES: Choice<MenuScope | null>[] = [
   { value: 'whole', label: 'Everything' },
@@ -42,17 +49,24 @@ function MuslimOwnedSwitch(): ReactNode {
 
 export function HalalFields(): ReactNode {
   const { control, setValues } = useFormContext<HalalClaim>();
-  const halalStatus = useWatch({ control, name: 'halalStatus' });
-  const hasFoodClaim = halalStatus === 'declared';
+  const { field, fieldState } = useController({ control, name: 'halalStatus' });
 
-  function clearFoodClaim(): void {
-    setValues({ isMuslimOwned: true, menuScope: null, isHandSlaughtered: null, ...NO_CERTIFICATE });
+  function selectStatus(status: HalalClaim['halalStatus']): void {
+    if (status === 'muslimOwned')
+      setValues({ isMuslimOwned: true, menuScope: null, isHandSlaughtered: null, ...NO_CERTIFICATE });
+    field.onChange(status);
   }
 
   return (
     <>
-      <HalalStatusField onSelectMuslimOwned={clearFoodClaim} />
-      {hasFoodClaim && (
+      <RadioField
+        label="What describes your business?"
+        options={STATUS_OPTIONS}
+        value={field.value}
+        error={fieldState.error?.message}
+        onChange={selectStatus}
+      />
+      {field.value === 'declared' && (
         <>
           <MuslimOwnedSwitch />
           <CertificateFields />
@@ -60,7 +74,7 @@ export function HalalFields(): ReactNode {
           <Question name="isHandSlaughtered" label="Is your meat hand-slaughtered?" />
         </>
       )}
-      {halalStatus && (
+      {field.value && (
         <>
           <Question name="servesAlcohol" label="Do you serve or sell alcohol?" />
           <Question name="hasPrayerSpace" label="Is there a prayer space?" />

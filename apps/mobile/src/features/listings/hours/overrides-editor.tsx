@@ -4,7 +4,7 @@ import { addDays, type LocalDate } from '@halal/domain/time';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button } from '../../../ui/button.tsx';
+import { Button, TextButton } from '../../../ui/button.tsx';
 import { Card, Divider } from '../../../ui/card.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { SwitchRow } from '../../../ui/rows.tsx';
@@ -54,7 +54,9 @@ function OverrideCard({ override, usualIntervals, labelError, onChange, onRemove
           onChange={(intervals) => onChange({ ...override, intervals })}
         />
       </Column>
-      <Button variant="danger" isCompact label="Remove" accessibilityLabel={`Remove ${name}`} onPress={onRemove} />
+      <Row style={styles.actions}>
+        <TextButton color="danger" label="Remove" accessibilityLabel={`Remove ${name}`} onPress={onRemove} />
+      </Row>
     </Card>
   );
 }
@@ -114,4 +116,4 @@ export function OverridesEditor({
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 10 } });
+const styles = StyleSheet.create({ card: { gap: 10 }, actions: { paddingTop: 6 } });
