@@ -62,7 +62,11 @@ export function PagedList<Item>({
           {header}
         </View>
       }
-      ListEmptyComponent={<View>{query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}</View>}
+      ListEmptyComponent={
+        <View style={(query.data ?? query.error) ? styles.message : undefined}>
+          {query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
+        </View>
+      }
       ListFooterComponent={query.hasNextPage ? nextPageStatus : null}
     />
   );
@@ -70,5 +74,6 @@ export function PagedList<Item>({
 
 const styles = StyleSheet.create({
   header: { gap: 16, paddingBottom: 8 },
+  message: { minHeight: 440 },
   spinner: { padding: 16 },
 });

@@ -19,7 +19,13 @@ const variants = StyleSheet.create({
 export type TextVariant = keyof typeof variants;
 
 /** Text that is already large grows less with the system's text size. */
-const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = { amountLarge: 1, amount: 1.2, display: 1.3, title: 1.5 };
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  amountLarge: 1,
+  amount: 1.2,
+  display: 1.3,
+  title: 1.5,
+  section: 1.5,
+};
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
