@@ -9,6 +9,8 @@ import { GLOBAL_SOURCE, type ParsedRow } from './parsing/parse-record.ts';
 import { insertListings, saveSourceIds, type SourceIdRow } from './queries.ts';
 
 const OSM_ATTRIBUTION = '© OpenStreetMap contributors';
+/** Index maintenance takes most of an import's time, and one connection uses only one of the database's cores. */
+const WRITER_COUNT = 3;
 
 interface PendingWrites {
   listings: Partial<BusinessRow>[];
@@ -51,17 +53,24 @@ function planRow(run: ImportRun, row: ParsedRow, index: ListingIndex, writes: Pe
   return createResult(row, 'created', 'new listing', id);
 }
 
+async function createBatch(run: ImportRun, batch: ParsedRow[], index: ListingIndex): Promise<void> {
+  const writes: PendingWrites = { listings: [], sourceIds: [] };
+  // Planned before the first await, so that rows are decided in the file's order whichever writer takes them.
+  const results = batch.map((row) => planRow(run, row, index, writes));
+  if (!run.isDryRun) {
+    await run.database.transaction(async (transaction) => {
+      await insertListings(transaction, writes.listings);
+      await saveSourceIds(transaction, writes.sourceIds);
+    });
+  }
+  await run.recordResults(results);
+}
+
 /** Creates a listing for each row that is not a duplicate. `index` must hold the stored listings near `rows`. */
 export async function createListings(run: ImportRun, rows: ParsedRow[], index: ListingIndex): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) {
-    const writes: PendingWrites = { listings: [], sourceIds: [] };
-    const results = batch.map((row) => planRow(run, row, index, writes));
-    if (!run.isDryRun) {
-      await run.database.transaction(async (transaction) => {
-        await insertListings(transaction, writes.listings);
-        await saveSourceIds(transaction, writes.sourceIds);
-      });
-    }
-    await run.recordResults(results);
+  const batches = splitIntoBatches(rows);
+  async function runWriter(): Promise<void> {
+    for (const batch of batches) await createBatch(run, batch, index);
   }
+  await Promise.all(Array.from({ length: WRITER_COUNT }, runWriter));
 }

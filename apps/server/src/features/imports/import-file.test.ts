@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { importContent } from '../../../../../test/factories/imports.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { editBusiness } from '../businesses/writes.ts';
+import { BATCH_SIZE } from './import-run.ts';
 
 const server = await setUpTestServer();
 
@@ -82,6 +83,16 @@ describe('new listings', () => {
 
     expect(summary.unknownHoursCount).toBe(1);
     expect(await listListings()).toMatchObject([{ hours: null }]);
+  });
+
+  test('a duplicate is found across batches', async () => {
+    const rows = Array.from({ length: BATCH_SIZE }, (_, index) => `,Stall ${index},51.5,${index / 100},yes,,`);
+
+    const { results } = await importRows([...rows, rows[0]]);
+
+    expect(results.filter(({ outcome }) => outcome !== 'created')).toMatchObject([
+      { rowNumber: BATCH_SIZE + 2, outcome: 'duplicate' },
+    ]);
   });
 
   test('two imports at once create each listing once', async () => {

@@ -38,7 +38,9 @@ async function runImport(context: Context, id: string): Promise<void> {
     const { summary, results } = await importStoredFile(context, row);
     await context.database.transaction(async (transaction) => {
       await replaceResults(transaction, id, results);
-      await transaction<ImportRow>('imports').where({ id }).update({ status, summary });
+      await transaction<ImportRow>('imports')
+        .where({ id })
+        .update({ status, summary, processed_row_count: results.length });
     });
   } catch (error) {
     const isFileError = error instanceof ImportFileError;
