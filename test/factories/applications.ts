@@ -5,7 +5,7 @@ import { LONDON } from './businesses.ts';
 
 export const PAYOUT_DETAILS = { accountHolder: 'Saffron House Ltd', accountNumber: '31926819', bankCode: '601613' };
 
-export const NO_CERTIFICATE = { certifier: null, certificateNumber: null, certificateExpiresOn: null };
+const NO_CERTIFICATE = { certifier: null, certificateNumber: null, certificateExpiresOn: null };
 
 export const DECLARED_DECISION = { halalStatus: 'declared', ...NO_CERTIFICATE };
 

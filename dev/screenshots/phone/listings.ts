@@ -1,4 +1,5 @@
 import { getBusiness } from '@halal/server/features/businesses/access';
+import { insertBusiness } from '@halal/server/features/businesses/writes';
 import { rejectChange } from '@halal/server/features/listings/admin-service';
 import { submitListingChange } from '@halal/server/features/listings/service';
 import { DEMO_EMAILS } from '../../demo/accounts.ts';
@@ -16,6 +17,7 @@ import {
 } from '../scene.ts';
 
 const { oliveGrill, ownersCafe } = DEMO_BUSINESS_NAMES;
+const SUSPENDED_BUSINESS_NAME = 'مطعم الريحان للمشويات والمأكولات الشامية';
 
 function createOwnerScene(name: string, subpath: string, businessName = oliveGrill): PhoneScene {
   const path = async (stack: LocalStack): Promise<string> =>
@@ -34,6 +36,24 @@ async function prepareChanges({ stack, userId }: SceneContext & { userId: string
 
   const identity = { name: 'Cardamom Coffee & Books', category: business.category, cuisines: business.cuisines };
   await submitListingChange(context, { userId, business }, { kind: 'name', values: identity });
+}
+
+async function prepareSuspendedBusiness({
+  stack: { context },
+  userId,
+}: SceneContext & { userId: string | null }): Promise<void> {
+  await insertBusiness(context.database, {
+    owner_id: userId,
+    status: 'suspended',
+    name: SUSPENDED_BUSINESS_NAME,
+    category: 'restaurant',
+    halal_status: 'certified',
+    certifier: 'Sample Halal Board',
+    certificate_expires_on: '2020-01-31',
+    lat: 53.797,
+    lng: -1.54,
+    created_at: context.clock.now(),
+  });
 }
 
 async function enterIrregularHours({ page }: SceneContext): Promise<void> {
@@ -59,6 +79,11 @@ async function openTakenDownDeal({ page, stack }: SceneContext): Promise<void> {
 export const scenes: PhoneScene[] = [
   { ...createOwnerScene('listing', 'listing'), height: 1000, isMain: true },
   { ...createOwnerScene('listing-changes', 'listing', ownersCafe), prepare: prepareChanges },
+  {
+    ...createOwnerScene('listing-suspended', 'listing', SUSPENDED_BUSINESS_NAME),
+    account: 'newMember',
+    prepare: prepareSuspendedBusiness,
+  },
   { ...createOwnerScene('listing-loading', 'listing'), prepare: (context) => stallRequests(context, /listing/) },
   { ...createOwnerScene('listing-error', 'listing'), prepare: (context) => failRequests(context, /listing/) },
   ...['photos', 'hours', 'contact', 'name', 'location', 'payout'].map((section) =>

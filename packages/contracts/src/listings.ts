@@ -56,7 +56,6 @@ export const photosSchema = z.object({
     .max(MAX_BUSINESS_PHOTO_COUNT, `Add at most ${MAX_BUSINESS_PHOTO_COUNT} photos.`)
     .refine((paths) => new Set(paths).size === paths.length, 'Add each photo once.'),
 });
-export type ListingPhotos = z.infer<typeof photosSchema>;
 
 /** The fields that change at once. It is strict, so that a field that needs review is refused instead of ignored. */
 export const listingEditBodySchema = z

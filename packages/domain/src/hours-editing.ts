@@ -26,7 +26,7 @@ export function getUsualIntervals(weekly: OpeningInterval[][]): OpeningInterval[
   return weekly.find((intervals) => intervals.length > 0) ?? [DEFAULT_INTERVAL];
 }
 
-export function areIntervalsEqual(first: OpeningInterval[], second: OpeningInterval[]): boolean {
+function areIntervalsEqual(first: OpeningInterval[], second: OpeningInterval[]): boolean {
   return (
     first.length === second.length &&
     first.every(

@@ -28,7 +28,7 @@ const HEADINGS: Record<ReviewStatus, { icon: IconSource; tone: Tone; title: stri
     icon: BadgeCheck,
     tone: 'brand',
     title: "You're listed",
-    message: 'Put your QR code on the counter, and add some photos.',
+    message: 'Next, put your QR code on the counter.',
   },
   rejected: {
     icon: PencilLine,

@@ -43,7 +43,7 @@ function ListingOverview({ listing: { business, maskedPayoutAccount, changes } }
     <>
       {business.isAvailable ? (
         <Card style={styles.preview}>
-          <BusinessRow business={business} note="Tap to see what customers see" />
+          <BusinessRow business={business} note="Tap to preview" />
         </Card>
       ) : (
         <Banner
