@@ -1,10 +1,11 @@
 import { getCurrentUser } from '@halal/contracts/auth';
 import { MINUTE_MS, SECOND_MS } from '@halal/domain/time';
 import { getSessionStore } from '@halal/mobile/src/features/auth/session-store.ts';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createBusiness } from '../factories/businesses.ts';
 import { notifyUser } from '../factories/notifications.ts';
 import { createPhone, launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { setSwitchValue } from '../harness/phone/switches.ts';
 
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 const realSetTimeout = setTimeout;
@@ -107,7 +108,7 @@ describe('notifications', () => {
   test('with the switch off, an arrival reaches only the inbox', async () => {
     const { user, app } = await launchWithInbox({ device: { alertPermission: 'granted' } });
     await press('Settings');
-    await fireEvent(await screen.findByRole('switch', { name: 'Notifications', checked: true }), 'valueChange', false);
+    await setSwitchValue('Notifications', false);
     await press('Back');
     await notifyUser(server, user);
 

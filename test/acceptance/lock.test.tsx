@@ -1,16 +1,25 @@
 import { MINUTE_MS, SECOND_MS } from '@halal/domain/time';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createMerchant } from '../factories/payments.ts';
+import { createPhone, launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { setSwitchValue, waitForSwitchValue } from '../harness/phone/switches.ts';
 
 const email = 'amina@example.com';
 
 /** Opens Settings and turns the lock on. The prompt count then restarts from 0. */
 async function launchWithLock() {
   const app = await launchApp({ user: await server.createMember({ email }), path: '/settings' });
-  await fireEvent(await screen.findByRole('switch', { name: 'App lock' }), 'valueChange', true);
-  await screen.findByRole('switch', { name: 'App lock', checked: true });
+  await setSwitchValue('App lock', true);
+  await waitForSwitchValue('App lock', true);
   await setDeviceState(app, { authenticationCount: 0 });
   return app;
+}
+
+/** Launches on a phone whose lock is already on, which prompts once. */
+async function launchLocked({ path }) {
+  const phone = createPhone();
+  phone.secureStorage.setItem('app-lock-enabled', 'true');
+  return launchApp({ user: await server.createMember(), phone, path });
 }
 
 async function leaveAndReturn(app, durationMs) {
@@ -95,15 +104,34 @@ test('the app switcher shows no content', async () => {
   expect(app.device.getState().isAppSwitcherProtected).toBe(true);
 });
 
-test('a form keeps its text through 90 seconds in another app', async () => {
-  const app = await launchWithLock();
-  await press(/Change your name/);
-  await typeText('Display name', 'Amina R');
+test('a form and its photo survive 90 seconds in the photo picker', async () => {
+  const app = await launchLocked({ path: '/recommend' });
+  await typeText('Business name', 'Noor Bakery');
+  const pickedPhoto = await app.services.files.pickFile('library');
+  let closePicker;
+  app.services.files.pickFile = () => new Promise((resolve) => (closePicker = resolve));
+  await press('Choose photo');
 
   await leaveAndReturn(app, 90 * SECOND_MS);
+  closePicker(pickedPhoto);
 
-  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Amina R');
-  expect(app.device.getState().authenticationCount).toBe(1);
+  expect(await screen.findByText('Uploaded')).toBeVisible();
+  expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Noor Bakery');
+  expect(app.device.getState().authenticationCount).toBe(2);
+});
+
+test('a payment survives 90 seconds in the checkout browser', async () => {
+  const { code } = await createMerchant(server);
+  const app = await launchLocked({ path: `/pay/${code}?amount=12.77` });
+  await press('Pay £12.77');
+  await press('Confirm £12.77');
+  await waitFor(() => expect(app.device.getState().openedUrls).toHaveLength(1));
+
+  await leaveAndReturn(app, 90 * SECOND_MS);
+  await server.paymentBackend.setChargeStatus((await server.database('transactions').first()).id, 'succeeded');
+
+  expect(await screen.findByText('Paid to Olive Grill')).toBeVisible();
+  expect(app.device.getState().authenticationCount).toBe(2);
 });
 
 test('Sign out on the lock screen leads to Sign in', async () => {
@@ -120,10 +148,10 @@ test('turning the lock off needs a successful prompt', async () => {
   const app = await launchWithLock();
   await setDeviceState(app, { isAuthenticationSuccessful: false });
 
-  await fireEvent(screen.getByRole('switch', { name: 'App lock' }), 'valueChange', false);
+  await setSwitchValue('App lock', false);
 
   await waitFor(() => expect(app.device.getState()).toMatchObject({ authenticationCount: 1, appStatus: 'active' }));
-  expect(await screen.findByRole('switch', { name: 'App lock' })).toBeChecked();
+  await waitForSwitchValue('App lock', true);
 });
 
 test('removing the passcode turns the lock off instead of locking the user out', async () => {
@@ -132,7 +160,7 @@ test('removing the passcode turns the lock off instead of locking the user out',
 
   await leaveAndReturn(app, 2 * MINUTE_MS);
 
-  expect(await screen.findByRole('switch', { name: 'App lock' })).not.toBeChecked();
+  await waitForSwitchValue('App lock', false);
 });
 
 test('without a passcode the switch is disabled with an explanation', async () => {

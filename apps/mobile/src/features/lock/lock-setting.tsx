@@ -6,7 +6,7 @@ import { useSystemSetting } from '../../device/system-settings.ts';
 import { SwitchRow } from '../../ui/rows.tsx';
 import { requestLockChange, useLockState } from './lock-store.ts';
 
-const DESCRIPTION = 'Ask for your face, fingerprint or passcode on opening, and after a minute away.';
+const DESCRIPTION = 'Needs your face, fingerprint or passcode after a minute away.';
 const NO_PASSCODE_TEXT = "Set a passcode in your phone's settings to use the app lock.";
 
 export function LockSetting(): ReactNode {

@@ -1,5 +1,6 @@
 import type { Notification } from '@halal/contracts/notifications';
 import type { LocalAlert, Services } from '../../device/services.ts';
+import { forceLeftToRight } from './format.ts';
 import { getSubjectPath, INBOX_PATH } from './subjects.ts';
 
 const MUTED_KEY = 'alerts-muted';
@@ -44,7 +45,7 @@ function buildAlerts(notifications: Notification[]): LocalAlert[] {
   return notifications
     .map((notification) => {
       const { id, title, body } = notification;
-      return { id, title, body, path: getSubjectPath(notification) };
+      return { id, title: forceLeftToRight(title), body: forceLeftToRight(body), path: getSubjectPath(notification) };
     })
     .reverse();
 }

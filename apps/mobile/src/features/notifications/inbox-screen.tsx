@@ -1,15 +1,18 @@
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
-import CheckCheck from 'lucide-react-native/icons/check-check';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useCurrentMinute } from '../../device/hooks.ts';
 import { ErrorBanner } from '../../ui/banner.tsx';
-import { IconButton } from '../../ui/button.tsx';
+import { TextButton } from '../../ui/button.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { Row } from '../../ui/layout.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ScreenFrame } from '../../ui/screen.tsx';
+import { Text } from '../../ui/text.tsx';
+import { formatUnreadCount } from './format.ts';
 import { NotificationRow } from './notification-row.tsx';
 import { markAllRead, useInbox, useLatestNotifications } from './queries.ts';
 
@@ -24,32 +27,42 @@ function EmptyInbox(): ReactNode {
   );
 }
 
-export function InboxScreen(): ReactNode {
+/** `newestId` is the newest notification on screen, so that a later arrival stays unread. */
+function UnreadHeader({ newestId }: { newestId: string }): ReactNode {
   const scope = useUserScope();
+  const unreadCount = useLatestNotifications().data?.unreadCount ?? 0;
+  const markAll = useAction(() => markAllRead(scope, newestId));
+
+  if (unreadCount === 0) return null;
+  return (
+    <>
+      <Row isWrapping style={styles.header}>
+        <Text variant="captionStrong" color="textMuted">
+          {formatUnreadCount(unreadCount)} unread
+        </Text>
+        <TextButton label="Mark all as read" onPress={markAll.run} />
+      </Row>
+      <ErrorBanner message={markAll.errorText} />
+    </>
+  );
+}
+
+export function InboxScreen(): ReactNode {
   const inbox = useInbox();
   const now = useCurrentMinute();
-  const unreadCount = useLatestNotifications().data?.unreadCount ?? 0;
   const newestId = inbox.data?.[0]?.id;
-  const markAll = useAction((throughId: string) => markAllRead(scope, throughId));
 
-  const markAllButton = unreadCount > 0 && newestId !== undefined && (
-    <IconButton
-      icon={CheckCheck}
-      color="brand"
-      accessibilityLabel="Mark all as read"
-      isDisabled={markAll.isRunning}
-      onPress={() => markAll.run(newestId)}
-    />
-  );
   return (
-    <ScreenFrame title="Notifications" actions={markAllButton}>
+    <ScreenFrame title="Notifications">
       <PagedList
         query={inbox}
         getKey={(notification) => notification.id}
         renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
-        header={<ErrorBanner message={markAll.errorText} />}
+        header={newestId !== undefined && <UnreadHeader newestId={newestId} />}
         empty={<EmptyInbox />}
       />
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ header: { justifyContent: 'space-between', minHeight: 44, paddingHorizontal: 4 } });

@@ -9,6 +9,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { forceLeftToRight } from './format.ts';
 import { markRead } from './queries.ts';
 import { getSubjectPath, SUBJECTS } from './subjects.ts';
 
@@ -30,13 +31,13 @@ export function NotificationRow({ notification, now }: { notification: Notificat
       <Row gap={12} style={[styles.row, !isRead && { backgroundColor: colors.surface, borderColor: colors.border }]}>
         <IconBadge source={SUBJECTS[type].icon} tone={SUBJECTS[type].tone} />
         <Column gap={3} isFlexible>
-          <Text variant={isRead ? 'bodyStrong' : 'rowTitle'}>{title}</Text>
-          <Text color={isRead ? 'textMuted' : 'text'}>{body}</Text>
+          <Text variant={isRead ? 'bodyStrong' : 'rowTitle'}>{forceLeftToRight(title)}</Text>
+          <Text color={isRead ? 'textMuted' : 'text'}>{forceLeftToRight(body)}</Text>
           <Text variant="caption" color="textMuted">
             {timeText}
           </Text>
         </Column>
-        <View style={[styles.dot, !isRead && { backgroundColor: colors.brand }]} />
+        {!isRead && <View style={[styles.dot, { backgroundColor: colors.brand }]} />}
       </Row>
     </Touchable>
   );

@@ -1,4 +1,3 @@
-import { MAX_UNREAD_COUNT } from '@halal/contracts/notifications';
 import { router } from 'expo-router';
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
@@ -6,13 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../ui/button.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, useColors } from '../../ui/theme.ts';
+import { formatUnreadCount } from './format.ts';
 import { useLatestNotifications } from './queries.ts';
 import { INBOX_PATH } from './subjects.ts';
 
 export function NotificationsButton(): ReactNode {
   const colors = useColors();
   const unreadCount = useLatestNotifications().data?.unreadCount ?? 0;
-  const countText = unreadCount < MAX_UNREAD_COUNT ? String(unreadCount) : `${MAX_UNREAD_COUNT - 1}+`;
+  const countText = formatUnreadCount(unreadCount);
 
   return (
     <IconButton
