@@ -37,7 +37,6 @@ export const scenes: PhoneScene[] = [
       const [printTab] = await Promise.all([page.waitForEvent('popup'), pressButton(page, 'Print card')]);
       await printTab.getByRole('main').waitFor();
       await page.setViewportSize({ width: 440, height: 640 });
-      await page.goto('about:blank');
       await page.setContent(await printTab.content());
     },
   },
