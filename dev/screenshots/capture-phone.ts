@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Session } from '@halal/contracts/auth';
 import { createSession } from '@halal/server/features/auth/sessions';
 import { loadUserWithRoles, upsertUser } from '@halal/server/features/auth/users';
-import type { Browser, Page } from 'playwright-core';
+import type { Browser, BrowserContext, Page } from 'playwright-core';
 import { DEMO_EMAILS } from '../demo/accounts.ts';
 import type { LocalStack } from '../local-stack.ts';
 import type { PhoneScene } from './scene.ts';
@@ -11,15 +11,28 @@ import type { PhoneScene } from './scene.ts';
 const PHONE_SIZE = { width: 390, height: 844 };
 const NARROW_SIZE = { width: 320, height: 640 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
-const STEP_TIMEOUT_MS = 12_000;
+const STEP_TIMEOUT_MS = 30_000;
 const QUIET_PERIOD_MS = 400;
 const MAX_SETTLE_MS = 2500;
 
 export interface CaptureOptions {
-  browser: Browser;
+  browserContext: BrowserContext;
   stack: LocalStack;
   previewUrl: string;
   outputDirectory: string;
+}
+
+/** Scenes share one context, whose caches make a page load several times faster. */
+export async function createPhoneContext(browser: Browser): Promise<BrowserContext> {
+  const context = await browser.newContext({
+    viewport: PHONE_SIZE,
+    deviceScaleFactor: 2,
+    reducedMotion: 'reduce',
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+  });
+  context.setDefaultTimeout(STEP_TIMEOUT_MS);
+  return context;
 }
 
 async function createSceneSession({ context }: LocalStack, account: PhoneScene['account']): Promise<Session | null> {
@@ -66,17 +79,11 @@ function enlargeText(): void {
 
 /** Writes the scene's screenshots. An error in the page fails the scene. */
 export async function capturePhoneScene(
-  { browser, stack, previewUrl, outputDirectory }: CaptureOptions,
+  { browserContext, stack, previewUrl, outputDirectory }: CaptureOptions,
   scene: PhoneScene,
 ): Promise<void> {
   const size = { ...PHONE_SIZE, height: scene.height ?? PHONE_SIZE.height };
-  const page = await browser.newPage({
-    viewport: size,
-    deviceScaleFactor: 2,
-    reducedMotion: 'reduce',
-    locale: 'en-GB',
-    timezoneId: 'Europe/London',
-  });
+  const page = await browserContext.newPage();
   const pageErrors: Error[] = [];
   const waitForRequests = trackRequests(page);
   const saveScreenshot = async (variant: string): Promise<void> => {
@@ -85,7 +92,7 @@ export async function capturePhoneScene(
   };
 
   try {
-    page.setDefaultTimeout(STEP_TIMEOUT_MS);
+    await page.setViewportSize(size);
     page.on('pageerror', (error) => pageErrors.push(error));
     page.on('dialog', (dialog) => dialog.accept());
     const devTools = await page.context().newCDPSession(page);
@@ -95,6 +102,8 @@ export async function capturePhoneScene(
     const storedSession = JSON.stringify({ state: { session, isGuest: scene.account === 'guest' }, version: 0 });
     await page.addInitScript(`
       globalThis.previewSettings = ${JSON.stringify({ apiUrl: stack.apiUrl, device: scene.device })};
+      if (!sessionStorage.isStarted) localStorage.clear();
+      sessionStorage.isStarted = true;
       localStorage.session ??= ${JSON.stringify(storedSession)};
     `);
     await scene.prepare?.({ page, stack, userId: session?.user.id ?? null });

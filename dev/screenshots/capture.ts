@@ -10,7 +10,7 @@ import { createDatabaseIfMissing, dropDatabase, replaceDatabaseName } from '../d
 import { seedDemoData } from '../demo/seed.ts';
 import { fakeGeocoder } from '../fake-geocoder.ts';
 import { startLocalStack } from '../local-stack.ts';
-import { capturePhoneScene, type CaptureOptions } from './capture-phone.ts';
+import { capturePhoneScene, createPhoneContext, type CaptureOptions } from './capture-phone.ts';
 import { captureConsoleScenes } from './console/capture-console.ts';
 import { buildPreview, servePreview } from './preview-server.ts';
 import type { PhoneScene } from './scene.ts';
@@ -69,8 +69,11 @@ await runEntryPoint(async () => {
   cleanup.defer(preview.close);
   const browser = cleanup.use(await launchChromium());
 
-  const options = { browser, stack, outputDirectory: OUTPUT_DIRECTORY };
-  await capturePhoneScenes({ ...options, previewUrl: `http://127.0.0.1:${preview.port}` }, phoneScenes);
-  await captureConsoleScenes({ ...options, namePattern });
+  const options = { stack, outputDirectory: OUTPUT_DIRECTORY };
+  await capturePhoneScenes(
+    { ...options, browserContext: await createPhoneContext(browser), previewUrl: `http://127.0.0.1:${preview.port}` },
+    phoneScenes,
+  );
+  await captureConsoleScenes({ ...options, browser, namePattern });
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);
 });
