@@ -32,7 +32,6 @@ export type AdminSettlement = z.infer<typeof adminSettlementSchema>;
 
 /** `processing` lists the payouts due, and `negative` the open settlements whose net is below 0. */
 export const settlementFilterSchema = z.enum([...settlementStatusSchema.options, 'negative']);
-export type SettlementFilter = z.infer<typeof settlementFilterSchema>;
 
 export const adminSettlementsQuerySchema = pageQuerySchema.extend({
   status: settlementFilterSchema.optional(),

@@ -1,7 +1,7 @@
 import { addDays, getWeekdayIndex, type LocalDate } from './time.ts';
 
 export const DEFAULT_FEE_BASIS_POINTS = 250;
-export const BASIS_POINTS_PER_WHOLE = 10_000;
+const BASIS_POINTS_PER_WHOLE = 10_000;
 const BASIS_POINTS_PER_PERCENT = 100;
 const DAYS_PER_WEEK = 7;
 
