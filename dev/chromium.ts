@@ -32,5 +32,9 @@ function findChromiumExecutable(): string {
 
 /** Starts the machine's own Chromium, headless: the one at CHROMIUM_PATH, or else the first on PATH. */
 export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromiumExecutable(), args: OFFLINE_FLAGS });
+  // Hinting rounds glyph widths on Linux, which spaces text differently than phones and other desktops do.
+  return chromium.launch({
+    executablePath: findChromiumExecutable(),
+    args: [...OFFLINE_FLAGS, '--font-render-hinting=none'],
+  });
 }

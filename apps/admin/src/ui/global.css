@@ -2,6 +2,8 @@ body {
   background: var(--color-background);
   font-size: var(--mantine-font-size-sm);
   overflow-wrap: break-word;
+  /* The typeface has a narrow space, which runs words together at small sizes. */
+  word-spacing: 0.06em;
 }
 
 :focus-visible {
@@ -34,4 +36,15 @@ body {
 .mantine-Combobox-option[data-combobox-selected] {
   background: var(--color-brand-soft);
   color: var(--color-text);
+}
+
+.mantine-Modal-content {
+  border: 1px solid var(--color-border);
+}
+
+button,
+input,
+select,
+textarea {
+  word-spacing: inherit;
 }

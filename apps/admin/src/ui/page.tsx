@@ -60,7 +60,7 @@ export function Card({ title, description, actions, isFlush = false, children }:
     <section className={classes.card} aria-label={title}>
       {title && (
         <Group justify="space-between" wrap="nowrap" px="lg" pt="md" pb={isFlush ? 'sm' : 0} mih={44}>
-          <Box miw={0}>
+          <Box flex={1} miw={0}>
             <Title order={2}>{title}</Title>
             {description && <Text c="dimmed">{description}</Text>}
           </Box>

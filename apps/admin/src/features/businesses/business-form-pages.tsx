@@ -47,6 +47,7 @@ function BusinessFields(): ReactNode {
   const { control } = useFormContext<BusinessBody>();
   return (
     <Columns
+      isEven
       main={
         <>
           <Card title="Listing">

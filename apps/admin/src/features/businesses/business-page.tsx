@@ -79,13 +79,13 @@ export function BusinessPage(): ReactNode {
                 <Card title="Details" actions={<MapLink {...business} />}>
                   <BusinessFacts values={business} />
                 </Card>
+                <DealsCard businessId={business.id} />
               </>
             }
             side={
               <>
                 <PhotosCard photos={business.photos} />
                 <RecordCard business={business} />
-                <DealsCard businessId={business.id} />
               </>
             }
           />

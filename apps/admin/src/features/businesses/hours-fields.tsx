@@ -42,18 +42,18 @@ interface IntervalsEditorProps {
 
 function IntervalsEditor({ label, value: intervals, onChange }: IntervalsEditorProps): ReactNode {
   return (
-    <Group role="group" aria-label={label} align="flex-start" gap="xs" wrap="nowrap">
+    <Group role="group" aria-label={label} align="flex-start" gap="xs" justify="space-between">
       <Text w={88} flex="none" fw={600} lh="30px">
         {label}
       </Text>
-      <Stack gap={6} flex={1}>
+      <Stack gap={6} flex="1 0 auto">
         {intervals.length === 0 && (
           <Text c="dimmed" lh="30px">
             Closed
           </Text>
         )}
         {intervals.map(({ opensAt, closesAt }, index) => (
-          <Group key={index} gap={6}>
+          <Group key={index} gap={6} wrap="nowrap">
             <TimeInput
               label="Opens"
               minute={opensAt}

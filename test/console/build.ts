@@ -1,0 +1,1 @@
+export { buildConsole as setup } from '../../dev/console-browser.ts';

@@ -1,0 +1,75 @@
+import { readFile } from 'node:fs/promises';
+import { listNotifications } from '@halal/contracts/notifications';
+import { afterAll, afterEach, expect } from 'vitest';
+import { launchChromium } from '../../dev/chromium.ts';
+import { createConsolePage, waitUntilLoaded } from '../../dev/console-browser.ts';
+import { setUpTestServer } from '../harness/vitest-server.ts';
+
+/**
+ * Starts a server and a browser for one test file. Call it at the top level.
+ * Every test fails if its pages throw an error or violate the content security policy.
+ */
+export async function setUpConsole() {
+  const [server, browser] = await Promise.all([setUpTestServer(), launchChromium()]);
+  const pages = [];
+  const problems = [];
+
+  afterEach(async () => {
+    for (const page of pages.splice(0)) await page.close();
+    expect(problems.splice(0)).toEqual([]);
+  });
+  afterAll(() => browser.close());
+
+  /** Opens `path`, which is relative to /admin/, as a new administrator. */
+  async function openConsole(path, { isSignedOut = false } = {}) {
+    const page = await createConsolePage(browser, server, isSignedOut ? undefined : await server.createAdmin());
+    pages.push(page);
+    page.on('pageerror', (error) => problems.push(error.message));
+    await page.exposeFunction('reportViolation', (text) => problems.push(text));
+    await page.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
+      reportViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`);
+    await page.goto(`./${path}`);
+    await waitUntilLoaded(page);
+    return page;
+  }
+
+  return { server, openConsole };
+}
+
+export function clickButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+export function fillField(scope, label, text) {
+  return scope.getByLabel(label, { exact: true }).fill(text);
+}
+
+export function waitForText(scope, text) {
+  return scope.getByText(text).first().waitFor();
+}
+
+export function getDialog(page) {
+  return page.getByRole('dialog').last();
+}
+
+/** Presses the open dialog's `buttonName`, and waits until the action has succeeded. */
+export async function submitDialog(page, buttonName) {
+  const dialog = await getDialog(page).elementHandle();
+  await clickButton(getDialog(page), buttonName);
+  await dialog.waitForElementState('hidden');
+}
+
+/** Returns the text of the file that `startDownload` makes the page save. */
+export async function readDownload(page, startDownload) {
+  const [download] = await Promise.all([page.waitForEvent('download'), startDownload()]);
+  return readFile(await download.path(), 'utf8');
+}
+
+export async function listNotificationTypes(user) {
+  return (await listNotifications(user.client)).items.map((notification) => notification.type);
+}
+
+export async function readLatestMail(server, user) {
+  await server.runQueuedJobs();
+  return server.mailbox.listMessages(user.email)[0];
+}

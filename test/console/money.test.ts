@@ -1,0 +1,141 @@
+import { markSettlementFailed } from '@halal/contracts/admin-settlements';
+import { getCurrentUser } from '@halal/contracts/auth';
+import { listCauses } from '@halal/contracts/causes';
+import { getTransaction } from '@halal/contracts/payments';
+import { getPayoutTerms } from '@halal/contracts/settlements';
+import { describe, expect, test } from 'vitest';
+import { PAYOUT_DETAILS } from '../factories/applications.ts';
+import { createActiveCause, createMerchant, payMerchant } from '../factories/payments.ts';
+import { createPayoutDue } from '../factories/payouts.ts';
+import { listMerchantSettlements } from '../factories/settlements.ts';
+import {
+  clickButton,
+  fillField,
+  listNotificationTypes,
+  readDownload,
+  readLatestMail,
+  setUpConsole,
+  submitDialog,
+  waitForText,
+} from './harness.ts';
+
+const { server, openConsole } = await setUpConsole();
+
+test('a payment found by its confirmation code is refunded to the member', async () => {
+  const member = await server.createMember();
+  const merchant = await createMerchant(server);
+  const payment = await payMerchant(member, merchant, 1240);
+  await payMerchant(await server.createMember(), merchant, 500);
+  const page = await openConsole('transactions');
+
+  await page.getByRole('searchbox').fill(payment.confirmationCode);
+  await page.getByText('£5.00').waitFor({ state: 'detached' });
+  await page.getByRole('link', { name: 'Olive Grill' }).click();
+  await clickButton(page, 'Refund');
+  await page.getByRole('dialog', { name: 'Refund £12.40?' }).waitFor();
+  await submitDialog(page, 'Refund');
+
+  expect((await getTransaction(member.client, payment.id)).status).toBe('refunded');
+  expect((await getCurrentUser(member.client)).pointsBalance).toBe(0);
+  expect(await listNotificationTypes(member)).toEqual(['paymentResult', 'paymentResult']);
+});
+
+describe('causes', () => {
+  test('a new cause takes donations toward its goal', async () => {
+    const page = await openConsole('causes');
+
+    await clickButton(page, 'New cause');
+    await fillField(page, 'Title', 'Repair the roof');
+    await fillField(page, 'Description', 'Before the winter.');
+    await fillField(page, 'Goal (GBP)', '25000');
+    await submitDialog(page, 'Create cause');
+
+    expect((await listCauses(server.guestClient)).items).toMatchObject([
+      { title: 'Repair the roof', goalMinor: 2_500_000 },
+    ]);
+  });
+
+  test('members see an edited goal', async () => {
+    await createActiveCause(server);
+    const page = await openConsole('causes');
+
+    await clickButton(page, 'Edit');
+    await fillField(page, 'Goal (GBP)', '12000,50');
+    await submitDialog(page, 'Save changes');
+
+    expect((await listCauses(server.guestClient)).items).toMatchObject([{ goalMinor: 1_200_050 }]);
+  });
+
+  test('a deactivated cause leaves the app', async () => {
+    await createActiveCause(server);
+    const page = await openConsole('causes');
+
+    await clickButton(page, 'Deactivate');
+    await submitDialog(page, 'Deactivate');
+
+    expect((await listCauses(server.guestClient)).items).toEqual([]);
+  });
+});
+
+describe('settlements', () => {
+  test('marking a payout paid gives the owner the bank reference', async () => {
+    const merchant = await createPayoutDue(server);
+    const page = await openConsole('settlements');
+
+    await clickButton(page, 'Mark paid');
+    await fillField(page, 'Bank reference', 'FPS-20417');
+    await submitDialog(page, 'Mark paid');
+
+    expect(await listMerchantSettlements(merchant)).toMatchObject([{ status: 'paid', bankReference: 'FPS-20417' }]);
+    expect(await listNotificationTypes(merchant.owner)).toEqual(['settlementPaid']);
+    expect((await readLatestMail(server, merchant.owner)).text).toContain('FPS-20417');
+  });
+
+  test('marking a payout failed gives the owner the reason', async () => {
+    const merchant = await createPayoutDue(server);
+    const page = await openConsole('settlements');
+
+    await clickButton(page, 'Mark failed');
+    await fillField(page, 'Reason', 'The account is closed.');
+    await submitDialog(page, 'Mark failed');
+
+    expect(await listMerchantSettlements(merchant)).toMatchObject([
+      { status: 'failed', failureReason: 'The account is closed.' },
+    ]);
+    expect(await listNotificationTypes(merchant.owner)).toEqual(['settlementFailed']);
+  });
+
+  test('a retried payout is due again', async () => {
+    const merchant = await createPayoutDue(server);
+    await markSettlementFailed((await server.createAdmin()).client, merchant.settlement.id, { reason: 'Bounced.' });
+    const page = await openConsole(`settlements/${merchant.settlement.id}`);
+
+    await clickButton(page, 'Retry payout');
+    await submitDialog(page, 'Retry payout');
+
+    expect(await listMerchantSettlements(merchant)).toMatchObject([{ status: 'processing' }]);
+  });
+
+  test('the export holds the bank details, and the name =1+1 as text', async () => {
+    await createPayoutDue(server, { name: '=1+1' });
+    const page = await openConsole('settlements');
+
+    await clickButton(page, 'Export payouts due');
+    const csv = await readDownload(page, () => clickButton(page, 'Download CSV'));
+
+    expect(csv).toContain(PAYOUT_DETAILS.accountNumber);
+    expect(csv).toContain("'=1+1");
+  });
+
+  test('a new fee applies to owners and enters the history', async () => {
+    const { owner, business } = await createMerchant(server);
+    const page = await openConsole('fee');
+
+    await clickButton(page, 'Change fee');
+    await fillField(page, 'New fee (%)', '1.15');
+    await submitDialog(page, 'Change fee');
+
+    await waitForText(page.getByRole('table'), '1.15%');
+    expect((await getPayoutTerms(owner.client, business.id)).feeBasisPoints).toBe(115);
+  });
+});

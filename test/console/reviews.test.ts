@@ -1,0 +1,205 @@
+import { approveApplication } from '@halal/contracts/admin-applications';
+import { getMyApplication } from '@halal/contracts/applications';
+import { getCurrentUser } from '@halal/contracts/auth';
+import { getBusinessDetail } from '@halal/contracts/discover';
+import { getListing, submitListingChange } from '@halal/contracts/listings';
+import { listRecommendations } from '@halal/contracts/recommendations';
+import { describe, expect, test } from 'vitest';
+import {
+  createApplication,
+  createApprovedOwner,
+  DECLARED_DECISION,
+  HALAL_CLAIM,
+  PAYOUT_DETAILS,
+} from '../factories/applications.ts';
+import { createBusiness } from '../factories/businesses.ts';
+import { recommendBusiness } from '../factories/recommendations.ts';
+import {
+  clickButton,
+  fillField,
+  getDialog,
+  listNotificationTypes,
+  readLatestMail,
+  setUpConsole,
+  submitDialog,
+  waitForText,
+} from './harness.ts';
+
+const { server, openConsole } = await setUpConsole();
+
+describe('applications', () => {
+  async function openApplication() {
+    const applicant = await server.createMember();
+    const application = await createApplication(server, applicant);
+    return { applicant, application, page: await openConsole(`applications/${application.id}`) };
+  }
+
+  test('starting a review shows the applicant that it is in review', async () => {
+    const { applicant, application, page } = await openApplication();
+
+    await clickButton(page, 'Start review');
+    await waitForText(page, 'Review started.');
+
+    expect(await getMyApplication(applicant.client, application.id)).toMatchObject({ status: 'inReview' });
+  });
+
+  test('approval lists the business with its certificate, and notifies its new owner', async () => {
+    const { applicant, application, page } = await openApplication();
+
+    await clickButton(page, 'Approve');
+    await page.getByLabel('Halal status').selectOption('certified');
+    await fillField(page, 'Certifier', 'Example Halal Board');
+    await fillField(page, 'Valid until', '2099-03-01');
+    await submitDialog(page, 'Approve');
+
+    expect(await getBusinessDetail(server.guestClient, application.businessId)).toMatchObject({
+      halalStatus: 'certified',
+      certifier: 'Example Halal Board',
+      certificateExpiresOn: '2099-03-01',
+    });
+    expect((await getCurrentUser(applicant.client)).roles).toContain('owner');
+    expect(await listNotificationTypes(applicant)).toEqual(['applicationDecision']);
+  });
+
+  test('rejection sends the note to the applicant', async () => {
+    const { applicant, application, page } = await openApplication();
+
+    await clickButton(page, 'Reject');
+    await fillField(page, 'Note to the owner', 'The lease is unreadable.');
+    await submitDialog(page, 'Reject');
+
+    expect(await getMyApplication(applicant.client, application.id)).toMatchObject({
+      status: 'rejected',
+      reviewerNote: 'The lease is unreadable.',
+    });
+    expect(await listNotificationTypes(applicant)).toEqual(['applicationDecision']);
+    expect((await readLatestMail(server, applicant)).text).toContain('The lease is unreadable.');
+  });
+
+  test('the second administrator to decide is told, and changes nothing', async () => {
+    const { applicant, application, page } = await openApplication();
+    await clickButton(page, 'Reject');
+    await fillField(page, 'Note to the owner', 'The lease is unreadable.');
+    await approveApplication((await server.createAdmin()).client, application.id, DECLARED_DECISION);
+
+    await clickButton(getDialog(page), 'Reject');
+
+    await waitForText(getDialog(page), 'Someone else has already dealt with this');
+    await waitForText(page, 'Approved on');
+    expect(await getMyApplication(applicant.client, application.id)).toMatchObject({ status: 'approved' });
+    expect(await listNotificationTypes(applicant)).toEqual(['applicationDecision']);
+  });
+
+  test('one view of payout details is one entry in the audit log', async () => {
+    const { page } = await openApplication();
+
+    await clickButton(page, 'Show details');
+    await waitForText(page, PAYOUT_DETAILS.accountNumber);
+    await page.getByRole('link', { name: 'Audit log' }).click();
+
+    const rows = page.getByRole('row', { name: 'payout details viewed' });
+    await rows.first().waitFor();
+    expect(await rows.allInnerTexts()).toEqual([expect.stringContaining('Saffron House')]);
+  });
+});
+
+describe('listing changes', () => {
+  const NAME_CHANGE = {
+    kind: 'name',
+    values: { name: 'Saffron Garden', category: 'restaurant', cuisines: ['persian'] },
+  };
+
+  async function openChange(body) {
+    const { owner, businessId } = await createApprovedOwner(server);
+    const { changes } = await submitListingChange(owner.client, businessId, body);
+    return { owner, businessId, page: await openConsole(`listing-changes/${changes[0].id}`) };
+  }
+
+  test('approval applies the new value that is shown beside the old one', async () => {
+    const { owner, businessId, page } = await openChange(NAME_CHANGE);
+    await page.getByRole('row', { name: 'Name Saffron House Changed to Saffron Garden' }).waitFor();
+
+    await clickButton(page, 'Approve');
+    await submitDialog(page, 'Approve');
+
+    expect((await getBusinessDetail(server.guestClient, businessId)).name).toBe('Saffron Garden');
+    expect(await listNotificationTypes(owner)).toContain('listingChangeDecision');
+  });
+
+  test('approval of a halal change sets the status that the administrator chose', async () => {
+    const values = { ...HALAL_CLAIM, certifier: 'Example Halal Board' };
+    const { businessId, page } = await openChange({ kind: 'halal', values, evidence: [] });
+
+    await clickButton(page, 'Approve');
+    await getDialog(page).getByLabel('Halal status').selectOption('certified');
+    await submitDialog(page, 'Approve');
+
+    expect(await getBusinessDetail(server.guestClient, businessId)).toMatchObject({
+      halalStatus: 'certified',
+      certifier: 'Example Halal Board',
+    });
+  });
+
+  test('rejection keeps the listing and gives the owner the note', async () => {
+    const { owner, businessId, page } = await openChange(NAME_CHANGE);
+
+    await clickButton(page, 'Reject');
+    await fillField(page, 'Note to the owner', 'The sign still has the old name.');
+    await submitDialog(page, 'Reject');
+
+    expect(await getListing(owner.client, businessId)).toMatchObject({
+      business: { name: 'Saffron House' },
+      changes: [{ status: 'rejected', reviewerNote: 'The sign still has the old name.' }],
+    });
+    expect(await listNotificationTypes(owner)).toContain('listingChangeDecision');
+  });
+});
+
+describe('recommendations', () => {
+  async function openRecommendation() {
+    const member = await server.createMember();
+    const { id } = await recommendBusiness(member);
+    return { member, page: await openConsole(`recommendations/${id}`) };
+  }
+
+  test('acceptance lists the edited business and rewards the member', async () => {
+    const { member, page } = await openRecommendation();
+
+    await page.getByRole('link', { name: 'Edit and accept' }).click();
+    await fillField(page, 'Name', 'Cedar Coffee House');
+    await clickButton(page, 'Accept and list');
+    await waitForText(page, 'The recommendation was accepted.');
+
+    expect((await listRecommendations(member.client)).items).toMatchObject([
+      { status: 'accepted', business: { name: 'Cedar Coffee House' } },
+    ]);
+    expect((await getCurrentUser(member.client)).pointsBalance).toBe(50);
+    expect(await listNotificationTypes(member)).toEqual(['recommendationDecision']);
+  });
+
+  test('marking a duplicate shows the member the existing listing', async () => {
+    const business = await createBusiness(server, { name: 'Olive Grill' });
+    const { member, page } = await openRecommendation();
+
+    await clickButton(page, 'Same place as Olive Grill');
+    await submitDialog(page, 'Mark duplicate');
+
+    expect((await listRecommendations(member.client)).items).toMatchObject([
+      { status: 'duplicate', business: { id: business.id } },
+    ]);
+    expect(await listNotificationTypes(member)).toEqual(['recommendationDecision']);
+  });
+
+  test('rejection gives the member the note', async () => {
+    const { member, page } = await openRecommendation();
+
+    await clickButton(page, 'Reject');
+    await fillField(page, 'Note to the member (optional)', 'It closed last year.');
+    await submitDialog(page, 'Reject');
+
+    expect((await listRecommendations(member.client)).items).toMatchObject([
+      { status: 'rejected', decisionNote: 'It closed last year.' },
+    ]);
+    expect(await listNotificationTypes(member)).toEqual(['recommendationDecision']);
+  });
+});
