@@ -30,7 +30,7 @@ const { server, openConsole } = await setUpConsole();
 describe('applications', () => {
   async function openApplication() {
     const applicant = await server.createMember();
-    const application = await createApplication(server, applicant);
+    const application = await createApplication(applicant);
     return { applicant, application, page: await openConsole(`applications/${application.id}`) };
   }
 

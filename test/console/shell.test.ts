@@ -87,7 +87,7 @@ test('a page that failed to load recovers on Retry', async () => {
 test('a business name that is HTML stays text in the console and in e-mail', async () => {
   const name = '<img src=x onerror=alert(1)>';
   const applicant = await server.createMember();
-  await createApplication(server, applicant, { details: { name } });
+  await createApplication(applicant, { details: { name } });
   const page = await openConsole('applications');
 
   await page.getByRole('link', { name }).click();
@@ -119,7 +119,7 @@ describe('keyboard', () => {
 
   test('an application can be decided without a mouse', async () => {
     const applicant = await server.createMember();
-    const { id } = await createApplication(server, applicant);
+    const { id } = await createApplication(applicant);
     const page = await openConsole('applications');
 
     await activate(page, 'button', 'Skip to content');
@@ -168,7 +168,7 @@ describe('axe', () => {
     const { owner, business, settlement, payment } = await createPayoutDue(server);
     const member = await server.createMember();
     const admin = await server.createAdmin();
-    const application = await createApplication(server, member);
+    const application = await createApplication(member);
     const recommendation = await recommendBusiness(member);
     const { changes } = await submitListingChange(owner.client, business.id, {
       kind: 'halal',

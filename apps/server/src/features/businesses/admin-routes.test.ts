@@ -177,7 +177,7 @@ describe('edits', () => {
 
   test("another user's upload cannot be attached", async () => {
     const { id } = await createBusiness(server);
-    const photos = [await createPhoto(server, await server.createMember())];
+    const photos = [await createPhoto(await server.createMember())];
 
     await expect(editAdminBusiness(admin.client, id, { photos })).rejects.toMatchObject({ code: 'upload_not_found' });
   });

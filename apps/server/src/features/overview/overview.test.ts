@@ -26,9 +26,9 @@ describe('queues', () => {
     server.clock.setTime('2030-03-01T10:00:00.000Z');
     await createApprovedOwner(server, { details: { name: 'Decided Already' } });
     server.clock.setTime('2030-03-02T10:00:00.000Z');
-    await createApplication(server, await server.createMember(), { details: { name: 'Cedar Cafe' } });
+    await createApplication(await server.createMember(), { details: { name: 'Cedar Cafe' } });
     server.clock.setTime('2030-03-03T10:00:00.000Z');
-    await createApplication(server, await server.createMember(), { details: { name: 'Noor Fabrics' } });
+    await createApplication(await server.createMember(), { details: { name: 'Noor Fabrics' } });
 
     const queues = await getQueues(await createAdminClient());
 
