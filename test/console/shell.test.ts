@@ -137,6 +137,17 @@ describe('keyboard', () => {
     });
   });
 
+  test('Escape does not discard what was typed into a dialog', async () => {
+    const page = await openConsole('fee');
+    await clickButton(page, 'Change fee');
+    await fillField(page, 'New fee (%)', '3');
+
+    await page.keyboard.press('Escape');
+    await submitDialog(page, 'Change fee');
+
+    expect(await page.getByRole('table').innerText()).toContain('3%');
+  });
+
   test('Escape closes a confirmation, and leaves the drawer beneath it open', async () => {
     const { payment } = await createPayoutDue(server);
     const page = await openConsole(`transactions?open=${payment.id}`);

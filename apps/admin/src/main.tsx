@@ -23,7 +23,8 @@ createRoot(rootElement).render(
       defaultColorScheme="auto"
       getStyleNonce={getStyleNonce}
     >
-      <RouterProvider router={router} />
+      {/* During a transition, a table's controls would still act on the filters and cursor of the previous URL. */}
+      <RouterProvider router={router} useTransitions={false} />
     </MantineProvider>
   </StrictMode>,
 );

@@ -1,5 +1,8 @@
+import { storeUpload } from '@halal/server/features/uploads/service';
 import { pressButton } from '../scene.ts';
 import { createListScenes, createPageScenes, createRowPath, type ConsoleScene } from './console-scene.ts';
+
+const PDF_RENDER_MS = 3000;
 
 const newApplicationPath = createRowPath('applications/:id', 'applications', { status: 'submitted', is_claim: false });
 const pendingRecommendation = { status: 'pending' };
@@ -32,6 +35,29 @@ export const reviewScenes: ConsoleScene[] = [
     },
   },
   { name: 'application-rejected', path: createRowPath('applications/:id', 'applications', { status: 'rejected' }) },
+  {
+    name: 'application-pdf',
+    path: createRowPath('applications/:id', 'applications', { status: 'approved' }),
+    async prepare({ page, stack: { context } }) {
+      await page.setContent('<h1>Shop lease</h1><p>Fictional document, generated as demo data</p>');
+      const application = await context
+        .database('applications')
+        .where({ status: 'approved' })
+        .orderBy('created_at', 'desc')
+        .first();
+      const path = await storeUpload(context, {
+        userId: application.user_id,
+        purpose: 'evidence',
+        content: await page.pdf(),
+      });
+      await context
+        .database('applications')
+        .where({ id: application.id })
+        .update({ ownership_evidence: [path] });
+    },
+    // The browser's PDF viewer reports no event when it has drawn the first page.
+    act: ({ page }) => page.waitForTimeout(PDF_RENDER_MS),
+  },
   ...createListScenes('listing-changes'),
   ...createPageScenes(
     'listing-change',

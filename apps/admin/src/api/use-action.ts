@@ -3,7 +3,7 @@ import { notifications } from '@mantine/notifications';
 import { useState } from 'react';
 import { useSWRConfig } from 'swr';
 import { getErrorMessage } from './error-messages.ts';
-import { getApiClient } from './session.ts';
+import { getApiClient, useSessionStore } from './session.ts';
 
 const NOTIFICATION_PROPS = { withBorder: true, radius: 'md', closeButtonProps: { 'aria-label': 'Dismiss' } };
 const ERROR_DURATION_MS = 10_000;
@@ -23,6 +23,7 @@ export function useAction(errorDisplay: 'notification' | 'inline' = 'notificatio
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
 
   const run: ActionRunner['run'] = async (action, successMessage) => {
+    const { session } = useSessionStore.getState();
     setIsRunning(true);
     setErrorMessage(null);
     try {
@@ -38,7 +39,8 @@ export function useAction(errorDisplay: 'notification' | 'inline' = 'notificatio
       return false;
     } finally {
       // A change affects lists, details and queue counts, and a refusal often means that what is shown is stale.
-      await mutate(() => true);
+      // After a sign-in or sign-out, the cache that `mutate` belongs to no longer exists.
+      if (useSessionStore.getState().session?.token === session?.token) await mutate(() => true);
       setIsRunning(false);
     }
   };

@@ -1,10 +1,12 @@
 import type { ApiClient } from '@halal/contracts/client';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { modals } from '@mantine/modals';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction, type ActionRunner } from '../api/use-action.ts';
 import { ErrorAlert } from './states.tsx';
+
+const FORM_DIALOG_ID = 'form-dialog';
 
 interface DialogButtonProps {
   confirmLabel: string;
@@ -61,7 +63,7 @@ export function openConfirmation({ title, ...props }: ConfirmationProps & { titl
 
 /** Opens a dialog around a `DialogForm`. A click outside does not close it, which would discard typed text. */
 export function openFormDialog(title: string, form: ReactNode, size: 'md' | 'lg' = 'md'): void {
-  modals.open({ title, children: form, size, closeOnClickOutside: false });
+  modals.open({ modalId: FORM_DIALOG_ID, title, children: form, size, closeOnClickOutside: false });
 }
 
 interface DialogFormProps<Input extends FieldValues, Output> extends DialogButtonProps {
@@ -81,6 +83,12 @@ export function DialogForm<Input extends FieldValues, Output>({
   ...buttonProps
 }: DialogFormProps<Input, Output>): ReactNode {
   const runner = useAction('inline');
+  const { isDirty } = form.formState;
+  // A stray Escape must not discard typed text.
+  useEffect(() => {
+    modals.updateModal({ modalId: FORM_DIALOG_ID, closeOnEscape: !isDirty });
+  }, [isDirty]);
+
   const submitForm = form.handleSubmit(async (values) => {
     if (await runner.run((client) => action(client, values), successMessage)) modals.closeAll();
   });

@@ -53,8 +53,26 @@ function openApprovalDialog({ id, kind, businessName, newValues }: ListingChange
   });
 }
 
+function RequestCard({ change }: { change: ListingChangeReview }): ReactNode {
+  const { owner } = change;
+  return (
+    <Card title="Request">
+      <FactList>
+        <Fact label="Owner">{owner.displayName}</Fact>
+        <Fact label="E-mail">{owner.email}</Fact>
+        <Fact label="Sent">{formatDateTime(change.submittedAt)}</Fact>
+        <Fact label="Listing">
+          <Anchor component={Link} to={`/businesses/${change.businessId}`}>
+            {change.businessName}
+          </Anchor>
+        </Fact>
+      </FactList>
+    </Card>
+  );
+}
+
 function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNode {
-  const { id, kind, status, owner, oldValues, newValues } = change;
+  const { id, kind, status, oldValues, newValues } = change;
   const { lat, lng } = newValues;
   return (
     <Page
@@ -76,35 +94,30 @@ function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNo
       <Columns
         isEven
         main={
-          <Card
-            title={CHANGE_KIND_LABELS[kind]}
-            actions={lat !== undefined && lng !== undefined && <MapLink lat={lat} lng={lng} />}
-            isFlush
-          >
-            <ComparisonTable oldValues={oldValues} newValues={newValues} />
-          </Card>
+          <>
+            <Card
+              title={CHANGE_KIND_LABELS[kind]}
+              actions={lat !== undefined && lng !== undefined && <MapLink lat={lat} lng={lng} />}
+              isFlush
+            >
+              <ComparisonTable oldValues={oldValues} newValues={newValues} />
+            </Card>
+            {kind === 'halal' && <RequestCard change={change} />}
+          </>
         }
         side={
           <>
-            {kind === 'halal' && <EvidenceViewer documents={labelDocuments(change.evidence, 'Document')} />}
+            {kind === 'halal' ? (
+              <EvidenceViewer documents={labelDocuments(change.evidence, 'Document')} />
+            ) : (
+              <RequestCard change={change} />
+            )}
             {kind === 'payout' && isAwaitingDecision(status) && (
               <PayoutDetailsCard
                 maskedAccount={newValues.maskedPayoutAccount}
                 reveal={(client) => revealChangePayoutDetails(client, id)}
               />
             )}
-            <Card title="Request">
-              <FactList>
-                <Fact label="Owner">{owner.displayName}</Fact>
-                <Fact label="E-mail">{owner.email}</Fact>
-                <Fact label="Sent">{formatDateTime(change.submittedAt)}</Fact>
-                <Fact label="Listing">
-                  <Anchor component={Link} to={`/businesses/${change.businessId}`}>
-                    {change.businessName}
-                  </Anchor>
-                </Fact>
-              </FactList>
-            </Card>
           </>
         }
       />

@@ -37,7 +37,7 @@ interface MetricProps {
 function Metric({ activity, title, field, color, formatValue, countText }: MetricProps): ReactNode {
   const { days, totals, previousTotals } = activity;
   const points = days.map((day) => ({ day: formatDay(day.date), [field]: day[field] }));
-  const comparisonText = `${formatValue(previousTotals[field])} the ${days.length} days before`;
+  const comparisonText = `Previous ${days.length} days: ${formatValue(previousTotals[field])}`;
   return (
     <div>
       <Title order={3} fw={600}>

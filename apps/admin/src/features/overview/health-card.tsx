@@ -1,5 +1,4 @@
 import { getSystemHealth, type SystemHealth } from '@halal/contracts/admin-overview';
-import { MINUTE_MS } from '@halal/domain/time';
 import { Anchor, Box, Code, Skeleton, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -99,7 +98,7 @@ function StaleTransactionsRow(): ReactNode {
 }
 
 export function HealthCard(): ReactNode {
-  const query = useQuery(['health'], getSystemHealth, { refreshInterval: MINUTE_MS });
+  const query = useQuery(['health'], getSystemHealth);
   return (
     <Card title="System health" isFlush>
       <QueryView query={query} skeleton={<Skeleton h={138} radius={0} />}>

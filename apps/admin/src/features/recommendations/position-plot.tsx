@@ -46,6 +46,8 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
       <text y={-320} fill="var(--color-neutral)" fontWeight={700}>
         N
       </text>
+      <circle r={30} fill="var(--color-brand)" fillOpacity={0.3} />
+      <circle r={11} fill="var(--color-brand)" stroke="var(--color-surface)" strokeWidth={4} />
       {markers.toReversed().map(({ id, x, y, number, isSimilar }) => (
         <g key={id} transform={`translate(${x} ${y})`}>
           <circle
@@ -59,7 +61,6 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
           </text>
         </g>
       ))}
-      <circle r={11} fill="var(--color-brand)" stroke="var(--color-surface)" strokeWidth={4} />
     </svg>
   );
 }

@@ -75,7 +75,7 @@ function RejectionForm({ item, noun, reject }: ReviewActionsProps): ReactNode {
         name="note"
         label="Note to the owner"
         type="multiline"
-        description="Say what to fix. They can then send it again."
+        description="They can fix it and send it again."
         hasInitialFocus
       />
     </DialogForm>

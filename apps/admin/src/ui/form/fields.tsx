@@ -1,5 +1,5 @@
-import { Checkbox, NativeSelect, NumberInput, TagsInput, Textarea, TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { Checkbox, NativeSelect, TagsInput, Textarea, TextInput } from '@mantine/core';
+import { useState, type ReactNode } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { findOptionValue, toSelectData, type Options } from '../options.ts';
 
@@ -50,20 +50,25 @@ export function TextField<Values extends FieldValues, Output>({
   );
 }
 
+/** The value is NaN while the text is not a number, which the form's schema then rejects. */
 export function NumberField<Values extends FieldValues, Output>({
   control,
   name,
   ...inputProps
 }: FieldProps<Values, Output>): ReactNode {
   const { field, fieldState } = useController({ control, name });
+  // Kept apart from the value, because "-0.0" on the way to "-0.07" does not survive a conversion to a number.
+  const [text, setText] = useState(String(field.value ?? ''));
   return (
-    <NumberInput
-      hideControls
+    <TextInput
+      autoComplete="off"
       {...inputProps}
-      ref={field.ref}
-      onBlur={field.onBlur}
-      value={field.value ?? ''}
-      onValueChange={({ floatValue }) => field.onChange(floatValue ?? null)}
+      {...field}
+      value={text}
+      onChange={({ target }) => {
+        setText(target.value);
+        field.onChange(target.value.trim() === '' ? Number.NaN : Number(target.value.replace(',', '.')));
+      }}
       error={fieldState.error?.message}
     />
   );
