@@ -1,13 +1,14 @@
-import { markSettlementFailed } from '@halal/contracts/admin-settlements';
+import { listAdminSettlements, markSettlementFailed } from '@halal/contracts/admin-settlements';
 import { getCurrentUser } from '@halal/contracts/auth';
 import { listCauses } from '@halal/contracts/causes';
 import { getTransaction } from '@halal/contracts/payments';
 import { getPayoutTerms } from '@halal/contracts/settlements';
+import { releasePayees } from '@halal/server/features/settlements/payees';
 import { describe, expect, test } from 'vitest';
 import { PAYOUT_DETAILS } from '../factories/applications.ts';
 import { createActiveCause, createMerchant, payMerchant } from '../factories/payments.ts';
 import { createPayoutDue } from '../factories/payouts.ts';
-import { listMerchantSettlements } from '../factories/settlements.ts';
+import { listMerchantSettlements, refundReceivedPayment } from '../factories/settlements.ts';
 import {
   clickButton,
   fillField,
@@ -114,6 +115,19 @@ describe('settlements', () => {
     await submitDialog(page, 'Retry payout');
 
     expect(await listMerchantSettlements(merchant)).toMatchObject([{ status: 'processing' }]);
+  });
+
+  test("a departed owner's debt can be written off", async () => {
+    const merchant = await createPayoutDue(server);
+    await refundReceivedPayment(merchant, merchant.payment);
+    await server.database.transaction((transaction) => releasePayees(transaction, merchant.owner.id));
+    const page = await openConsole('settlements?status=negative');
+
+    await clickButton(page, 'Write off');
+    await submitDialog(page, 'Write off');
+
+    const { items } = await listAdminSettlements((await server.createAdmin()).client, { status: 'writtenOff' });
+    expect(items).toMatchObject([{ netMinor: -1209 }]);
   });
 
   test('the export holds the bank details, and the name =1+1 as text', async () => {

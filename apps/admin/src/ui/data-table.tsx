@@ -125,7 +125,7 @@ export function TitleCell({ title, caption, captionLineCount = 1, leading }: Tit
   return (
     <Group gap="sm" wrap="nowrap">
       {leading}
-      <Box miw={120} maw={400} style={{ overflowWrap: 'anywhere' }}>
+      <Box miw={150} maw={400} style={{ overflowWrap: 'anywhere' }}>
         <Text fw={600} lineClamp={2}>
           {title}
         </Text>
