@@ -48,8 +48,9 @@ export function waitForText(scope, text) {
   return scope.getByText(text).first().waitFor();
 }
 
+/** Returns the open modal dialog. A drawer has the same role, so the role cannot select it. */
 export function getDialog(page) {
-  return page.getByRole('dialog').last();
+  return page.locator('.mantine-Modal-content');
 }
 
 /** Presses the open dialog's `buttonName`, and waits until the action has succeeded. */

@@ -39,7 +39,7 @@ function Shell(): ReactNode {
         <button type="button" className={classes.skipButton} onClick={() => mainRef.current?.focus()}>
           Skip to content
         </button>
-        <Box px="xs" pb="md" pt={4}>
+        <Box px="xs" pb="lg" pt={4}>
           <Logo />
         </Box>
         <Sidebar />

@@ -48,3 +48,7 @@ select,
 textarea {
   word-spacing: inherit;
 }
+
+.mantine-Skeleton-root::after {
+  background-color: var(--color-neutral-soft);
+}

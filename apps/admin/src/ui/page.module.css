@@ -26,3 +26,7 @@
   padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
   border-top: 1px solid var(--color-border);
 }
+
+.flushBody > :global(.mantine-Alert-root) {
+  margin: 0 var(--mantine-spacing-lg) var(--mantine-spacing-lg);
+}

@@ -67,7 +67,11 @@ export function Card({ title, description, actions, isFlush = false, children }:
           {actions}
         </Group>
       )}
-      <Box p={isFlush ? 0 : 'lg'} pt={title && !isFlush ? 'sm' : undefined}>
+      <Box
+        className={isFlush ? classes.flushBody : undefined}
+        p={isFlush ? 0 : 'lg'}
+        pt={title && !isFlush ? 'sm' : undefined}
+      >
         {children}
       </Box>
     </section>

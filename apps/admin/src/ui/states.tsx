@@ -4,6 +4,7 @@ import { CircleAlert, CloudOff, SearchX, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../api/error-messages.ts';
 import type { Query } from '../api/use-query.ts';
+import { Card, Columns } from './page.tsx';
 import { StarIcon } from './star.tsx';
 import type { Tone } from './theme.ts';
 
@@ -22,7 +23,7 @@ export function EmptyState({ icon, title, description, tone, action }: EmptyStat
       <Text size="lg" fw={700} mt="sm">
         {title}
       </Text>
-      <Text c="dimmed" maw={380} mb={action ? 'sm' : 0}>
+      <Text c="dimmed" maw={420} mb={action ? 'sm' : 0} style={{ textWrap: 'balance' }}>
         {description}
       </Text>
       {action}
@@ -54,12 +55,34 @@ export function ErrorAlert({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-function DetailSkeleton(): ReactNode {
+const SKELETON_LINE_WIDTHS = ['35%', '80%', '65%', '90%', '55%', '75%', '45%'];
+
+export function LinesSkeleton(): ReactNode {
   return (
-    <Stack>
-      <Skeleton h={32} w="40%" />
-      <Skeleton h={180} radius="lg" />
-      <Skeleton h={260} radius="lg" />
+    <Stack gap="xl" py="xs">
+      {SKELETON_LINE_WIDTHS.map((width) => (
+        <Skeleton key={width} h={12} w={width} />
+      ))}
+    </Stack>
+  );
+}
+
+export function ColumnsSkeleton(): ReactNode {
+  const card = (
+    <Card>
+      <LinesSkeleton />
+    </Card>
+  );
+  return <Columns isEven main={card} side={card} />;
+}
+
+function PageSkeleton(): ReactNode {
+  return (
+    <Stack gap="sm">
+      <Skeleton h={14} w={100} />
+      <Skeleton h={32} w="35%" />
+      <Skeleton h={14} w="50%" mb="sm" />
+      <ColumnsSkeleton />
     </Stack>
   );
 }
@@ -67,11 +90,18 @@ function DetailSkeleton(): ReactNode {
 interface QueryViewProps<Data> {
   query: Query<Data>;
   skeleton?: ReactNode;
+  /** For one of several parts of a page, whose error takes a single line. */
+  isSection?: boolean;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows the loading, error or loaded state of `query`. Data already shown stays when a refresh fails. */
-export function QueryView<Data>({ query, skeleton = <DetailSkeleton />, children }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({
+  query,
+  skeleton = <PageSkeleton />,
+  isSection,
+  children,
+}: QueryViewProps<Data>): ReactNode {
   const { data, error, isValidating, mutate } = query;
   const retryButton = (
     <Button variant="default" loading={isValidating} onClick={() => mutate()}>
@@ -79,17 +109,19 @@ export function QueryView<Data>({ query, skeleton = <DetailSkeleton />, children
     </Button>
   );
 
+  const renderAlert = (summary: string): ReactNode => (
+    <Alert color="danger" radius="lg" py="xs">
+      <Group justify="space-between">
+        {summary} {getErrorMessage(error)}
+        {retryButton}
+      </Group>
+    </Alert>
+  );
+
   if (data !== undefined) {
     return (
       <>
-        {error !== undefined && (
-          <ErrorAlert>
-            <Group justify="space-between">
-              This may be out of date. {getErrorMessage(error)}
-              {retryButton}
-            </Group>
-          </ErrorAlert>
-        )}
+        {error !== undefined && renderAlert('This may be out of date.')}
         {children(data)}
       </>
     );
@@ -101,6 +133,7 @@ export function QueryView<Data>({ query, skeleton = <DetailSkeleton />, children
       </div>
     );
   }
+  if (isSection) return renderAlert("This didn't load.");
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request')) {
     return (
       <EmptyState

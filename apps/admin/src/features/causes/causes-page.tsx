@@ -15,7 +15,7 @@ import { SegmentFilter } from '../../ui/filters.tsx';
 import { formatNumber } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { StarPattern } from '../../ui/star.tsx';
-import { EmptyState, NoMatches, QueryView } from '../../ui/states.tsx';
+import { EmptyState, LinesSkeleton, NoMatches, QueryView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { CauseForm } from './cause-form.tsx';
 
@@ -103,7 +103,7 @@ const COLUMNS: Column<Cause>[] = [
 
 function NewCauseForm(): ReactNode {
   return (
-    <QueryView query={useQuery(['payment-settings'], getPaymentSettings)}>
+    <QueryView query={useQuery(['payment-settings'], getPaymentSettings)} skeleton={<LinesSkeleton />}>
       {({ currency }) => <CauseForm currency={currency} />}
     </QueryView>
   );

@@ -8,7 +8,7 @@ import { useQuery } from '../../api/use-query.ts';
 import { openFormDialog } from '../../ui/dialogs.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { Card, CardRow, Page } from '../../ui/page.tsx';
-import { EmptyState, QueryView } from '../../ui/states.tsx';
+import { ColumnsSkeleton, EmptyState, QueryView } from '../../ui/states.tsx';
 import { ListEditor } from './list-editor.tsx';
 import { OrderButtons } from './order-buttons.tsx';
 import { TitleForm } from './title-form.tsx';
@@ -80,7 +80,9 @@ export function CuratedListsPage(): ReactNode {
         </Button>
       }
     >
-      <QueryView query={query}>{renderLists}</QueryView>
+      <QueryView query={query} skeleton={<ColumnsSkeleton />}>
+        {renderLists}
+      </QueryView>
     </Page>
   );
 }

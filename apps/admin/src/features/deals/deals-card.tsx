@@ -61,7 +61,7 @@ export function DealsCard({ businessId }: { businessId: string }): ReactNode {
   );
   return (
     <Card title="Deals" isFlush>
-      <QueryView query={list.query} skeleton={<Skeleton h={80} radius={0} />}>
+      <QueryView query={list.query} skeleton={<Skeleton h={80} radius={0} />} isSection>
         {({ items }) =>
           items.length > 0 ? (
             items.map((deal) => <DealRow key={deal.id} deal={deal} />)

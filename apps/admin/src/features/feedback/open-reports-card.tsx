@@ -17,7 +17,7 @@ export function OpenReportsCard({ businessId }: { businessId: string }): ReactNo
       description={query.data?.nextCursor ? 'Resolve these to see older ones.' : undefined}
       isFlush
     >
-      <QueryView query={query} skeleton={<Skeleton h={80} radius={0} />}>
+      <QueryView query={query} skeleton={<Skeleton h={80} radius={0} />} isSection>
         {({ items }) =>
           items.map((feedback) => (
             <CardRow key={feedback.id}>

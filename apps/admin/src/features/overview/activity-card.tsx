@@ -85,7 +85,7 @@ export function ActivityCard(): ReactNode {
         <SegmentFilter label="Period" options={RANGES} value={filters.days} onChange={(days) => setFilters({ days })} />
       }
     >
-      <QueryView query={query} skeleton={<Skeleton h={CHART_HEIGHT + 86} />}>
+      <QueryView query={query} skeleton={<Skeleton h={CHART_HEIGHT + 86} />} isSection>
         {(activity) => {
           const { totals, currency } = activity;
           const formatAmount = (amountMinor: number): string =>

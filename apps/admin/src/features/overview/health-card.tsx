@@ -101,7 +101,7 @@ export function HealthCard(): ReactNode {
   const query = useQuery(['health'], getSystemHealth);
   return (
     <Card title="System health" isFlush>
-      <QueryView query={query} skeleton={<Skeleton h={138} radius={0} />}>
+      <QueryView query={query} skeleton={<Skeleton h={138} radius={0} />} isSection>
         {({ ledger, failedJobs }) => (
           <>
             <LedgerRow ledger={ledger} />

@@ -92,7 +92,7 @@ export function QueueTiles(): ReactNode {
     </SimpleGrid>
   );
   return (
-    <QueryView query={useQueues()} skeleton={skeleton}>
+    <QueryView query={useQueues()} skeleton={skeleton} isSection>
       {(queues) => (
         <SimpleGrid component="section" aria-label="Queues" cols={GRID_COLUMNS} spacing="sm">
           {TILES.map((tile) => (

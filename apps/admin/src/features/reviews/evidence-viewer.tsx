@@ -26,10 +26,11 @@ function DocumentContent({ path, label, content }: EvidenceDocument & { content:
     (element: HTMLImageElement | HTMLIFrameElement | null) => {
       if (!element) return undefined;
       const url = URL.createObjectURL(content);
-      element.src = url;
+      // The fragment makes the browser's PDF viewer fit the page to its width, without the thumbnail pane.
+      element.src = isPdf(path) ? `${url}#navpanes=0&view=FitH` : url;
       return () => URL.revokeObjectURL(url);
     },
-    [content],
+    [content, path],
   );
   return (
     <>

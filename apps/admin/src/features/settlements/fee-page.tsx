@@ -64,7 +64,7 @@ export function FeePage(): ReactNode {
       description="The share of each payment that the service keeps."
       actions={<Button onClick={() => openFormDialog('Change the fee', <FeeForm />)}>Change fee</Button>}
     >
-      <QueryView query={rateQuery} skeleton={<Skeleton h={114} radius={22} />}>
+      <QueryView query={rateQuery} skeleton={<Skeleton h={114} radius={22} />} isSection>
         {({ basisPoints }) => (
           <StarPattern p="lg" bdrs={22}>
             <Figure

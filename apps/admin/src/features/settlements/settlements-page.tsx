@@ -121,7 +121,7 @@ export function SettlementsPage(): ReactNode {
         </Button>
       }
     >
-      <QueryView query={summaryQuery} skeleton={<Skeleton h={114} radius={22} />}>
+      <QueryView query={summaryQuery} skeleton={<Skeleton h={114} radius={22} />} isSection>
         {(loadedSummary) => <SummaryHero {...loadedSummary} />}
       </QueryView>
       <PagedTable

@@ -15,7 +15,7 @@ import { openConfirmation } from '../../ui/dialogs.tsx';
 import { Fact, FactList } from '../../ui/fact-list.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { StarPattern } from '../../ui/star.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { LinesSkeleton, QueryView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import {
   FAILURE_LABELS,
@@ -111,5 +111,9 @@ export function TransactionDetails({ id }: { id: string }): ReactNode {
   const query = useQuery(['transaction', id], (client) => findTransaction(client, id), {
     refreshInterval: (latest) => (latest && isRefundPending(latest) ? REFUND_POLL_INTERVAL_MS : 0),
   });
-  return <QueryView query={query}>{(transaction) => <TransactionView transaction={transaction} />}</QueryView>;
+  return (
+    <QueryView query={query} skeleton={<LinesSkeleton />}>
+      {(transaction) => <TransactionView transaction={transaction} />}
+    </QueryView>
+  );
 }
