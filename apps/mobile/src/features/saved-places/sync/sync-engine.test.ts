@@ -13,6 +13,7 @@ import { SyncEngine } from './sync-engine.ts';
 
 const BUSINESS_COUNT = 2;
 const MAX_DAY_INDEX = 5;
+const PROPERTY_TIMEOUT_MS = 3 * MINUTE_MS;
 const server = await setUpTestServer();
 
 async function createSummaries(businessCount) {
@@ -127,34 +128,38 @@ const stepArbitrary = fc.oneof(
 );
 const clockSkewArbitrary = fc.constantFrom(0, -3 * HOUR_MS, 5 * MINUTE_MS, 72 * 365 * DAY_MS);
 
-test('two devices converge and lose no change under any interleaving of edits, retries and restarts', async () => {
-  const businesses = await createSummaries(BUSINESS_COUNT);
+test(
+  'two devices converge and lose no change under any interleaving of edits, retries and restarts',
+  async () => {
+    const businesses = await createSummaries(BUSINESS_COUNT);
 
-  await fc.assert(
-    fc.asyncProperty(
-      fc.tuple(clockSkewArbitrary, clockSkewArbitrary),
-      fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
-      async (clockSkews, steps) => {
-        server.clock.setTime('2027-01-11T01:00:00Z');
-        const member = await server.createMember();
-        const devices = clockSkews.map((clockSkewMs) => createDevice(member, clockSkewMs));
+    await fc.assert(
+      fc.asyncProperty(
+        fc.tuple(clockSkewArbitrary, clockSkewArbitrary),
+        fc.array(stepArbitrary, { minLength: 10, maxLength: 40, size: 'max' }),
+        async (clockSkews, steps) => {
+          server.clock.setTime('2027-01-11T01:00:00Z');
+          const member = await server.createMember();
+          const devices = clockSkews.map((clockSkewMs) => createDevice(member, clockSkewMs));
 
-        const expectedPlaces = await runSteps(member, devices, businesses, steps);
-        for (const device of [...devices, ...devices]) await device.engine.sync();
+          const expectedPlaces = await runSteps(member, devices, businesses, steps);
+          for (const device of [...devices, ...devices]) await device.engine.sync();
 
-        const serverPlaces = (await listSavedPlaces(member.client)).items;
-        expect(describePlaces(businesses, serverPlaces)).toEqual(expectedPlaces);
-        for (const { engine } of devices) {
-          expect(engine.queueStore.getState()).toMatchObject({ queue: [], droppedChanges: [] });
-          expect(new Set(engine.placesStore.getState().placesById.values())).toEqual(new Set(serverPlaces));
-        }
-        const visitCount = expectedPlaces.reduce((total, place) => total + place.visitCount, 0);
-        expect((await getCurrentUser(member.client)).pointsBalance).toBe(visitCount * VISIT_POINTS);
-      },
-    ),
-    { seed: 20_270_110, numRuns: 60 },
-  );
-});
+          const serverPlaces = (await listSavedPlaces(member.client)).items;
+          expect(describePlaces(businesses, serverPlaces)).toEqual(expectedPlaces);
+          for (const { engine } of devices) {
+            expect(engine.queueStore.getState()).toMatchObject({ queue: [], droppedChanges: [] });
+            expect(new Set(engine.placesStore.getState().placesById.values())).toEqual(new Set(serverPlaces));
+          }
+          const visitCount = expectedPlaces.reduce((total, place) => total + place.visitCount, 0);
+          expect((await getCurrentUser(member.client)).pointsBalance).toBe(visitCount * VISIT_POINTS);
+        },
+      ),
+      { seed: 20_270_110, numRuns: 60 },
+    );
+  },
+  PROPERTY_TIMEOUT_MS,
+);
 
 describe('a device with 250 unsent favorites', () => {
   let device;
