@@ -3,6 +3,9 @@ import { createServer, type RequestListener } from 'node:http';
 import { promisify } from 'node:util';
 import { StartupError } from './startup-error.ts';
 
+/** Longer than a load balancer's usual 60 s, so that it never reuses a connection which the server is closing. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
 export interface HttpListener {
   port: number;
   /** Stops accepting connections and waits for requests in progress. */
@@ -11,7 +14,7 @@ export interface HttpListener {
 
 /** Port 0 selects a free port. Without `host`, the listener accepts connections on every interface. */
 export async function startHttpListener(handler: RequestListener, port: number, host?: string): Promise<HttpListener> {
-  const server = createServer(handler).listen(port, host);
+  const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, handler).listen(port, host);
   try {
     await once(server, 'listening');
   } catch (error) {
