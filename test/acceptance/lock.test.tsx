@@ -107,13 +107,15 @@ test('the app switcher shows no content', async () => {
 test('a form and its photo survive 90 seconds in the photo picker', async () => {
   const app = await launchLocked({ path: '/recommend' });
   await typeText('Business name', 'Noor Bakery');
-  const pickedPhoto = await app.services.files.pickFile('library');
-  let closePicker;
-  app.services.files.pickFile = () => new Promise((resolve) => (closePicker = resolve));
-  await press('Choose photo');
+  const { pickFile } = app.services.files;
+  app.services.files.pickFile = (source) => {
+    app.device.setState({ appStatus: 'background' });
+    server.clock.advanceTime(90 * SECOND_MS);
+    app.device.setState({ appStatus: 'active' });
+    return pickFile(source);
+  };
 
-  await leaveAndReturn(app, 90 * SECOND_MS);
-  closePicker(pickedPhoto);
+  await press('Choose photo');
 
   expect(await screen.findByText('Uploaded')).toBeVisible();
   expect(screen.getByLabelText('Business name')).toHaveDisplayValue('Noor Bakery');
@@ -167,5 +169,5 @@ test('without a passcode the switch is disabled with an explanation', async () =
   await launchApp({ user: await server.createMember(), path: '/settings', device: { hasPasscode: false } });
 
   expect(await screen.findByText(/Set a passcode/)).toBeVisible();
-  expect(screen.getByRole('switch', { name: 'App lock' })).toBeDisabled();
+  expect(screen.getByLabelText('App lock')).toBeDisabled();
 });

@@ -1,9 +1,9 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-/** Testing Library's `checked` filter reads only `value`, which Android's native switch names `on`. */
+/** Testing Library knows only the iOS switch: Android's has no queryable role, and names its value `on`. */
 export function waitForSwitchValue(name, expectedValue) {
   return waitFor(() => {
-    const { props } = screen.getByRole('switch', { name });
+    const { props } = screen.getByLabelText(name);
     expect(props.value ?? props.on).toBe(expectedValue);
   });
 }
@@ -11,5 +11,5 @@ export function waitForSwitchValue(name, expectedValue) {
 /** Waits until the switch with the accessible `name` has the opposite of `value`, and toggles it. */
 export async function setSwitchValue(name, value) {
   await waitForSwitchValue(name, !value);
-  await fireEvent(screen.getByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(screen.getByLabelText(name), 'valueChange', value);
 }
