@@ -13,7 +13,7 @@ import {
 export const MAX_SYNC_CHANGE_COUNT = 500;
 
 /** Times are by the device's clock. */
-export const savedPlaceChangeSchema = z.object({
+const savedPlaceChangeSchema = z.object({
   /** Distinguishes two changes that are otherwise equal. Without it, the second one is a replay. */
   id: idSchema.optional(),
   businessId: idSchema.toLowerCase(),
@@ -34,7 +34,7 @@ export const syncBodySchema = z.object({
 });
 export type SyncBody = z.infer<typeof syncBodySchema>;
 
-export const savedPlaceSchema = z.object({
+const savedPlaceSchema = z.object({
   businessId: idSchema,
   favorite: z.boolean(),
   favoriteUpdatedAt: timestampSchema.nullable(),
@@ -48,7 +48,7 @@ export const savedPlaceSchema = z.object({
 export type SavedPlace = z.infer<typeof savedPlaceSchema>;
 const savedPlacePageSchema = createPageSchema(savedPlaceSchema);
 
-export const rejectionCodeSchema = z.enum(['business_not_found', 'business_unavailable', 'visit_too_old']);
+const rejectionCodeSchema = z.enum(['business_not_found', 'business_unavailable', 'visit_too_old']);
 export type RejectionCode = z.infer<typeof rejectionCodeSchema>;
 
 const syncResultSchema = z.object({
