@@ -4,6 +4,7 @@ import { formatDecimalAmount, formatMoney } from '@halal/domain/money';
 import { calculateTransactionPoints } from '@halal/domain/transaction-points';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../device/hooks.ts';
 import { OfflineBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
@@ -14,6 +15,7 @@ import { QueryPlaceholder } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { TextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { FONT_FAMILIES } from '../../ui/theme.ts';
 import { PaymentSheet } from '../payments/payment-sheet.tsx';
 import { PointsPreview } from '../payments/points-preview.tsx';
 import { CauseCover } from '../transactions/payee-cover.tsx';
@@ -91,8 +93,9 @@ function DonateForm({
             value={text}
             onChangeText={setText}
             error={isSubmitted ? error?.issues[0]?.message : undefined}
-            placeholder="Or type your own"
+            hint="Choose one above, or type your own."
             inputMode="decimal"
+            style={styles.amount}
           />
           <Row>
             <PointsPreview points={points} />
@@ -123,3 +126,7 @@ export function DonateScreen(): ReactNode {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { minHeight: 84, fontFamily: FONT_FAMILIES.extraBold, fontSize: 40, textAlign: 'center' },
+});

@@ -30,7 +30,6 @@ export function TypedCodeForm({ onCode, onBack, children }: TypedCodeFormProps):
         name="code"
         label="Merchant code"
         hint="The 8 letters and digits under the QR code on the counter."
-        placeholder="ABCD-2345"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
