@@ -23,8 +23,9 @@ function getPublicListing() {
   return getBusinessDetail(server.guestClient, business.id);
 }
 
+/** The role query does not match Android's native switch component. */
 async function toggleSwitch(name, value) {
-  await fireEvent(await screen.findByRole('switch', { name }), 'valueChange', value);
+  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
 }
 
 async function saveSection() {
