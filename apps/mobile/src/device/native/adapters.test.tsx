@@ -163,7 +163,7 @@ describe('files', () => {
 
     const result = await files.pickFile('library');
 
-    expect(ImageManipulator.manipulate).toHaveBeenCalledWith('file:///in.heic', { maxWidth: 2000, maxHeight: 2000 });
+    expect(ImageManipulator.manipulate.mock.lastCall).toEqual(['file:///in.heic', { maxWidth: 2000, maxHeight: 2000 }]);
     expect(result.file).toMatchObject({ uri: 'file:///out.jpeg', mimeType: 'image/jpeg' });
   });
 
