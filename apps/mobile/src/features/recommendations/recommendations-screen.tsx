@@ -4,7 +4,7 @@ import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { IconButton } from '../../ui/button.tsx';
+import { Button } from '../../ui/button.tsx';
 import { Card } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
@@ -36,12 +36,7 @@ export function RecommendationsScreen(): ReactNode {
   const query = useRecommendations();
   const hasRecommendations = Boolean(query.data?.length);
   return (
-    <ScreenFrame
-      title="My recommendations"
-      actions={
-        hasRecommendations && <IconButton icon={Plus} accessibilityLabel="Recommend a business" onPress={openForm} />
-      }
-    >
+    <ScreenFrame title="My recommendations">
       <PagedList
         query={query}
         getKey={({ id }) => id}
@@ -50,6 +45,11 @@ export function RecommendationsScreen(): ReactNode {
             <RecommendationCard recommendation={recommendation} />
           </View>
         )}
+        header={
+          hasRecommendations && (
+            <Button label="Recommend a business" icon={Plus} variant="secondary" isCompact onPress={openForm} />
+          )
+        }
         skeleton={<RecommendationsSkeleton />}
         empty={
           <EmptyState
