@@ -1,6 +1,6 @@
 import { Drawer } from '@mantine/core';
 import { useModals } from '@mantine/modals';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { useDrawerState } from '../api/use-url-state.ts';
 
 interface DetailDrawerProps {
@@ -11,7 +11,8 @@ interface DetailDrawerProps {
 /** Shows the row that the query string's `open` names beside its table. */
 export function DetailDrawer({ title, children }: DetailDrawerProps): ReactNode {
   const { openId, closeDrawer } = useDrawerState();
-  const hasOpenDialog = useModals().modals.length > 0;
+  // Deferred, because the key press that closes a dialog would otherwise go on to close the drawer beneath it.
+  const hasOpenDialog = useDeferredValue(useModals().modals.length > 0);
   return (
     <Drawer
       opened={openId !== null}

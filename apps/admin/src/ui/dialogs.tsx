@@ -1,12 +1,11 @@
 import type { ApiClient } from '@halal/contracts/client';
 import { Button, Group, Stack, Text } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { modals } from '@mantine/modals';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction, type ActionRunner } from '../api/use-action.ts';
 import { ErrorAlert } from './states.tsx';
-
-const FORM_DIALOG_ID = 'form-dialog';
 
 interface DialogButtonProps {
   confirmLabel: string;
@@ -61,9 +60,9 @@ export function openConfirmation({ title, ...props }: ConfirmationProps & { titl
   modals.open({ title, children: <Confirmation {...props} /> });
 }
 
-/** Opens a dialog around a `DialogForm`. A click outside does not close it, which would discard typed text. */
+/** Opens a dialog around a `DialogForm`. Neither a click outside nor Escape discards what was typed into it. */
 export function openFormDialog(title: string, form: ReactNode, size: 'md' | 'lg' = 'md'): void {
-  modals.open({ modalId: FORM_DIALOG_ID, title, children: form, size, closeOnClickOutside: false });
+  modals.open({ title, children: form, size, closeOnClickOutside: false, closeOnEscape: false });
 }
 
 interface DialogFormProps<Input extends FieldValues, Output> extends DialogButtonProps {
@@ -84,10 +83,9 @@ export function DialogForm<Input extends FieldValues, Output>({
 }: DialogFormProps<Input, Output>): ReactNode {
   const runner = useAction('inline');
   const { isDirty } = form.formState;
-  // A stray Escape must not discard typed text.
-  useEffect(() => {
-    modals.updateModal({ modalId: FORM_DIALOG_ID, closeOnEscape: !isDirty });
-  }, [isDirty]);
+  useWindowEvent('keydown', ({ key }) => {
+    if (key === 'Escape' && !isDirty) modals.closeAll();
+  });
 
   const submitForm = form.handleSubmit(async (values) => {
     if (await runner.run((client) => action(client, values), successMessage)) modals.closeAll();
