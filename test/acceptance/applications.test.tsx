@@ -179,7 +179,7 @@ test('a listing that has an owner cannot be claimed', async () => {
   await typeText('Business name', 'olive');
   await press(/Olive Grill/);
 
-  expect(await screen.findByText('Olive Grill is already managed by its owner.')).toBeOnTheScreen();
+  expect(await screen.findByText('Someone already manages Olive Grill.')).toBeOnTheScreen();
 });
 
 test('a rejected application shows the note, and is sent again with new payout details', async () => {

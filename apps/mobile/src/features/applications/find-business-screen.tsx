@@ -67,7 +67,7 @@ export function FindBusinessScreen(): ReactNode {
         {ownedListingName !== null && (
           <Banner
             tone="accent"
-            message={`${ownedListingName} is already managed by its owner.`}
+            message={`Someone already manages ${ownedListingName}.`}
             actions={[{ label: "That's a mistake", onPress: () => router.push('/feedback') }]}
           />
         )}

@@ -46,10 +46,7 @@ function ListingOverview({ listing: { business, maskedPayoutAccount, changes } }
           <BusinessRow business={business} note="Tap to preview" />
         </Card>
       ) : (
-        <Banner
-          tone="danger"
-          message={`${business.name} is suspended, so customers can't see it. You can still edit it.`}
-        />
+        <Banner tone="danger" message="This listing is suspended, so customers can't see it. You can still edit it." />
       )}
       {business.isCertificateExpired && (
         <Banner

@@ -8,7 +8,9 @@ function joinParts(parts: (string | false | null | undefined)[], separator = ' Â
 }
 
 export function summarizeIdentity({ name, category, cuisines = [] }: ReviewedValues): string {
-  return joinParts([name, category && CATEGORY_STYLES[category].label, cuisines.map(formatCuisine).join(', ')]);
+  const kind = joinParts([category && CATEGORY_STYLES[category].label, cuisines.map(formatCuisine).join(', ')]);
+  // On a line of its own, a right-to-left name does not reorder the rest.
+  return joinParts([name, kind], '\n');
 }
 
 export function summarizeContact({ phone, website }: Partial<Record<keyof Contact, string | null>>): string {
