@@ -65,4 +65,6 @@ export function InboxScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ header: { justifyContent: 'space-between', minHeight: 44, paddingHorizontal: 4 } });
+const styles = StyleSheet.create({
+  header: { justifyContent: 'space-between', alignContent: 'center', minHeight: 44, paddingHorizontal: 4 },
+});
