@@ -2,7 +2,7 @@ import { getViewport } from '@halal/contracts/discover';
 import { getDistanceMeters } from '@halal/domain/distance';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createBusiness, getPositionAtDistance, LONDON } from '../../../../../test/factories/businesses.ts';
+import { getPositionAtDistance, LONDON } from '../../../../../test/factories/businesses.ts';
 import { createBusinesses, getIds, getJson, listAllItems } from '../../../../../test/factories/discover.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { mergeMapCellChanges } from './map-cells.ts';
