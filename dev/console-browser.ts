@@ -19,22 +19,10 @@ export async function buildConsole(): Promise<void> {
   });
 }
 
-/** Returns a blank page whose relative URLs resolve below /admin/, signed in as `admin` if given. */
-export async function createConsolePage(
-  browser: Browser,
-  { apiUrl, context }: LocalStack,
-  admin?: UserRow,
-): Promise<Page> {
-  const session = admin && {
-    token: await createSession(context, admin.id, 'console'),
-    user: await loadUserWithRoles(context.database, admin),
-  };
-  const localStorage = session
-    ? [{ name: 'console-session', value: JSON.stringify({ state: { session }, version: 0 }) }]
-    : [];
+/** Returns a blank page whose relative URLs resolve below /admin/. */
+export async function createConsolePage(browser: Browser, { apiUrl }: LocalStack): Promise<Page> {
   const page = await browser.newPage({
     baseURL: `${apiUrl}/admin/`,
-    storageState: { cookies: [], origins: [{ origin: apiUrl, localStorage }] },
     viewport: DESKTOP_SIZE,
     reducedMotion: 'reduce',
     locale: 'en-GB',
@@ -42,6 +30,22 @@ export async function createConsolePage(
   });
   page.setDefaultTimeout(STEP_TIMEOUT_MS);
   return page;
+}
+
+/** Unloads the console, and leaves `page` on its origin with empty storage. */
+export async function resetConsolePage(page: Page): Promise<void> {
+  await page.goto('/health');
+  await page.evaluate(() => localStorage.clear());
+}
+
+/** Signs `admin` in without the e-mail code. Call `resetConsolePage` first. */
+export async function storeConsoleSession(page: Page, { context }: LocalStack, admin: UserRow): Promise<void> {
+  const session = {
+    token: await createSession(context, admin.id, 'console'),
+    user: await loadUserWithRoles(context.database, admin),
+  };
+  const storedValue = JSON.stringify({ state: { session }, version: 0 });
+  await page.evaluate((value) => localStorage.setItem('console-session', value), storedValue);
 }
 
 /** Waits until the console has rendered and shows no loading state. */

@@ -2,32 +2,40 @@ import { readFile } from 'node:fs/promises';
 import { listNotifications } from '@halal/contracts/notifications';
 import { afterAll, afterEach, expect } from 'vitest';
 import { launchChromium } from '../../dev/chromium.ts';
-import { createConsolePage, waitUntilLoaded } from '../../dev/console-browser.ts';
+import {
+  createConsolePage,
+  resetConsolePage,
+  storeConsoleSession,
+  waitUntilLoaded,
+} from '../../dev/console-browser.ts';
 import { setUpTestServer } from '../harness/vitest-server.ts';
 
 /**
  * Starts a server and a browser for one test file. Call it at the top level.
- * Every test fails if its pages throw an error or violate the content security policy.
+ * Every test fails if the page throws an error or violates the content security policy.
  */
 export async function setUpConsole() {
   const [server, browser] = await Promise.all([setUpTestServer(), launchChromium()]);
-  const pages = [];
+  // The file's tests share one page, because a new renderer process doubles the cost of loading the console.
+  const page = await createConsolePage(browser, server);
   const problems = [];
+  page.on('pageerror', (error) => problems.push(error.message));
+  await page.exposeFunction('reportViolation', (text) => problems.push(text));
+  await page.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
+    reportViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`);
+  await resetConsolePage(page);
 
   afterEach(async () => {
-    for (const page of pages.splice(0)) await page.close();
+    await page.unrouteAll();
+    await page.emulateMedia({ colorScheme: 'light' });
+    await resetConsolePage(page);
     expect(problems.splice(0)).toEqual([]);
   });
   afterAll(() => browser.close());
 
   /** Opens `path`, which is relative to /admin/, as a new administrator. */
   async function openConsole(path, { isSignedOut = false } = {}) {
-    const page = await createConsolePage(browser, server, isSignedOut ? undefined : await server.createAdmin());
-    pages.push(page);
-    page.on('pageerror', (error) => problems.push(error.message));
-    await page.exposeFunction('reportViolation', (text) => problems.push(text));
-    await page.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
-      reportViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`);
+    if (!isSignedOut) await storeConsoleSession(page, server, await server.createAdmin());
     await page.goto(`./${path}`);
     await waitUntilLoaded(page);
     return page;

@@ -1,7 +1,14 @@
 import path from 'node:path';
 import { upsertUser } from '@halal/server/features/auth/users';
 import type { Browser, Page } from 'playwright-core';
-import { buildConsole, createConsolePage, DESKTOP_SIZE, waitUntilLoaded } from '../../console-browser.ts';
+import {
+  buildConsole,
+  createConsolePage,
+  DESKTOP_SIZE,
+  resetConsolePage,
+  storeConsoleSession,
+  waitUntilLoaded,
+} from '../../console-browser.ts';
 import { DEMO_EMAILS } from '../../demo/accounts.ts';
 import type { LocalStack } from '../../local-stack.ts';
 import type { ConsoleScene } from './console-scene.ts';
@@ -39,10 +46,12 @@ async function captureScene(
   scene: ConsoleScene,
 ): Promise<void> {
   const { database, clock } = stack.context;
-  const admin = scene.isSignedOut ? undefined : await upsertUser(database, DEMO_EMAILS.admin, undefined, clock.now());
-  await using page = await createConsolePage(browser, stack, admin);
+  const admin = await upsertUser(database, DEMO_EMAILS.admin, undefined, clock.now());
+  await using page = await createConsolePage(browser, stack);
   const getFilePath = (variant: string): string => path.join(outputDirectory, `console-${scene.name}.${variant}.jpg`);
 
+  await resetConsolePage(page);
+  if (!scene.isSignedOut) await storeConsoleSession(page, stack, admin);
   await scene.prepare?.({ page, stack });
   await page.goto(typeof scene.path === 'string' ? `./${scene.path}` : await scene.path(stack));
   if (scene.isLoading) await page.getByRole('status', { name: 'Loading' }).first().waitFor();

@@ -2,7 +2,7 @@ import { storeUpload } from '@halal/server/features/uploads/service';
 import { pressButton } from '../scene.ts';
 import { createListScenes, createPageScenes, createRowPath, type ConsoleScene } from './console-scene.ts';
 
-const PDF_RENDER_MS = 3000;
+const PDF_RENDER_MS = 5000;
 
 const newApplicationPath = createRowPath('applications/:id', 'applications', { status: 'submitted', is_claim: false });
 const pendingRecommendation = { status: 'pending' };

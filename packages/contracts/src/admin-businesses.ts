@@ -51,7 +51,7 @@ function createCoordinateSchema(limitDegrees: number): z.ZodNumber {
   return z.number(message).min(-limitDegrees, message).max(limitDegrees, message);
 }
 
-export const typedPositionSchema = z.object({ lat: createCoordinateSchema(90), lng: createCoordinateSchema(180) });
+const typedPositionSchema = z.object({ lat: createCoordinateSchema(90), lng: createCoordinateSchema(180) });
 
 const businessFieldsSchema = z.object({
   name: businessNameSchema,
