@@ -3,6 +3,7 @@ import type { DatabaseTransaction } from '../../infrastructure/database.ts';
 import { redeemSignInCode } from '../auth/sign-in-codes.ts';
 import type { UserRow } from '../auth/users.ts';
 import { releaseOwnedBusinesses } from '../listings/release.ts';
+import { anonymizeTransactions } from '../payments/payers.ts';
 import { releasePayees } from '../settlements/payees.ts';
 import { purgeUploadsJob } from '../uploads/jobs.ts';
 
@@ -28,10 +29,10 @@ export async function deleteAccount(context: Context, { user, code, ipAddress }:
   await redeemSignInCode(context, { email: user.email, code, ipAddress });
 
   await context.database.transaction(async (transaction) => {
-    // Locks in the order of `finalizeTransaction` (transaction, payee, user), so that the two cannot deadlock.
-    await transaction('transactions').where({ user_id: user.id }).update({ user_id: null, idempotency_key: null });
-    await releasePayees(transaction, user.id);
+    // Payments and administrators' decisions also lock in this order: transaction, business, payee, user.
+    await anonymizeTransactions(transaction, user.id);
     await releaseOwnedBusinesses(transaction, user.id);
+    await releasePayees(transaction, user.id);
     await detachPersonalUploads(transaction, user.id);
     await transaction('users').where({ id: user.id }).delete();
     await context.jobQueue.enqueueJob(purgeUploadsJob, {}, transaction);

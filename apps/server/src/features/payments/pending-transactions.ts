@@ -5,6 +5,7 @@ import { assertAmountInRange } from '../../infrastructure/payment-settings.ts';
 import { getCauseRow } from '../causes/service.ts';
 import { getPayableCode, MerchantNotAcceptingError } from '../merchant-codes/merchants.ts';
 import { ensurePayee } from '../settlements/payees.ts';
+import { lockPayer } from './payers.ts';
 import { getNextReconcileTime, type TransactionRow } from './rows.ts';
 
 export type RecipientParameters = { type: 'payment'; qrCode: string } | { type: 'donation'; causeId: string };
@@ -56,6 +57,7 @@ async function resolveRecipientColumns(
 function insertPendingTransaction(context: Context, request: ChargeRequest): Promise<TransactionRow | undefined> {
   assertAmountInRange(context.config, 'amountMinor', request.amountMinor);
   return context.database.transaction(async (transaction) => {
+    await lockPayer(transaction, request.userId);
     const now = context.clock.now();
     const [row] = await transaction<TransactionRow>('transactions')
       .insert({

@@ -108,7 +108,7 @@ export async function eraseUnneededPayoutDetails(database: Database): Promise<vo
   `);
 }
 
-/** Detaches a deleted user from their payees, which are still paid. Call it before locking the user's row. */
+/** Detaches a deleted user from their payees, which are still paid. Call it after locking their businesses. */
 export async function releasePayees(transaction: DatabaseTransaction, userId: string): Promise<void> {
   // `owner_id` is part of a unique key, so this update waits for the lock that `ensurePayee` takes.
   await transaction<PayeeRow>('payees').where({ owner_id: userId }).update({ owner_id: null });

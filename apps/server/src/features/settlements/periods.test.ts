@@ -10,10 +10,9 @@ import {
   refundReceivedPayment,
   reportChargeStatus,
 } from '../../../../../test/factories/settlements.ts';
+import { waitForBlockedQueries } from '../../../../../test/harness/database-locks.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { verifyLedger } from '../ledger/verification.ts';
-
-const LOCK_TIMEOUT_MS = 10_000;
 
 const server = await setUpTestServer();
 
@@ -29,13 +28,6 @@ async function createPayeeAt(time, columns) {
 function receivePaymentAt(time, merchant, amountMinor) {
   server.clock.setTime(time);
   return receivePayment(server, merchant, amountMinor);
-}
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.database.raw(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
 }
 
 test('a week stays open until Monday begins in the business’s time zone', async () => {
@@ -153,9 +145,9 @@ test('a payment that succeeds while its week is closing is included in that week
   await blocker('users').where({ id: payer.id }).forNoKeyUpdate();
 
   const finalization = reportChargeStatus(server, pendingPayment, 'succeeded');
-  await expect.poll(countBlockedQueries, { timeout: LOCK_TIMEOUT_MS }).toBe(1);
+  await waitForBlockedQueries(server, 1);
   const closing = closeWeekAt(server, '2027-01-11T00:00Z');
-  await expect.poll(countBlockedQueries, { timeout: LOCK_TIMEOUT_MS }).toBe(2);
+  await waitForBlockedQueries(server, 2);
   await blocker.rollback();
   await Promise.all([finalization, closing]);
 
