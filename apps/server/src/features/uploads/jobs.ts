@@ -1,5 +1,5 @@
 import type { JobDefinition } from '../../infrastructure/job-queue.ts';
-import { purgeUnattachedUploads } from './service.ts';
+import { purgeUnattachedUploads } from './purge.ts';
 
 export const purgeUploadsJob: JobDefinition = {
   name: 'purge-uploads',

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { getThumbnailPath, type UploadPurpose } from '@halal/contracts/uploads';
-import { DAY_MS } from '@halal/domain/time';
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { BadRequestError } from '../../infrastructure/http-errors.ts';
@@ -8,9 +7,6 @@ import { encodeImage } from './images.ts';
 
 const PDF_SIGNATURE = Buffer.from('%PDF-');
 const PATH_PREFIXES: Record<UploadPurpose, string> = { photo: '/uploads/photos', evidence: '/uploads/evidence' };
-
-/** Long enough for an application draft to be finished on a later day. */
-const UNATTACHED_LIFETIME_MS = 7 * DAY_MS;
 
 export interface UploadRow {
   /** The URL path, which is also the storage key. */
@@ -27,7 +23,7 @@ export interface NewUpload {
   content: Buffer;
 }
 
-async function deleteUploadFiles({ fileStorage }: Context, path: string): Promise<void> {
+export async function deleteUploadFiles({ fileStorage }: Context, path: string): Promise<void> {
   await fileStorage.deleteFile(path);
   await fileStorage.deleteFile(getThumbnailPath(path));
 }
@@ -66,7 +62,7 @@ export async function attachUploads(database: Database, userId: string, paths: s
   if (foreignPath) throw new BadRequestError('upload_not_found', `path ${foreignPath} is not an upload of this user`);
 }
 
-/** Hands `paths` to the purge job. */
+/** Hands `paths` to the purge job, which keeps those that another record refers to. */
 export async function detachUploads(database: Database, paths: string[]): Promise<void> {
   await database<UploadRow>('uploads').whereIn('path', paths).update({ is_attached: false });
 }
@@ -87,17 +83,4 @@ export async function replaceUploads(
     database,
     oldPaths.filter((path) => !newPaths.includes(path)),
   );
-}
-
-export async function purgeUnattachedUploads(context: Context): Promise<void> {
-  const cutoffTime = new Date(context.clock.now().getTime() - UNATTACHED_LIFETIME_MS);
-  await context.database.transaction(async (transaction) => {
-    // The row locks keep `attachUploads` from attaching a file that is being deleted.
-    const rows = await transaction<UploadRow>('uploads')
-      .where({ is_attached: false })
-      .whereRaw('(created_at < ? or user_id is null)', [cutoffTime])
-      .delete()
-      .returning('path');
-    for (const { path } of rows) await deleteUploadFiles(context, path);
-  });
 }

@@ -4,9 +4,11 @@ import { getThumbnailPath, MAX_UPLOAD_BYTES, uploadFile } from '@halal/contracts
 import { DAY_MS } from '@halal/domain/time';
 import sharp from 'sharp';
 import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { createEvidence, createPhoto } from '../../../../../test/factories/applications.ts';
+import { createApplication, createEvidence, createPhoto } from '../../../../../test/factories/applications.ts';
+import { createBusiness, createDeal } from '../../../../../test/factories/businesses.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
-import { attachUploads, purgeUnattachedUploads } from './service.ts';
+import { purgeUnattachedUploads } from './purge.ts';
+import { attachUploads, detachUploads } from './service.ts';
 
 vi.mock('node:fs/promises', async (importOriginal) => {
   const original = await importOriginal();
@@ -148,6 +150,30 @@ describe('purge', () => {
 
     await expect(downloadMetadata(photoPath)).rejects.toMatchObject({ status: 404 });
     await expect(downloadMetadata(getThumbnailPath(photoPath))).rejects.toMatchObject({ status: 404 });
+  });
+
+  test.each([
+    ['a listing', (photo) => createBusiness(server, { photos: [photo] })],
+    ['a deal', async (photo) => createDeal(server, await createBusiness(server), { photo })],
+  ])('keeps a detached photo that %s still shows', async (_record, createRecord) => {
+    const photoPath = await createPhoto(member);
+    await createRecord(photoPath);
+    await detachUploads(server.database, [photoPath]);
+    server.clock.advanceTime(8 * DAY_MS);
+
+    await purgeUnattachedUploads(server.context);
+
+    expect(await downloadMetadata(photoPath)).toMatchObject({ format: 'jpeg' });
+  });
+
+  test('keeps detached evidence that an application still refers to', async () => {
+    const { ownershipEvidence } = await createApplication(member);
+    await detachUploads(server.database, ownershipEvidence);
+    server.clock.advanceTime(8 * DAY_MS);
+
+    await purgeUnattachedUploads(server.context);
+
+    expect(await server.database('uploads').pluck('path')).toEqual(ownershipEvidence);
   });
 
   test('keeps attached and recent uploads', async () => {
