@@ -2,9 +2,9 @@ import { z } from 'zod';
 import { applicationSchema } from './applications.ts';
 import { businessProfileSchema } from './businesses.ts';
 import type { ApiClient } from './client.ts';
-import { createPageSchema, type Page } from './common.ts';
+import { createPageSchema, timestampSchema, type Page } from './common.ts';
 import { payoutDetailsSchema, type PayoutDetails } from './payout-details.ts';
-import { submitterSchema, type HalalDecision, type RejectionBody, type ReviewQuery } from './reviews.ts';
+import { halalDecisionSchema, submitterSchema, type RejectionBody, type ReviewQuery } from './reviews.ts';
 
 const BASE_PATH = '/admin/api/applications';
 
@@ -19,6 +19,12 @@ const applicationReviewSchema = applicationSummarySchema.extend({
   competingClaimCount: z.int(),
 });
 export type ApplicationReview = z.infer<typeof applicationReviewSchema>;
+
+export const applicationApprovalSchema = halalDecisionSchema.safeExtend({
+  /** Identifies the submission that was reviewed. After a resubmission, the answer is 409 `already_decided`. */
+  submittedAt: timestampSchema.optional(),
+});
+export type ApplicationApproval = z.infer<typeof applicationApprovalSchema>;
 
 export function listApplications(client: ApiClient, query: ReviewQuery = {}): Promise<Page<ApplicationSummary>> {
   return client.request(applicationSummaryPageSchema, { method: 'GET', path: BASE_PATH, query });
@@ -37,7 +43,11 @@ export function startApplicationReview(client: ApiClient, id: string): Promise<A
   return client.request(applicationReviewSchema, { method: 'POST', path: `${BASE_PATH}/${id}/start-review` });
 }
 
-export function approveApplication(client: ApiClient, id: string, body: HalalDecision): Promise<ApplicationReview> {
+export function approveApplication(
+  client: ApiClient,
+  id: string,
+  body: ApplicationApproval,
+): Promise<ApplicationReview> {
   return client.request(applicationReviewSchema, { method: 'POST', path: `${BASE_PATH}/${id}/approve`, body });
 }
 

@@ -1,5 +1,6 @@
+import { applicationApprovalSchema } from '@halal/contracts/admin-applications';
 import { idParamsSchema } from '@halal/contracts/common';
-import { halalDecisionSchema, rejectionBodySchema, reviewQuerySchema } from '@halal/contracts/reviews';
+import { rejectionBodySchema, reviewQuerySchema } from '@halal/contracts/reviews';
 import { Router } from 'express';
 import type { Context } from '../../infrastructure/context.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
@@ -38,7 +39,7 @@ export function createApplicationsAdminRouter(context: Context): Router {
   router.post('/admin/api/applications/:id/approve', async (request, response) => {
     const admin = await authenticateAdmin(context, request);
     const { id } = parseInput(idParamsSchema, request.params);
-    await approveApplication(context, admin.id, id, parseInput(halalDecisionSchema, request.body));
+    await approveApplication(context, admin.id, id, parseInput(applicationApprovalSchema, request.body));
     response.json(await getApplicationReview(context, id));
   });
 

@@ -208,6 +208,16 @@ describe('rejection', () => {
     expect(await getBusinessDetail(server.guestClient, businessId)).toMatchObject({ name: 'Saffron Kitchen' });
   });
 
+  test('and a resubmission make an approval of the earlier submission fail', async () => {
+    const { id, submittedAt } = await createApplication(applicant);
+    await rejectApplication(admin.client, id, REJECTION);
+    await resubmitApplication(applicant.client, id, await buildApplicationBody(applicant));
+
+    const approval = approveApplication(admin.client, id, { ...DECLARED_DECISION, submittedAt });
+
+    await expect(approval).rejects.toMatchObject({ code: 'already_decided' });
+  });
+
   test('is required before a resubmission', async () => {
     const { id } = await createApplication(applicant);
     await approveApplication(admin.client, id, DECLARED_DECISION);

@@ -1,6 +1,8 @@
+import type { ApplicationApproval } from '@halal/contracts/admin-applications';
 import type { HalalDecision } from '@halal/contracts/reviews';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
+import { ConflictError } from '../../infrastructure/http-errors.ts';
 import { enqueueUserMail } from '../../infrastructure/mailer.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { editBusiness } from '../businesses/writes.ts';
@@ -81,10 +83,14 @@ export async function approveApplication(
   context: Context,
   adminId: string,
   id: string,
-  decision: HalalDecision,
+  { submittedAt, ...decision }: ApplicationApproval,
 ): Promise<void> {
   await context.database.transaction(async (transaction) => {
     const { application, business } = await lockOpenApplication(transaction, id);
+    // A resubmission keeps the id, so a page opened before the rejection would approve details that it never showed.
+    if (submittedAt && Date.parse(submittedAt) !== application.created_at.getTime()) {
+      throw new ConflictError('already_decided', `Application ${id} was resubmitted after submittedAt=${submittedAt}`);
+    }
     if (business.status !== 'pending') assertClaimable(business);
 
     await transferBusiness(context, transaction, { application, business }, decision);

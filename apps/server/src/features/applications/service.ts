@@ -15,8 +15,8 @@ import { assertClaimable, getApplicationRow, lockApplication, toApplication, typ
 /** A new business has an unlisted row from its submission on, so that a recommendation of it counts as a duplicate. */
 function toPendingBusiness(context: Context, details: ApplicationDetails): NewBusiness {
   const { name, category, address, lat, lng, halalStatus } = details;
-  const status = 'pending';
-  return { status, name, category, address, lat, lng, halal_status: halalStatus, created_at: context.clock.now() };
+  const halalColumns = { halal_status: halalStatus, is_declared_by_owner: halalStatus === 'declared' };
+  return { status: 'pending', name, category, address, lat, lng, ...halalColumns, created_at: context.clock.now() };
 }
 
 function toSubmissionColumns(context: Context, body: ResubmissionBody): Partial<ApplicationRow> {

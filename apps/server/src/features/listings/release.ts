@@ -12,6 +12,8 @@ export async function releaseOwnedBusinesses(transaction: DatabaseTransaction, u
     .returning('id');
   const releasedIds = releasedRows.map(({ id }) => id);
   await transaction('deals').whereIn('business_id', releasedIds).delete();
+  // The open-amount code stays, so that scanning the counter card says that the business takes no payments.
+  await transaction('merchant_codes').whereIn('business_id', releasedIds).whereNotNull('fixed_amount_minor').delete();
   await transaction('businesses')
     .whereIn('id', transaction('applications').where({ user_id: userId, is_claim: false }).select('business_id'))
     .whereIn('status', ['pending', 'rejected'])

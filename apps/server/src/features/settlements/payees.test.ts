@@ -5,9 +5,10 @@ import {
   markSettlementPaid,
   writeOffSettlement,
 } from '@halal/contracts/admin-settlements';
+import { refundTransaction } from '@halal/contracts/admin-transactions';
 import { requestSignInCode } from '@halal/contracts/auth';
 import { listReceivedPayments } from '@halal/contracts/dashboard';
-import { listMerchantCodes } from '@halal/contracts/merchant-codes';
+import { createFixedCode, listMerchantCodes } from '@halal/contracts/merchant-codes';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { createApprovedOwner, PAYOUT_DETAILS } from '../../../../../test/factories/applications.ts';
 import {
@@ -146,6 +147,16 @@ test('a listing’s new owner inherits neither the balance nor the payments', as
   expect((await listReceivedPayments(successor.owner.client, successor.business.id)).items).toEqual([]);
 });
 
+test('a listing’s new owner inherits no fixed-amount code', async () => {
+  const previous = await createPayee(server);
+  await createFixedCode(previous.owner.client, previous.business.id, { fixedAmountMinor: 500, label: 'Lunch box' });
+  await deleteOwner(previous);
+
+  const { owner, business } = await claimListing(previous);
+
+  expect((await listMerchantCodes(owner.client, business.id)).fixedAmountCodes).toEqual([]);
+});
+
 test('a listing’s new owner inherits no debt', async () => {
   const previous = await createIndebtedPayee();
   await deleteOwner(previous);
@@ -165,6 +176,20 @@ test('a chargeback of the previous owner’s payment is not charged to the new o
   await reportChargeStatus(server, payment, 'refunded');
 
   expect(await listMerchantSettlements(successor)).toEqual([]);
+});
+
+test('a refund after the owner’s payout and deletion becomes that owner’s debt', async () => {
+  const merchant = await createPayee(server);
+  const payment = await receivePayment(server, merchant, 4000);
+  await closeWeekAt(server, '2027-01-11T00:00Z');
+  const { admin, settlement: payout } = await findSettlement('processing');
+  await markSettlementPaid(admin.client, payout.id, BANK_REFERENCE);
+  await deleteOwner(merchant);
+
+  await refundTransaction(admin.client, payment.id);
+
+  const { settlement } = await findSettlement('negative');
+  expect(settlement).toMatchObject({ netMinor: -3900, canWriteOff: true });
 });
 
 test('a departed owner’s negative balance can be written off', async () => {
