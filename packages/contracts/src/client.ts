@@ -68,7 +68,18 @@ export function parseApiError(status: number, body: unknown): ApiError {
 export function createApiClient({ baseUrl, token, onUnauthenticated }: ApiClientOptions): ApiClient {
   const resolveUrl = (path: string): string => baseUrl + path;
 
-  async function fetchResponse(request: ApiRequest): Promise<Response> {
+  async function readError(response: Response): Promise<ApiError> {
+    // A proxy's error page is not JSON.
+    const error = parseApiError(response.status, await response.json().catch(() => null));
+    if (token && error.code === 'unauthenticated') onUnauthenticated?.();
+    return error;
+  }
+
+  /** The timeout and `request.signal` also cover `readResponse`, since a body can stall after its headers. */
+  async function fetchResult<Result>(
+    request: ApiRequest,
+    readResponse: (response: Response) => Promise<Result>,
+  ): Promise<Result> {
     const headers = { ...request.headers };
     if (token) headers.authorization = `Bearer ${token}`;
     if (request.body !== undefined) headers['content-type'] = 'application/json';
@@ -78,34 +89,28 @@ export function createApiClient({ baseUrl, token, onUnauthenticated }: ApiClient
     const timer = setTimeout(abortRequest, request.timeoutMs ?? DEFAULT_TIMEOUT_MS);
     request.signal?.addEventListener('abort', abortRequest);
     try {
-      return await fetch(resolveUrl(request.path) + buildQueryString(request.query), {
+      const response = await fetch(resolveUrl(request.path) + buildQueryString(request.query), {
         method: request.method,
         headers,
         body: request.form ?? JSON.stringify(request.body),
         signal: controller.signal,
       });
+      if (!response.ok) throw await readError(response);
+      return await readResponse(response);
     } catch (error) {
+      if (error instanceof ApiError) throw error;
       const code = request.signal?.aborted ? 'aborted' : 'network_error';
-      throw new ApiError(0, code, `${request.method} ${request.path} got no response`, { cause: error });
+      throw new ApiError(0, code, `${request.method} ${request.path} got no complete response`, { cause: error });
     } finally {
       clearTimeout(timer);
       request.signal?.removeEventListener('abort', abortRequest);
     }
   }
 
-  async function send(request: ApiRequest): Promise<Response> {
-    const response = await fetchResponse(request);
-    if (response.ok) return response;
-
-    // A proxy's error page is not JSON.
-    const error = parseApiError(response.status, await response.json().catch(() => null));
-    if (token && error.code === 'unauthenticated') onUnauthenticated?.();
-    throw error;
-  }
-
   return {
-    send,
     resolveUrl,
-    request: async (responseSchema, request) => responseSchema.parse(await (await send(request)).json()),
+    send: (request) => fetchResult(request, (response) => Promise.resolve(response)),
+    request: async (responseSchema, request) =>
+      responseSchema.parse(await fetchResult(request, (response) => response.json())),
   };
 }
