@@ -1,6 +1,6 @@
 import { hasErrorCode, type ApiClient } from '@halal/contracts/client';
 import type { Page, RequestOptions } from '@halal/contracts/common';
-import { useMemo, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import useSWR from 'swr';
 import useSWRInfinite from 'swr/infinite';
 import { useRevalidation } from './invalidation.ts';
@@ -93,21 +93,31 @@ export function usePagedQuery<Item>(
       if (key && options.isPersisted && cursor === undefined) persistQuery(scope, key, page.items);
       return page;
     },
-    { keepPreviousData: options.isSuperseding, revalidateFirstPage: false, revalidateOnMount: true },
+    { keepPreviousData: options.isSuperseding, revalidateFirstPage: false, revalidateIfStale: false },
   );
   const refresh = (): Promise<unknown> => mutate();
   useRevalidation(key?.[0], refresh);
 
+  // SWR's own revalidation would return the cached pages of a known key without a request.
+  const keyText = JSON.stringify([scope.userId, key]);
+  const refreshCachedPages = useEffectEvent(() => {
+    if (!isValidating) void refresh();
+  });
+  useEffect(() => refreshCachedPages(), [keyText]);
+
   const items = useMemo(() => pages?.flatMap((page) => page.items), [pages]);
   const hasNextPage = Boolean(pages?.at(-1)?.nextCursor);
-  return {
-    data: items ?? persistedItems,
-    error: getVisibleError(error),
-    isLoading,
-    refresh,
-    hasNextPage,
-    loadNextPage() {
-      if (pages && hasNextPage && !isValidating) void setSize(pages.length + 1);
-    },
-  };
+
+  // A list reports its end only once, so a call during a request is repeated when that request ends.
+  const isNextPageDeferredRef = useRef(false);
+  function loadNextPage(): void {
+    isNextPageDeferredRef.current = isValidating;
+    if (pages && hasNextPage && !isValidating) void setSize(pages.length + 1);
+  }
+  const loadDeferredPage = useEffectEvent(() => {
+    if (isNextPageDeferredRef.current) loadNextPage();
+  });
+  useEffect(() => loadDeferredPage(), [isValidating]);
+
+  return { data: items ?? persistedItems, error: getVisibleError(error), isLoading, refresh, hasNextPage, loadNextPage };
 }
