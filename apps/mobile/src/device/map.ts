@@ -18,10 +18,11 @@ export interface MapHandle {
 export interface MapViewProps {
   ref?: Ref<MapHandle>;
   initialRegion: MapRegion;
-  /** Fires when a pan, a zoom or `moveToRegion` ends. */
+  /** Fires with the first visible region, and when a pan, a zoom or `moveToRegion` ends. */
   onRegionChange?: (region: MapRegion) => void;
   /** Fires for a tap outside every marker. */
   onPress?: (position: Coordinates) => void;
+  /** The load timeout runs only while this is set. Omit it while the map is hidden, when it loads nothing. */
   onLoadFailure?: () => void;
   /** `Marker` elements. */
   children?: ReactNode;

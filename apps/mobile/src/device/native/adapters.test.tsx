@@ -279,6 +279,17 @@ test('without a recent position, location asks for a new fix', async () => {
   expect(await location.getPosition()).toEqual({ lat: 51.5, lng: -0.07 });
 });
 
+test('location rejects when no fix arrives within 10 seconds', async () => {
+  jest.useFakeTimers();
+  Location.getCurrentPositionAsync.mockReturnValueOnce(new Promise(() => {}));
+
+  const errorPromise = location.getPosition().catch((error) => error);
+  await jest.advanceTimersByTimeAsync(10_000);
+  jest.useRealTimers();
+
+  expect((await errorPromise).message).toMatch(/No location fix/);
+});
+
 test("directions open the platform's maps app", async () => {
   await links.openDirections({ lat: 51.5, lng: -0.07 });
 

@@ -7,8 +7,13 @@ import {
   useSyncExternalStore,
   type ReactNode,
 } from 'react';
-import { Platform, StyleSheet, useColorScheme } from 'react-native';
-import NativeMapView, { Marker as NativeMarker, type MapPressEvent, type Region } from 'react-native-maps';
+import { Platform, StyleSheet, useColorScheme, View } from 'react-native';
+import NativeMapView, {
+  Marker as NativeMarker,
+  type BoundingBox,
+  type MapPressEvent,
+  type Region,
+} from 'react-native-maps';
 import type { MapRegion, MapService, MapViewProps, MarkerProps } from '../map.ts';
 import { appStatus } from './app-status.ts';
 
@@ -30,6 +35,12 @@ function toMapRegion({ latitude, longitude, latitudeDelta, longitudeDelta }: Reg
   return { lat: latitude, lng: longitude, latDelta: latitudeDelta, lngDelta };
 }
 
+function convertBoundsToRegion({ northEast, southWest }: BoundingBox): MapRegion {
+  const latDelta = northEast.latitude - southWest.latitude;
+  const lngDelta = (northEast.longitude - southWest.longitude + 360) % 360;
+  return { lat: southWest.latitude + latDelta / 2, lng: southWest.longitude + lngDelta / 2, latDelta, lngDelta };
+}
+
 function MapView({ ref, initialRegion, onRegionChange, onPress, onLoadFailure, children }: MapViewProps): ReactNode {
   const mapRef = useRef<NativeMapView>(null);
   const [isLoaded, setIsLoaded] = useState(false);
@@ -47,20 +58,26 @@ function MapView({ ref, initialRegion, onRegionChange, onPress, onLoadFailure, c
 
   // The library has no event for failed tiles, so a map that does not load in time counts as failed.
   const reportFailure = useEffectEvent(() => onLoadFailure?.());
+  const isLoadExpected = !isLoaded && isActive && onLoadFailure !== undefined;
   useEffect(() => {
-    if (isLoaded || !isActive) return undefined;
+    if (!isLoadExpected) return undefined;
     const timer = setTimeout(() => reportFailure(), LOAD_TIMEOUT_MS);
     return () => clearTimeout(timer);
-  }, [isLoaded, isActive]);
+  }, [isLoadExpected]);
 
   function handlePress({ nativeEvent }: MapPressEvent): void {
     if (nativeEvent.action === 'marker-press') return;
     onPress?.({ lat: nativeEvent.coordinate.latitude, lng: nativeEvent.coordinate.longitude });
   }
 
-  // Apple Maps never fires `onMapLoaded`.
-  const markLoaded = (): void => setIsLoaded(true);
-  const loadHandler = Platform.OS === 'ios' ? { onMapReady: markLoaded } : { onMapLoaded: markLoaded };
+  // Apple Maps fires neither `onMapLoaded` nor an event for its first region, which is larger than `initialRegion`.
+  async function handleAppleMapReady(): Promise<void> {
+    setIsLoaded(true);
+    const bounds = await mapRef.current?.getMapBoundaries().catch(() => undefined);
+    if (bounds) onRegionChange?.(convertBoundsToRegion(bounds));
+  }
+  const loadHandler =
+    Platform.OS === 'ios' ? { onMapReady: handleAppleMapReady } : { onMapLoaded: () => setIsLoaded(true) };
 
   return (
     <NativeMapView
@@ -98,12 +115,14 @@ function Marker({ lat, lng, accessibilityLabel, zIndex, onPress, children }: Mar
       anchor={CENTER_ANCHOR}
       zIndex={zIndex}
       tracksViewChanges={isDrawing}
-      accessibilityLabel={accessibilityLabel}
-      accessibilityRole={onPress ? 'button' : 'image'}
       stopPropagation
       onPress={onPress}
     >
-      {children}
+      {/* Both platforms size and center a marker by its first native child, so that child must not be flattened.
+          It also carries the label, because iOS never mounts the marker's own view. */}
+      <View collapsable={false} accessible role={onPress ? 'button' : 'img'} aria-label={accessibilityLabel}>
+        {children}
+      </View>
     </NativeMarker>
   );
 }

@@ -11,7 +11,15 @@ function mockView(testID) {
 }
 
 jest.mock('expo-camera', () => ({ CameraView: mockView('camera') }));
-jest.mock('react-native-maps', () => ({ __esModule: true, default: mockView('map'), Marker: mockView('marker') }));
+jest.mock('react-native-maps', () => {
+  const MapContent = mockView('map');
+  const bounds = { southWest: { latitude: 51, longitude: 179 }, northEast: { latitude: 53, longitude: -179.5 } };
+  function MapView({ ref, ...props }) {
+    require('react').useImperativeHandle(ref, () => ({ getMapBoundaries: async () => bounds }));
+    return <MapContent {...props} />;
+  }
+  return { __esModule: true, default: MapView, Marker: mockView('marker') };
+});
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: mockView('picker'),
@@ -46,6 +54,32 @@ describe('map', () => {
     await advanceTimers(15_000);
 
     expect(onLoadFailure).not.toHaveBeenCalled();
+  });
+
+  test('the load timeout starts when a hidden map is shown', async () => {
+    const onLoadFailure = jest.fn();
+    await render(<map.MapView initialRegion={REGION} />);
+    await advanceTimers(14_000);
+
+    await screen.rerender(<map.MapView initialRegion={REGION} onLoadFailure={onLoadFailure} />);
+    await advanceTimers(14_000);
+
+    expect(onLoadFailure).not.toHaveBeenCalled();
+  });
+
+  test("the first region is read from Apple Maps, and left to Google Maps' own event", async () => {
+    const onRegionChange = jest.fn();
+    await render(<map.MapView initialRegion={REGION} onRegionChange={onRegionChange} />);
+
+    await fireEvent(screen.getByTestId('map'), isIos ? 'mapReady' : 'mapLoaded');
+
+    expect(onRegionChange.mock.calls).toEqual(isIos ? [[{ lat: 52, lng: 179.75, latDelta: 2, lngDelta: 1.5 }]] : []);
+  });
+
+  test("a marker's labeled content is a view that is never flattened", async () => {
+    await render(<map.Marker lat={51.5} lng={-0.07} accessibilityLabel="Olive Grill" />);
+
+    expect(screen.getByLabelText('Olive Grill')).toHaveProp('collapsable', false);
   });
 
   test('a region across the antimeridian has a positive span', async () => {

@@ -38,10 +38,12 @@ function FilterButton(): ReactNode {
 }
 
 export function DiscoverHeader({ cuisines, cityName }: { cuisines: string[]; cityName: string | null }): ReactNode {
-  const { surface } = useColors();
+  const { background, surface } = useColors();
   const { top } = useSafeAreaInsets();
+  // Fades the map's pins beneath the status bar and the controls.
+  const backgroundImage = `linear-gradient(${background}F2, ${background}B3 60%, ${background}00)`;
   return (
-    <Column gap={6} style={[styles.header, { paddingTop: top + 8 }]}>
+    <Column gap={6} style={[styles.header, { paddingTop: top + 8, backgroundImage }]}>
       <Row gap={10} style={styles.controls}>
         <Touchable
           aria-label="Search halal places"

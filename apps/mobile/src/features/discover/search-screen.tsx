@@ -5,7 +5,8 @@ import Clock from 'lucide-react-native/icons/clock';
 import Search from 'lucide-react-native/icons/search';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useCallback, useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useUserScope } from '../../data/scope.ts';
@@ -80,17 +81,24 @@ function NoMatches({ text }: { text: string }): ReactNode {
 function SearchResults({ origin, text }: { origin: Origin; text: string }): ReactNode {
   const results = useSearchResults(origin, text);
   const addText = useStore(getRecentSearchesStore(useUserScope()), (state) => state.addText);
-  const rememberText = useCallback(() => addText(text), [addText, text]);
+  const handleOpen = useCallback(() => {
+    Keyboard.dismiss();
+    addText(text);
+  }, [addText, text]);
+  // While a request is running or after it failed, the empty list belongs to the previous text.
+  const empty = results.isLoading ? <DirectorySkeleton /> : !results.error && <NoMatches text={text} />;
   return (
-    <PagedList
-      query={results}
-      getKey={(business) => business.id}
-      renderItem={(business) => (
-        <DirectoryRow business={business} note={business.address ?? undefined} onOpen={rememberText} />
-      )}
-      skeleton={<DirectorySkeleton />}
-      empty={results.isLoading ? <DirectorySkeleton /> : <NoMatches text={text} />}
-    />
+    <KeyboardAvoidingView behavior="padding" style={styles.results}>
+      <PagedList
+        query={results}
+        getKey={(business) => business.id}
+        renderItem={(business) => (
+          <DirectoryRow business={business} note={business.address ?? undefined} onOpen={handleOpen} />
+        )}
+        skeleton={<DirectorySkeleton />}
+        empty={empty}
+      />
+    </KeyboardAvoidingView>
   );
 }
 
@@ -130,4 +138,4 @@ export function SearchScreen(): ReactNode {
   return <WithOrigin>{(origin) => <SearchContent origin={origin} />}</WithOrigin>;
 }
 
-const styles = StyleSheet.create({ header: { paddingHorizontal: SCREEN_PADDING } });
+const styles = StyleSheet.create({ header: { paddingHorizontal: SCREEN_PADDING }, results: { flex: 1 } });

@@ -1,4 +1,5 @@
 import type { Coordinates } from '@halal/domain/distance';
+import { useIsFocused } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -34,6 +35,7 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
   const { MapView } = services.map;
   const position = useDiscoverState((state) => state.position);
   const setMapFailed = useDiscoverState((state) => state.setMapFailed);
+  const isFocused = useIsFocused();
   const mapRef = useRef<MapHandle>(null);
   const originSpan = origin.cityName ? CITY_SPAN_DEGREES : NEIGHBORHOOD_SPAN_DEGREES;
   const [initialRegion] = useState(() => createRegion(origin, originSpan));
@@ -68,7 +70,7 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
         initialRegion={initialRegion}
         onRegionChange={setRegion}
         onPress={() => setSelectedKey(null)}
-        onLoadFailure={() => setMapFailed(true)}
+        onLoadFailure={isShown && isFocused ? () => setMapFailed(true) : undefined}
       >
         {[...stacks].map(([key, [{ name, category, lat, lng }, ...otherPins]]) => (
           <StackMarker
