@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@halal/domain/time';
 import { openSignIn } from '@halal/mobile/src/features/auth/session.ts';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { createMerchant } from '../factories/payments.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 
 const email = 'amina@example.com';
@@ -125,4 +126,43 @@ test('a guest who signs in returns to the screen that asked', async () => {
   await typeText('Six-digit code', await requestCode());
 
   await waitFor(() => expect(app.getPathname()).toBe('/scan'));
+});
+
+test("a QR code's link opens its merchant after signing in", async () => {
+  await server.createMember({ email });
+  const { code } = await createMerchant(server);
+  await launchApp({ path: `/pay/${code}` });
+
+  await press('Sign in');
+  await typeText('Six-digit code', await requestCode());
+
+  expect(await screen.findByRole('heading', { name: 'Olive Grill' })).toBeVisible();
+});
+
+test('a code typed in Arabic digits signs in', async () => {
+  await server.createMember({ email });
+  await launchApp();
+  const code = await requestCode();
+
+  await typeText(
+    'Six-digit code',
+    code.replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]),
+  );
+
+  expect(await findSelectedTab('Discover')).toBeVisible();
+});
+
+test('a rendering error shows the crash screen, and Try again restores the app', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const MapView = jest.fn(() => {
+    throw new Error('MapView failed to render');
+  });
+  await launchApp({ isGuest: true, services: { map: { MapView } } });
+  await screen.findByText('Something went wrong');
+  MapView.mockImplementation(() => null);
+
+  await press('Try again');
+
+  expect(await findSelectedTab('Discover')).toBeVisible();
+  console.error.mockRestore();
 });

@@ -2,8 +2,10 @@ import { getCurrentUser } from '@halal/contracts/auth';
 import { buildQrPayload } from '@halal/domain/merchant-codes';
 import { SECOND_MS } from '@halal/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { createActiveCause, createMerchant, payMerchant } from '../factories/payments.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { holdRequests } from '../harness/phone/requests.ts';
 
 let member;
 let merchant;
@@ -204,6 +206,34 @@ test('a request that never arrived is sent again only by a tap', async () => {
   expect(await screen.findByText('Paid to Olive Grill')).toBeVisible();
 });
 
+test('a resend whose response is lost is not reported as uncharged', async () => {
+  await openPaymentSheet('12.40');
+  globalThis.fetch = jest.fn(globalThis.fetch).mockRejectedValueOnce(new TypeError('Network request failed'));
+  await press('Confirm £12.40');
+  await screen.findByText("It didn't reach us");
+  server.clock.advanceTime(SECOND_MS);
+  const deliverRequest = globalThis.fetch;
+  globalThis.fetch = (url, init) =>
+    url.endsWith('/payments') ? Promise.reject(new TypeError('Network request failed')) : deliverRequest(url, init);
+  const lookups = holdRequests(/by-key/);
+
+  await press('Send it again');
+  await waitFor(() => expect(lookups).not.toHaveLength(0));
+
+  expect(screen.getByText('Processing')).toBeVisible();
+  lookups.forEach((lookup) => lookup.release());
+});
+
+test('signing out while a payment is processing asks first', async () => {
+  const app = await payAmount('12.31', { device: { isConfirmationAccepted: false } });
+  await screen.findByText('Processing');
+  await act(() => router.push('/settings'));
+
+  await press('Sign out');
+
+  expect(app.device.getState().confirmations).toMatchObject([{ title: 'A payment may still be processing' }]);
+});
+
 test('a payment survives 90 s in the checkout browser', async () => {
   const app = await payAmount('12.77');
   await waitFor(() => expect(app.device.getState().openedUrls).toHaveLength(1));
@@ -238,4 +268,17 @@ test('a receipt is shared with its confirmation code', async () => {
   await press('Share receipt');
 
   expect(app.device.getState().sharedTexts[0]).toContain(`Confirmation code: ${payment.confirmationCode}`);
+});
+
+test('a filter of Transactions that was opened before shows a payment made since', async () => {
+  await launchApp({ user: member, path: '/transactions' });
+  await press('Payments');
+  await screen.findByText('No payments yet');
+  await press('Donations');
+  await screen.findByText('No donations yet');
+  await payMerchant(member, merchant);
+
+  await press('Payments');
+
+  expect(await screen.findByText('Olive Grill')).toBeVisible();
 });

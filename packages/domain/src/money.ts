@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './digits.ts';
+
 /**
  * The ISO 4217 currencies whose minor unit is not a hundredth. `Intl` is not asked, because its digits follow
  * display conventions, which differ between the server's and the phone's locale data.
@@ -10,9 +12,6 @@ const DEFAULT_FRACTION_DIGITS = 2;
 
 /** Up to this amount, the division in `formatMoney` displays exactly, and sums stay safe integers. */
 export const MAX_SUPPORTED_AMOUNT_MINOR = 10 ** 14;
-
-const ARABIC_INDIC_DIGITS = '٠١٢٣٤٥٦٧٨٩';
-const PERSIAN_DIGITS = '۰۱۲۳۴۵۶۷۸۹';
 
 export interface AmountLimits {
   minAmountMinor: number;
@@ -65,11 +64,7 @@ export function formatDecimalAmount(amountMinor: number, currency: string): stri
 }
 
 function convertToAsciiNumber(text: string): string {
-  return text
-    .replace(/[٠-٩]/g, (digit) => String(ARABIC_INDIC_DIGITS.indexOf(digit)))
-    .replace(/[۰-۹]/g, (digit) => String(PERSIAN_DIGITS.indexOf(digit)))
-    .replace(/٫/g, '.')
-    .replace(/٬/g, '');
+  return toAsciiDigits(text).replace(/٫/g, '.').replace(/٬/g, '');
 }
 
 /** Grouping is recognized only beside the other separator: "1,250" alone could be read either way. */

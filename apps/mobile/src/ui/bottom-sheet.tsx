@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Animated, BackHandler, Keyboard, Pressable, ScrollView, StyleSheet } from 'react-native';
@@ -30,15 +31,25 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   useEffect(() => {
     Keyboard.dismiss();
     Animated.timing(progress, { toValue: 1, duration: ENTER_DURATION_MS, useNativeDriver: true }).start();
+  }, [progress]);
+
+  // A link or an alert can open another screen above the sheet, and the back button then belongs to that screen.
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (!isFocused) return undefined;
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       closeSheet();
       return true;
     });
     return () => subscription.remove();
-  }, [progress]);
+  }, [isFocused]);
 
   return (
-    <Animated.View aria-modal style={[styles.overlay, { opacity: progress }]}>
+    <Animated.View
+      accessibilityViewIsModal
+      onAccessibilityEscape={onClose}
+      style={[styles.overlay, { opacity: progress }]}
+    >
       <Pressable aria-hidden onPress={onClose} style={styles.backdrop} />
       <Animated.View style={[styles.sheet, { backgroundColor: background, transform: [{ translateY }] }]}>
         <ScrollView bounces={false} contentContainerStyle={[styles.content, { paddingBottom: bottom + 12 }]}>

@@ -81,6 +81,6 @@ export function DetailRow({ label, children }: { label: string; children: ReactN
 const styles = StyleSheet.create({
   row: { minHeight: 54, paddingVertical: 10 },
   detail: { justifyContent: 'space-between' },
-  detailLabel: { maxWidth: '55%' },
+  detailLabel: { maxWidth: '60%' },
   detailValue: { flexShrink: 1, textAlign: 'right' },
 });

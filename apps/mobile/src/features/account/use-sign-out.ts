@@ -3,6 +3,7 @@ import { useUserScope } from '../../data/scope.ts';
 import { formatQuantity } from '../../ui/format.ts';
 import { signOut } from '../auth/session.ts';
 import { useUnsyncedChangeCount } from '../saved-places/hooks.ts';
+import { hasUnacknowledgedAttempt } from '../transactions/attempts.ts';
 
 interface SignOutActions {
   signOutOfThisDevice: () => Promise<void>;
@@ -10,7 +11,7 @@ interface SignOutActions {
   signOutOfAllDevices: () => Promise<void>;
 }
 
-/** Both actions ask first when they would discard unsynced changes. */
+/** Both actions ask first when they would discard unsynced changes or the record of an unfinished payment. */
 export function useSignOut(): SignOutActions {
   const scope = useUserScope();
   const { dialogs } = scope.services;
@@ -26,9 +27,23 @@ export function useSignOut(): SignOutActions {
     });
   }
 
+  async function confirmUnfinishedPayment(): Promise<boolean> {
+    if (!hasUnacknowledgedAttempt(scope)) return true;
+    return dialogs.confirm({
+      title: 'A payment may still be processing',
+      message: "Signing out doesn't cancel it. Look in Transactions before you pay again.",
+      confirmLabel: 'Sign out anyway',
+      isDestructive: true,
+    });
+  }
+
+  async function confirmDataLoss(): Promise<boolean> {
+    return (await confirmUnfinishedPayment()) && confirmUnsyncedLoss();
+  }
+
   return {
     async signOutOfThisDevice() {
-      if (await confirmUnsyncedLoss()) signOut(scope);
+      if (await confirmDataLoss()) signOut(scope);
     },
     async signOutOfAllDevices() {
       const isConfirmed = await dialogs.confirm({
@@ -37,7 +52,7 @@ export function useSignOut(): SignOutActions {
         confirmLabel: 'Sign out',
         isDestructive: true,
       });
-      if (!isConfirmed || !(await confirmUnsyncedLoss())) return;
+      if (!isConfirmed || !(await confirmDataLoss())) return;
       await revokeAllSessions(scope.client);
       signOut(scope);
     },

@@ -1,4 +1,5 @@
 import { SIGN_IN_CODE_LENGTH } from '@halal/contracts/auth';
+import { toAsciiDigits } from '@halal/domain/digits';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { TextField } from '../../ui/text-field.tsx';
@@ -17,7 +18,7 @@ export function CodeField({ value, error, onChange }: CodeFieldProps): ReactNode
       label="Six-digit code"
       value={value}
       error={error}
-      onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+      onChangeText={(text) => onChange(toAsciiDigits(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
       inputMode="numeric"
       autoComplete="one-time-code"
       textContentType="oneTimeCode"

@@ -1,7 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
-import { getAttemptsStore } from './attempts.ts';
+import { getAttemptsStore } from '../transactions/attempts.ts';
 
 /** On launch, shows a payment that was in progress when the app last ran. It never sends the payment again. */
 export function PaymentRecovery(): ReactNode {

@@ -12,9 +12,9 @@ import { RowGroup } from '../../ui/card.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { DetailRow, ListRow } from '../../ui/rows.tsx';
 import { Text } from '../../ui/text.tsx';
+import { isRepeatedCharge, startAttempt, type Charge } from '../transactions/attempts.ts';
 import { getPayeeName } from '../transactions/descriptions.ts';
 import { PayeeCover } from '../transactions/payee-cover.tsx';
-import { isRepeatedCharge, startAttempt, type Charge } from './attempts.ts';
 import { OFFLINE_PAYMENT_TEXT } from './error-texts.ts';
 
 interface PaymentSheetProps {
@@ -33,7 +33,7 @@ export function PaymentSheet({ charge, points, onClose }: PaymentSheetProps): Re
   const amountText = formatMoney(request.amountMinor, currency);
 
   function confirmRepeat(): Promise<boolean> {
-    const message = `You've just sent ${amountText} to ${getPayeeName(payee)}. This would be a second payment.`;
+    const message = `You've already sent ${amountText} to ${getPayeeName(payee)}. This would be a second payment.`;
     return scope.services.dialogs.confirm({ title: 'Pay again?', message, confirmLabel: 'Pay again' });
   }
 

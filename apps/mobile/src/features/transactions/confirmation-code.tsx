@@ -5,7 +5,7 @@ import { Text } from '../../ui/text.tsx';
 export function ConfirmationCode({ code }: { code: string }): ReactNode {
   // A screen reader would otherwise read the code as a word.
   return (
-    <Text variant="title" aria-label={code.split('').join(' ')} style={styles.code}>
+    <Text variant="title" maxFontSizeMultiplier={1.1} aria-label={code.split('').join(' ')} style={styles.code}>
       {code}
     </Text>
   );

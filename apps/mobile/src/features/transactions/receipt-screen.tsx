@@ -5,8 +5,9 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import HandHeart from 'lucide-react-native/icons/hand-heart';
 import Share from 'lucide-react-native/icons/share';
 import Store from 'lucide-react-native/icons/store';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useUserScope } from '../../data/scope.ts';
 import { useCurrentMinute } from '../../device/hooks.ts';
 import { useServices } from '../../device/services.ts';
 import { Banner } from '../../ui/banner.tsx';
@@ -20,6 +21,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { openBusiness } from '../businesses/business-row.tsx';
+import { acknowledgeTransaction } from './attempts.ts';
 import { ConfirmationCode } from './confirmation-code.tsx';
 import { explainStatus, formatReceiptText, formatTransactionType, getPayeeName, STATUS_TAGS } from './descriptions.ts';
 import { PayeeCover } from './payee-cover.tsx';
@@ -30,6 +32,9 @@ function Receipt({ transaction }: { transaction: Transaction }): ReactNode {
     transaction;
   const explanation = explainStatus(transaction);
   const now = useCurrentMinute();
+  const scope = useUserScope();
+  useEffect(() => acknowledgeTransaction(scope, transaction), [scope, transaction]);
+
   return (
     <>
       <Column gap={6} style={styles.summary}>

@@ -13,8 +13,10 @@ import { QueryPlaceholder } from '../../../ui/query-view.tsx';
 import { goBack, Screen } from '../../../ui/screen.tsx';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton.tsx';
 import { RADIUS } from '../../../ui/theme.ts';
+import { useIsSignedIn } from '../../auth/session.ts';
 import { usePaymentSettings } from '../../transactions/payment-settings.ts';
 import { REFUSAL_TEXTS } from '../error-texts.ts';
+import { GuestPaymentScreen } from '../guest-payment-screen.tsx';
 import { OfflinePaymentScreen } from '../offline-payment-screen.tsx';
 import { AmountForm } from './amount-form.tsx';
 
@@ -32,7 +34,7 @@ function AmountSkeleton(): ReactNode {
 }
 
 /** `amount` is the text of an earlier try that failed. */
-export function AmountScreen(): ReactNode {
+function MerchantAmount(): ReactNode {
   const { code, amount = '' } = useLocalSearchParams<{ code: string; amount?: string }>();
   const merchantCode = useApiQuery(['merchant-code', code], (client) => resolveMerchantCode(client, code));
   const settings = usePaymentSettings();
@@ -62,6 +64,11 @@ export function AmountScreen(): ReactNode {
       <QueryPlaceholder query={merchantCode.data ? settings : merchantCode} skeleton={<AmountSkeleton />} />
     </Screen>
   );
+}
+
+/** A QR code's link opens this route. It is public, so that the code is still there after signing in. */
+export function AmountScreen(): ReactNode {
+  return useIsSignedIn() ? <MerchantAmount /> : <GuestPaymentScreen />;
 }
 
 const styles = StyleSheet.create({ skeleton: { alignItems: 'center' } });

@@ -6,12 +6,13 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useUserScope } from '../../../data/scope.ts';
-import { useIsOnline } from '../../../device/hooks.ts';
+import { useAppStatus, useIsOnline } from '../../../device/hooks.ts';
 import { useServices } from '../../../device/services.ts';
 import { Banner, OfflineBanner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
+import { useIsAppCovered } from '../../lock/use-lock-cover.ts';
+import { getAttemptsStore, resendAttempt, updateAttempt, type Attempt } from '../../transactions/attempts.ts';
 import { explainStatus, FAILURE_TEXTS, getPayeeName } from '../../transactions/descriptions.ts';
-import { getAttemptsStore, sendAttempt, updateAttempt, type Attempt } from '../attempts.ts';
 import { REFUSAL_TEXTS } from '../error-texts.ts';
 import { ResultLayout } from './result-layout.tsx';
 import { SuccessResult } from './success-result.tsx';
@@ -85,7 +86,7 @@ function NotReceivedResult({ attempt }: { attempt: Attempt }): ReactNode {
 
   const footer = (
     <>
-      <Button label="Send it again" isDisabled={!isOnline} onPress={() => sendAttempt(scope, attempt)} />
+      <Button label="Send it again" isDisabled={!isOnline} onPress={() => resendAttempt(scope, attempt)} />
       <Button label="Close" variant="secondary" onPress={dismissAttempt} />
     </>
   );
@@ -109,12 +110,14 @@ function AttemptResult({ attempt }: { attempt: Attempt }): ReactNode {
   const scope = useUserScope();
   const status = useAttemptStatus(attempt);
   const { idempotencyKey, transaction, isAcknowledged } = attempt;
+  const isCovered = useIsAppCovered();
+  const isVisible = useAppStatus() === 'active' && !isCovered;
 
   useEffect(() => {
-    if (isAcknowledged || status === 'pending' || status === 'notReceived') return;
+    if (isAcknowledged || !isVisible || status === 'pending' || status === 'notReceived') return;
     scope.services.playHaptic(status === 'succeeded' ? 'success' : 'error');
     updateAttempt(scope, idempotencyKey, { isAcknowledged: true });
-  }, [scope, idempotencyKey, status, isAcknowledged]);
+  }, [scope, idempotencyKey, status, isAcknowledged, isVisible]);
 
   if (transaction?.status === 'succeeded')
     return <SuccessResult transaction={transaction} onDone={() => leaveResult(attempt)} />;

@@ -4,8 +4,8 @@ import type { TransactionStatus } from '@halal/contracts/transactions';
 import { useStore } from 'zustand';
 import { useApiQuery } from '../../../data/queries.ts';
 import { useUserScope } from '../../../data/scope.ts';
+import { getAttemptsStore, recordTransaction, type Attempt } from '../../transactions/attempts.ts';
 import { PENDING_POLL_INTERVAL_MS } from '../../transactions/queries.ts';
-import { getAttemptsStore, recordTransaction, type Attempt } from '../attempts.ts';
 
 /** `notReceived`: the server has no transaction with the attempt's key. */
 export type AttemptStatus = TransactionStatus | 'notReceived';
@@ -13,11 +13,11 @@ export type AttemptStatus = TransactionStatus | 'notReceived';
 /** Returns the status of `attempt`, and polls the server until it is final. Polling never charges. */
 export function useAttemptStatus(attempt: Attempt): AttemptStatus {
   const scope = useUserScope();
-  const { idempotencyKey, transaction, refusalCode } = attempt;
+  const { idempotencyKey, sentAtMs, transaction, refusalCode } = attempt;
   const isSending = useStore(getAttemptsStore(scope), (state) => state.sendingKeys.includes(idempotencyKey));
   const status = refusalCode ? 'failed' : (transaction?.status ?? 'pending');
 
-  // It never rejects: SWR stops polling after an error, and backs off for minutes.
+  // It never rejects: SWR would back off, and keep the previous answer meanwhile.
   async function checkIsMissing(client: ApiClient): Promise<boolean> {
     try {
       const latest = await (transaction
@@ -31,8 +31,13 @@ export function useAttemptStatus(attempt: Attempt): AttemptStatus {
   }
 
   const shouldPoll = status === 'pending' && !isSending;
-  const { data: isMissing } = useApiQuery(shouldPoll ? ['payment-attempt', idempotencyKey] : null, checkIsMissing, {
-    pollIntervalMs: PENDING_POLL_INTERVAL_MS,
-  });
+  // With `sentAtMs` in the key, an answer from before a resend cannot report the resend as not received.
+  const { data: isMissing } = useApiQuery(
+    shouldPoll ? ['payment-attempt', idempotencyKey, sentAtMs] : null,
+    checkIsMissing,
+    {
+      pollIntervalMs: PENDING_POLL_INTERVAL_MS,
+    },
+  );
   return isMissing && !transaction ? 'notReceived' : status;
 }

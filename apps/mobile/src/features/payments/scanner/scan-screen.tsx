@@ -1,15 +1,13 @@
 import { router, useIsFocused } from 'expo-router';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useAppStatus, useIsOnline } from '../../../device/hooks.ts';
 import { useServices } from '../../../device/services.ts';
 import { usePermission } from '../../../device/system-settings.ts';
 import { Banner } from '../../../ui/banner.tsx';
-import { Screen } from '../../../ui/screen.tsx';
-import { GuestState } from '../../auth/guest-state.tsx';
 import { useIsSignedIn } from '../../auth/session.ts';
 import { useIsAppCovered } from '../../lock/use-lock-cover.ts';
+import { GuestPaymentScreen } from '../guest-payment-screen.tsx';
 import { OfflinePaymentScreen } from '../offline-payment-screen.tsx';
 import { TypedCodeForm } from './typed-code-form.tsx';
 import { Viewfinder } from './viewfinder.tsx';
@@ -60,14 +58,5 @@ export function ScanScreen(): ReactNode {
   const isSignedIn = useIsSignedIn();
   const isOnline = useIsOnline();
   if (!isOnline) return <OfflinePaymentScreen />;
-  if (isSignedIn) return <Scanner />;
-  return (
-    <Screen title="Scan to pay">
-      <GuestState
-        icon={ScanLine}
-        title="Pay at the counter"
-        message="Sign in to pay by scanning a code, keep your receipts and earn points."
-      />
-    </Screen>
-  );
+  return isSignedIn ? <Scanner /> : <GuestPaymentScreen />;
 }

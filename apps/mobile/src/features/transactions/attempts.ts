@@ -11,7 +11,7 @@ import { createStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { createOncePerOwner, type UserScope } from '../../data/scope.ts';
-import type { Payee } from '../transactions/payee-cover.tsx';
+import type { Payee } from './payee-cover.tsx';
 
 const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
 const RESOURCES_CHANGED_BY_PAYING = ['me', 'rewards', 'transactions', 'contributions', 'causes'];
@@ -25,7 +25,8 @@ export interface Charge {
 /** One confirmed tap on Pay. With neither `transaction` nor `refusalCode`, its outcome is unknown. */
 export interface Attempt extends Charge {
   idempotencyKey: string;
-  startedAtMs: number;
+  /** When the request was last sent. */
+  sentAtMs: number;
   transaction?: Transaction;
   /** The error code of an answer which guarantees that nothing was charged. */
   refusalCode?: string;
@@ -50,7 +51,7 @@ export const getAttemptsStore = createOncePerOwner((scope: UserScope) =>
 );
 
 function isRecent(scope: UserScope, attempt: Attempt): boolean {
-  return scope.services.clock.now().getTime() - attempt.startedAtMs < REPEAT_WINDOW_MS;
+  return scope.services.clock.now().getTime() - attempt.sentAtMs < REPEAT_WINDOW_MS;
 }
 
 function getPayeeId({ business, cause }: Payee): string | undefined {
@@ -68,6 +69,13 @@ export function isRepeatedCharge(scope: UserScope, charge: Charge): boolean {
         getPayeeId(attempt.payee) === getPayeeId(charge.payee) &&
         attempt.request.amountMinor === charge.request.amountMinor,
     );
+}
+
+/** True while an attempt may still be charged, or ended without the user seeing how. */
+export function hasUnacknowledgedAttempt(scope: UserScope): boolean {
+  return getAttemptsStore(scope)
+    .getState()
+    .attempts.some((attempt) => !attempt.isAcknowledged);
 }
 
 export function updateAttempt(scope: UserScope, idempotencyKey: string, changes: Partial<Attempt>): void {
@@ -88,6 +96,16 @@ export function recordTransaction(scope: UserScope, idempotencyKey: string, tran
   if (previous?.status !== transaction.status) invalidateResources(scope, RESOURCES_CHANGED_BY_PAYING);
 }
 
+/** Records that the user has seen `transaction` on its receipt, so that the next launch does not reopen it. */
+export function acknowledgeTransaction(scope: UserScope, transaction: Transaction): void {
+  const attempt = getAttemptsStore(scope)
+    .getState()
+    .attempts.find((other) => other.transaction?.id === transaction.id);
+  if (!attempt || attempt.isAcknowledged || transaction.status === 'pending') return;
+  recordTransaction(scope, attempt.idempotencyKey, transaction);
+  updateAttempt(scope, attempt.idempotencyKey, { isAcknowledged: true });
+}
+
 function postCharge(client: ApiClient, { request, idempotencyKey }: Attempt): Promise<Transaction> {
   const { amountMinor } = request;
   return request.type === 'payment'
@@ -104,8 +122,7 @@ function isRefusal(error: unknown): error is ApiError {
   );
 }
 
-/** Safe to repeat: the server charges once per key. Only a tap by the user calls it. */
-export async function sendAttempt(scope: UserScope, attempt: Attempt): Promise<void> {
+async function sendAttempt(scope: UserScope, attempt: Attempt): Promise<void> {
   const store = getAttemptsStore(scope);
   const { idempotencyKey } = attempt;
   store.setState(({ sendingKeys }) => ({ sendingKeys: [...sendingKeys, idempotencyKey] }));
@@ -121,13 +138,19 @@ export async function sendAttempt(scope: UserScope, attempt: Attempt): Promise<v
   }
 }
 
+/** Safe, because the server charges once per key. Only a tap by the user calls it. */
+export function resendAttempt(scope: UserScope, attempt: Attempt): Promise<void> {
+  updateAttempt(scope, attempt.idempotencyKey, { sentAtMs: scope.services.clock.now().getTime() });
+  return sendAttempt(scope, attempt);
+}
+
 /** Writes the key to disk, and only then sends the request. Returns the key without waiting for the answer. */
 export function startAttempt(scope: UserScope, charge: Charge): string {
   const { createUuid, clock } = scope.services;
   const attempt = {
     ...charge,
     idempotencyKey: createUuid(),
-    startedAtMs: clock.now().getTime(),
+    sentAtMs: clock.now().getTime(),
     isAcknowledged: false,
   };
   getAttemptsStore(scope).setState(({ attempts }) => ({

@@ -1,1 +1,0 @@
-export { AmountScreen as default } from '../../../features/payments/amount/amount-screen.tsx';

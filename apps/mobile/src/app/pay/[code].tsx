@@ -1,0 +1,1 @@
+export { AmountScreen as default } from '../../features/payments/amount/amount-screen.tsx';
