@@ -14,6 +14,6 @@ export async function up(database: Knex): Promise<void> {
     );
     create index on audit_entries (created_at, id);
     create index on audit_entries (action, created_at, id);
-    create index on audit_entries (admin_id);
+    create index on audit_entries (admin_id, created_at, id);
   `);
 }

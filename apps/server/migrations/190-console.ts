@@ -7,7 +7,7 @@ export async function up(database: Knex): Promise<void> {
     create index on businesses (created_at, id);
     create index on businesses (status, created_at, id) where status <> 'approved';
     create index on businesses using gin (search_words) where status <> 'approved';
-    create index on businesses (certificate_expires_on, id)
+    create index on businesses (certificate_expires_on, id) include (time_zone, created_at)
       where status = 'approved' and halal_status = 'certified' and certificate_expires_on is not null;
 
     create index on audit_entries (subject_id, created_at, id);

@@ -43,7 +43,12 @@ export async function searchAuditEntries(
     .leftJoin('users', 'users.id', 'admin_id')
     .select('audit_entries.*', 'users.email as admin_email');
   if (action) query.where({ action });
-  if (search) query.where(search.includes('@') ? 'users.email' : 'subject_id', search);
+  if (search?.includes('@')) {
+    // Given the id itself, the planner reads that administrator's entries from the index on admin_id.
+    query.whereIn('admin_id', await database('users').where({ email: search }).pluck<string[]>('id'));
+  } else if (search) {
+    query.where({ subject_id: search });
+  }
 
   const page = await fetchNewestFirst<AuditEntryRow>(query, 'audit_entries', cursor);
   const subjectNames = await loadSubjectNames(

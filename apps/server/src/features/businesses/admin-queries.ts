@@ -10,7 +10,7 @@ import { addDays, getLocalDate } from '@halal/domain/time';
 import type { Knex } from 'knex';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
-import { queryRows, type Database } from '../../infrastructure/database.ts';
+import { getOnlyRow, queryRows, type Database } from '../../infrastructure/database.ts';
 import { NotFoundError } from '../../infrastructure/http-errors.ts';
 import { buildPage, decodeCursor, fetchNewestFirst, PAGE_SIZE } from '../../infrastructure/paging.ts';
 import { toBusinessProfile, type BusinessRow } from './rows.ts';
@@ -58,8 +58,10 @@ export function selectBusinessView(database: Database, view: BusinessView, now: 
   const query = database('businesses');
   if (view === 'all') return query;
   if (view === 'flagged') return query.whereNotNull('review_reason');
-  if (view === 'reported')
-    return query.whereIn('id', database('feedback').whereNull('resolved_at').select('business_id'));
+  if (view === 'reported') {
+    // With `in`, the planner walks every business in the sort order, and probes feedback for each.
+    return query.whereRaw('id = any(array(select business_id from feedback where resolved_at is null))');
+  }
 
   // Every time zone's date is within a day of the date in UTC, which gives the index its bounds.
   const utcDate = getLocalDate(now, 'UTC');
@@ -71,17 +73,29 @@ export function selectBusinessView(database: Database, view: BusinessView, now: 
     .whereRaw('? between 0 and ?', [daysLeft, CERTIFICATE_WARNING_DAY_COUNT]);
 }
 
-function filterBySearch(query: Knex.QueryBuilder, search: string): Knex.QueryBuilder {
-  if (idSchema.safeParse(search).success) return query.where({ id: search });
-
+function buildPrefixQuery(search: string): string {
   // A normalized word has only letters and digits, so it cannot contain tsquery syntax.
   const words = normalizeName(search).split(' ').filter(Boolean);
+  return words.map((word) => `'${word}':*`).join(' & ');
+}
+
+function filterBySearch(query: Knex.QueryBuilder, search: string): void {
+  if (idSchema.safeParse(search).success) {
+    query.where({ id: search });
+    return;
+  }
   // Listed and unlisted businesses have separate indexes, which the planner combines only for this form.
-  return query.whereRaw(
+  query.whereRaw(
     `((status = 'approved' and search_words @@ :prefixes::tsquery)
       or (status <> 'approved' and search_words @@ :prefixes::tsquery))`,
-    { prefixes: words.map((word) => `'${word}':*`).join(' & ') },
+    { prefixes: buildPrefixQuery(search) },
   );
+}
+
+async function isRareSearch(database: Database, search: string): Promise<boolean> {
+  const sql = 'select not is_common_search(:prefixes, :pageSize) as is_rare';
+  const bindings = { prefixes: buildPrefixQuery(search), pageSize: PAGE_SIZE };
+  return getOnlyRow(await queryRows<{ is_rare: boolean }>(database, sql, bindings)).is_rare;
 }
 
 async function fetchByExpiry(query: Knex.QueryBuilder, cursor: string | undefined): Promise<Page<SortKeyRow>> {
@@ -101,8 +115,11 @@ export async function searchAllBusinesses(
 
   let query = selectBusinessView(database, view, clock.now()).select('id', 'created_at', 'certificate_expires_on');
   if (status) query.where({ status });
+  if (search) filterBySearch(query, search);
   // Without materialization, the planner may walk the whole index of the sort order in search of a rare word.
-  if (search) query = database.withMaterialized('matches', filterBySearch(query, search)).from('matches as businesses');
+  if (search && (await isRareSearch(database, search))) {
+    query = database.withMaterialized('matches', query).from('matches as businesses');
+  }
 
   const isOrderedByExpiry = view === 'expiring' || view === 'expired';
   const page = isOrderedByExpiry
