@@ -4,7 +4,7 @@ import { useCallback, type ReactNode } from 'react';
 import { saveFile } from '../../api/download.ts';
 import { useQuery } from '../../api/use-query.ts';
 import { Card } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { EmptyState, QueryView } from '../../ui/states.tsx';
 
 const VIEWER_HEIGHT = 520;
 
@@ -32,44 +32,43 @@ function DocumentContent({ path, label, content }: EvidenceDocument & { content:
     },
     [content, path],
   );
+  if (!isPdf(path)) {
+    return (
+      <Image
+        ref={attachContent}
+        alt={label}
+        fit="contain"
+        mah={VIEWER_HEIGHT}
+        radius="md"
+        bg="var(--color-neutral-soft)"
+      />
+    );
+  }
+  if (!navigator.pdfViewerEnabled) {
+    return (
+      <EmptyState
+        icon={FileText}
+        title="This browser can't show PDFs"
+        description="Download the document to read it."
+      />
+    );
+  }
   return (
-    <>
-      {isPdf(path) ? (
-        <Box
-          component="iframe"
-          ref={attachContent}
-          title={label}
-          w="100%"
-          h={VIEWER_HEIGHT}
-          bd={0}
-          bdrs="md"
-          display="block"
-        />
-      ) : (
-        <Image
-          ref={attachContent}
-          alt={label}
-          fit="contain"
-          mah={VIEWER_HEIGHT}
-          radius="md"
-          bg="var(--color-neutral-soft)"
-        />
-      )}
-      <Button
-        variant="subtle"
-        size="xs"
-        mt="xs"
-        leftSection={<Download size={14} />}
-        onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}
-      >
-        Download
-      </Button>
-    </>
+    <Box
+      component="iframe"
+      ref={attachContent}
+      title={label}
+      w="100%"
+      h={VIEWER_HEIGHT}
+      bd={0}
+      bdrs="md"
+      display="block"
+    />
   );
 }
 
 function DocumentView(document: EvidenceDocument): ReactNode {
-  const { path } = document;
+  const { path, label } = document;
   const query = useQuery(['evidence', path], async (client) => (await client.send({ method: 'GET', path })).blob(), {
     // A stored file never changes, and a new Blob would reset the reader's position in it.
     compare: (first, second) => first?.size === second?.size,
@@ -77,7 +76,20 @@ function DocumentView(document: EvidenceDocument): ReactNode {
   });
   return (
     <QueryView query={query} skeleton={<Skeleton h={VIEWER_HEIGHT} />}>
-      {(content) => <DocumentContent {...document} content={content} />}
+      {(content) => (
+        <>
+          <DocumentContent {...document} content={content} />
+          <Button
+            variant="subtle"
+            size="xs"
+            mt="xs"
+            leftSection={<Download size={14} />}
+            onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}
+          >
+            Download
+          </Button>
+        </>
+      )}
     </QueryView>
   );
 }
