@@ -4,8 +4,6 @@ import { createBusiness, getPositionAtDistance, LONDON } from '../factories/busi
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 import { holdRequests } from '../harness/phone/requests.ts';
 
-// What Discover requests and renders: the speed rules of docs/performance.md.
-
 const PAGE_SIZE = 20;
 
 afterEach(() => jest.restoreAllMocks());
@@ -73,6 +71,26 @@ test('reaching the end of a list during a refresh loads the next page afterwards
   await act(() => refreshes[0].release());
 
   await waitFor(() => expect(app.requestedUrls).toContainEqual(expect.stringMatching(/nearby.*cursor/)));
+});
+
+test('offline, a new filter does not keep the unfiltered rows', async () => {
+  await createStalls(1);
+  const app = await openList();
+  await setDeviceState(app, { isOnline: false });
+
+  await press('Certified');
+
+  await waitFor(() => expect(screen.queryByText('Stall 0')).toBeNull());
+});
+
+test('offline, a new position keeps the rows', async () => {
+  await createStalls(1);
+  const app = await openList();
+  await setDeviceState(app, { isOnline: false, appStatus: 'background', position: getPositionAtDistance(500) });
+
+  await setDeviceState(app, { appStatus: 'active' });
+
+  expect(await screen.findByRole('button', { name: /Stall 0.*0\.[456] km/ })).toBeVisible();
 });
 
 test('a pan aborts the request of the pan before it', async () => {

@@ -67,7 +67,7 @@ export function PagedList<Item>({
           {query.data ? empty : <QueryPlaceholder query={query} skeleton={skeleton} />}
         </View>
       }
-      ListFooterComponent={query.hasNextPage ? nextPageStatus : null}
+      ListFooterComponent={query.data && query.hasNextPage ? nextPageStatus : null}
     />
   );
 }

@@ -85,8 +85,6 @@ function SearchResults({ origin, text }: { origin: Origin; text: string }): Reac
     Keyboard.dismiss();
     addText(text);
   }, [addText, text]);
-  // While a request is running or after it failed, the empty list belongs to the previous text.
-  const empty = results.isLoading ? <DirectorySkeleton /> : !results.error && <NoMatches text={text} />;
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.results}>
       <PagedList
@@ -96,7 +94,7 @@ function SearchResults({ origin, text }: { origin: Origin; text: string }): Reac
           <DirectoryRow business={business} note={business.address ?? undefined} onOpen={handleOpen} />
         )}
         skeleton={<DirectorySkeleton />}
-        empty={empty}
+        empty={results.isLoading ? <DirectorySkeleton /> : <NoMatches text={text} />}
       />
     </KeyboardAvoidingView>
   );
