@@ -1,49 +1,15 @@
-import { randomUUID } from 'node:crypto';
-import path from 'node:path';
-import { rejectApplication } from '@halal/contracts/admin-applications';
-import { submitListingChange } from '@halal/contracts/listings';
-import { createFixedCode } from '@halal/contracts/merchant-codes';
-import { createPayment } from '@halal/contracts/payments';
 import { createApiRouters } from '@halal/server/routes';
 import { expect, test } from 'vitest';
-import { buildApplicationBody, createApplication } from './factories/applications.ts';
-import { createDeal, getRelativeDate } from './factories/businesses.ts';
+import { buildApplicationBody } from './factories/applications.ts';
+import { getRelativeDate } from './factories/businesses.ts';
 import { createMerchant } from './factories/payments.ts';
-import { createPayee, listMerchantSettlements, receivePayment } from './factories/settlements.ts';
 import { setUpTestServer } from './harness/vitest-server.ts';
 import { ADMIN_ROUTES, MEMBER_ROUTES, PRIVATE_ROUTES, PUBLIC_ROUTES, SIGNED_ROUTES } from './route-access-table.ts';
+import { createOwnerWithResources, fillPath, NAME_CHANGE, selectPathParameters } from './route-resources.ts';
 
 const server = await setUpTestServer();
 
 const GUEST = { token: null };
-const NAME_CHANGE = { kind: 'name', values: { name: 'Olive Kitchen', category: 'cafe', cuisines: [] } };
-
-/** Creates an owner with one resource of each kind that a route can name. Returns the owner and the ids. */
-async function createOwnerWithResources() {
-  const merchant = await createPayee(server);
-  const { owner, business } = merchant;
-  const receivedPayment = await receivePayment(server, merchant, 1240);
-  const idempotencyKey = randomUUID();
-  const paymentBody = { qrCode: (await createMerchant(server)).code, amountMinor: 500 };
-  const sentPayment = await createPayment(owner.client, paymentBody, idempotencyKey);
-  const application = await createApplication(owner);
-  await rejectApplication((await server.createAdmin()).client, application.id, { note: 'Unreadable.' });
-
-  const ids = {
-    businesses: business.id,
-    applications: application.id,
-    payments: sentPayment.id,
-    settlements: (await listMerchantSettlements(merchant))[0].id,
-    notifications: (await server.database('notifications').where({ user_id: owner.id }).first()).id,
-    dealId: (await createDeal(server, business)).id,
-    changeId: (await submitListingChange(owner.client, business.id, NAME_CHANGE)).changes[0].id,
-    code: (await createFixedCode(owner.client, business.id, { fixedAmountMinor: 900 })).code,
-    transactionId: receivedPayment.id,
-    key: idempotencyKey,
-    name: path.basename(application.ownershipEvidence[0]),
-  };
-  return { owner, ids };
-}
 
 /** Returns a valid body, so that a refusal is due to access and not to validation. */
 async function buildBody(route, user) {
@@ -68,13 +34,9 @@ async function buildBody(route, user) {
   }[route];
 }
 
-/** Fills `:id` from the entry of `ids` named like the segment before it, and other parameters by their own name. */
 function callRoute(route, { token }, { ids = {}, body } = {}) {
   const [method, pathPattern] = route.split(' ');
-  const requestPath = pathPattern.replace(
-    /([\w-]+)\/:(\w+)/g,
-    (_match, segment, name) => `${segment}/${ids[name === 'id' ? segment : name] ?? randomUUID()}`,
-  );
+  const requestPath = fillPath(pathPattern, selectPathParameters(pathPattern, ids));
   const headers = { 'content-type': 'application/json', ...(token && { authorization: `Bearer ${token}` }) };
   return fetch(server.apiUrl + requestPath, { method, headers, body: JSON.stringify(body) });
 }
@@ -109,7 +71,7 @@ test.each(MEMBER_ROUTES)('%s refuses a guest', async (route) => {
 });
 
 test("no member route shows another user's resources", async () => {
-  const { owner, ids } = await createOwnerWithResources();
+  const { owner, ids } = await createOwnerWithResources(server);
   const { owner: otherOwner } = await createMerchant(server);
   const privateValues = [owner.id, owner.email, ...Object.values(ids)];
 
@@ -121,7 +83,7 @@ test("no member route shows another user's resources", async () => {
 });
 
 test.each(PRIVATE_ROUTES)("%s serves only the resource's owner", async (route) => {
-  const { owner, ids } = await createOwnerWithResources();
+  const { owner, ids } = await createOwnerWithResources(server);
   const options = { ids, body: await buildBody(route, owner) };
 
   expect({
@@ -136,7 +98,7 @@ test.each(PRIVATE_ROUTES)("%s serves only the resource's owner", async (route) =
 test.each(PRIVATE_ROUTES.filter((route) => /businesses\/:id\/.*:/.test(route)))(
   "%s does not serve one business's resource through another business",
   async (route) => {
-    const { ids } = await createOwnerWithResources();
+    const { ids } = await createOwnerWithResources(server);
     const { owner: otherOwner, business: otherBusiness } = await createMerchant(server);
     const options = { ids: { ...ids, businesses: otherBusiness.id }, body: await buildBody(route, otherOwner) };
 

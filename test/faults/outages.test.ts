@@ -1,8 +1,10 @@
 import { tmpdir } from 'node:os';
+import { requestSignInCode } from '@halal/contracts/auth';
 import { createApiClient } from '@halal/contracts/client';
 import { createPayment, getTransaction } from '@halal/contracts/payments';
 import { SECOND_MS } from '@halal/domain/time';
 import { createHttpPaymentProvider } from '@halal/server/infrastructure/http-payment-provider';
+import { createSmtpMailer, enqueueUserMail } from '@halal/server/infrastructure/mailer';
 import { afterAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { startLocalStack } from '../../dev/local-stack.ts';
 import { startDatabaseProxy, startTcpProxy } from '../../dev/tcp-proxy.ts';
@@ -11,7 +13,7 @@ import { getPointsBalance, setUpPaymentsServer } from '../harness/payments-serve
 
 const server = await setUpPaymentsServer();
 
-// A second instance on the same database, which reaches it and its payment backend through proxies.
+// A second instance on the same database, which reaches it, its payment backend and its SMTP server through proxies.
 const databaseProxy = await startDatabaseProxy(server.databaseUrl);
 const instance = await startLocalStack({
   environment: { DATABASE_URL: databaseProxy.url, UPLOAD_DIRECTORY: tmpdir(), LOG_LEVEL: 'silent' },
@@ -21,18 +23,21 @@ const instance = await startLocalStack({
 const backendProxy = await startTcpProxy(instance.paymentBackend.url);
 const provider = createHttpPaymentProvider({ ...instance.context.config, PAYMENT_BACKEND_URL: backendProxy.url });
 instance.context.paymentProvider = provider;
+const smtpProxy = await startTcpProxy(instance.mailbox.smtpUrl);
+instance.context.mailer = createSmtpMailer(smtpProxy.url, instance.context.config.MAIL_FROM);
 
 let member;
 let merchant;
 
 beforeEach(async () => {
-  const { token } = await server.createMember();
-  member = { client: createApiClient({ baseUrl: instance.apiUrl, token }) };
+  const { id, email, token } = await server.createMember();
+  member = { id, email, client: createApiClient({ baseUrl: instance.apiUrl, token }) };
   merchant = await createMerchant(server);
 });
 
 afterAll(async () => {
   await backendProxy.stop();
+  await smtpProxy.stop();
   await instance.close();
   await databaseProxy.stop();
 });
@@ -48,6 +53,38 @@ async function runDuringOutage(proxy, action) {
   await proxy.start();
   return result;
 }
+
+describe('SMTP server down', () => {
+  const requestCode = () => requestSignInCode(member.client, { email: member.email });
+
+  test('a request for a code answers 503', async () => {
+    expect(await runDuringOutage(smtpProxy, requestCode)).toMatchObject({ status: 503, code: 'mail_unavailable' });
+  });
+
+  test('a code arrives once it is back, however often the user retried meanwhile', async () => {
+    for (let attemptCount = 0; attemptCount < 6; attemptCount++) await runDuringOutage(smtpProxy, requestCode);
+
+    await requestCode();
+
+    expect(instance.mailbox.listMessages(member.email)).toHaveLength(1);
+  });
+
+  test('queued mail is delivered once after it is back', async () => {
+    const { context } = instance;
+    const mail = { userId: member.id, subject: 'Your payout was sent', text: 'It is on its way.' };
+    await context.database.transaction((transaction) => enqueueUserMail(context, transaction, mail));
+    await runDuringOutage(smtpProxy, () => context.jobQueue.runQueuedJobs(context));
+
+    // Skips the retry delay.
+    await server
+      .database('pgboss.job')
+      .where({ state: 'retry' })
+      .update({ start_after: new Date(0) });
+    await context.jobQueue.runQueuedJobs(context);
+
+    expect(instance.mailbox.listMessages(member.email)).toMatchObject([{ subject: mail.subject }]);
+  });
+});
 
 describe('payment backend down', () => {
   test('a payment answers 503', async () => {
@@ -75,6 +112,12 @@ describe('database connections refused', () => {
     const error = await runDuringOutage(databaseProxy, () => member.client.send({ method: 'GET', path }));
 
     expect(error).toMatchObject({ status: 503, code: 'database_unavailable' });
+  });
+
+  test('the liveness check still answers 200', async () => {
+    const response = await runDuringOutage(databaseProxy, () => fetch(`${instance.apiUrl}/health/live`));
+
+    expect(response.status).toBe(200);
   });
 
   test('a payment answers 503, and its retry succeeds without a restart', async () => {

@@ -3,7 +3,7 @@ import { createGazetteerGeocoder } from './features/places/geocoder.ts';
 import type { Config } from './infrastructure/config.ts';
 import type { Context } from './infrastructure/context.ts';
 import { connectDatabase, migrateDatabase } from './infrastructure/database.ts';
-import { createDiskStorage } from './infrastructure/file-storage.ts';
+import { createDiskStorage, prepareStorageDirectory } from './infrastructure/file-storage.ts';
 import { createHttpPaymentProvider } from './infrastructure/http-payment-provider.ts';
 import { connectJobQueue } from './infrastructure/job-queue.ts';
 import { createLogger } from './infrastructure/logger.ts';
@@ -14,6 +14,7 @@ import { jobDefinitions } from './jobs.ts';
 /** Connects the production adapters and migrates the database. */
 export async function createContext(config: Config, logger = createLogger(config.LOG_LEVEL)): Promise<Context> {
   assertValidAmountLimits(config);
+  await prepareStorageDirectory(config.UPLOAD_DIRECTORY);
   const database = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   await migrateDatabase(database);
   await recordCurrency(database, config.CURRENCY);

@@ -13,7 +13,15 @@ import {
   websiteSchema,
 } from './businesses.ts';
 import type { ApiClient } from './client.ts';
-import { createPageSchema, idSchema, localDateSchema, pageQuerySchema, timestampSchema, type Page } from './common.ts';
+import {
+  createPageSchema,
+  hasSupportedMagnitude,
+  idSchema,
+  localDateSchema,
+  pageQuerySchema,
+  timestampSchema,
+  type Page,
+} from './common.ts';
 import { openingHoursSchema } from './opening-hours.ts';
 import { certificateSchema } from './reviews.ts';
 import { photoPathSchema } from './uploads.ts';
@@ -48,7 +56,11 @@ export type AdminBusinessesQuery = z.input<typeof adminBusinessesQuerySchema>;
 
 function createCoordinateSchema(limitDegrees: number): z.ZodNumber {
   const message = `Enter a number from −${limitDegrees} to ${limitDegrees}.`;
-  return z.number(message).min(-limitDegrees, message).max(limitDegrees, message);
+  return z
+    .number(message)
+    .min(-limitDegrees, message)
+    .max(limitDegrees, message)
+    .refine(hasSupportedMagnitude, message);
 }
 
 const typedPositionSchema = z.object({ lat: createCoordinateSchema(90), lng: createCoordinateSchema(180) });

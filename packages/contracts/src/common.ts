@@ -12,9 +12,11 @@ export const localDateSchema = z.iso
   .refine((date) => date >= '1970-01-01', 'Enter a date from 1970 on.');
 
 /** PostgreSQL's trigonometry raises an underflow error on smaller magnitudes. */
-const degreesSchema = z
-  .number()
-  .refine((degrees) => degrees === 0 || Math.abs(degrees) >= 1e-100, 'expected 0 or a magnitude of at least 1e-100');
+export function hasSupportedMagnitude(degrees: number): boolean {
+  return degrees === 0 || Math.abs(degrees) >= 1e-100;
+}
+
+const degreesSchema = z.number().refine(hasSupportedMagnitude, 'expected 0 or a magnitude of at least 1e-100');
 
 export const latSchema = degreesSchema.min(-90).max(90);
 export const lngSchema = degreesSchema.min(-180).max(180);

@@ -10,7 +10,8 @@ const amountSettingSchema = positiveIntegerSchema.max(MAX_SUPPORTED_AMOUNT_MINOR
 
 const environmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
-  DATABASE_POOL_SIZE: positiveIntegerSchema.default(10),
+  // Migrations hold their lock on one connection and run on another.
+  DATABASE_POOL_SIZE: positiveIntegerSchema.min(2).default(10),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -34,12 +35,14 @@ export type Environment = Record<string, string | undefined>;
 
 /** Error messages name each invalid setting but not its value, which may be a secret. */
 function parseEnvironment<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
-  const result = schema.safeParse(environment);
+  // `PORT=` in an environment file means "not set", and would otherwise be coerced to 0.
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''));
+  const result = schema.safeParse(settings);
   if (result.success) return result.data;
 
   const problems = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
-    return environment[name] === undefined ? `${name} is not set` : `${name} is invalid (${issue.message})`;
+    return settings[name] === undefined ? `${name} is not set` : `${name} is invalid (${issue.message})`;
   });
   throw new StartupError(`Invalid settings: ${problems.join('; ')}.`);
 }

@@ -1,6 +1,7 @@
 import knex from 'knex';
 import pg from 'pg';
 
+const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
 
 /** Connection exceptions, serialization failures and deadlocks, exhausted resources, and server shutdowns. */
@@ -25,6 +26,15 @@ export function isTransientDatabaseError(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   if ('code' in error) return SOCKET_ERROR_CODES.includes(String(error.code));
   return DRIVER_MESSAGE_PATTERN.test(error.message);
+}
+
+/** Returns true when a write refers to a user whose account was deleted after the request had read it. */
+export function isDeletedUserViolation(error: unknown): boolean {
+  return (
+    error instanceof pg.DatabaseError &&
+    error.code === FOREIGN_KEY_VIOLATION &&
+    /_(user|owner|admin)_id_fkey$/.test(error.constraint ?? '')
+  );
 }
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {

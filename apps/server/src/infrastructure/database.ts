@@ -20,6 +20,12 @@ function ignoreKnexMessage(): void {
   // Knex prints connection failures that it also throws; the thrown error is the one that is reported.
 }
 
+/** Returns the host, port and database name, without the credentials. */
+export function getDatabaseAddress(databaseUrl: string): string {
+  const { host, pathname } = new URL(databaseUrl);
+  return host + pathname;
+}
+
 /** Returns a connection pool, after checking that the server at `databaseUrl` answers. */
 export async function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Promise<Database> {
   const database = knex({
@@ -36,10 +42,9 @@ export async function connectDatabase(databaseUrl: string, poolSize = DEFAULT_PO
     await database.raw('select 1');
   } catch (error) {
     await database.destroy();
-    const { host, pathname } = new URL(databaseUrl);
     const cause = error instanceof AggregateError ? error.errors[0] : error;
     throw new StartupError(
-      `Cannot connect to PostgreSQL at ${host}${pathname} (${String(cause)}). Check DATABASE_URL.`,
+      `Cannot connect to PostgreSQL at ${getDatabaseAddress(databaseUrl)} (${String(cause)}). Check DATABASE_URL.`,
     );
   }
   return database;

@@ -1,7 +1,7 @@
 import type { ErrorRequestHandler } from 'express';
 import { z } from 'zod';
-import { isTransientDatabaseError } from './database-errors.ts';
-import { HttpError, ServiceUnavailableError } from './http-errors.ts';
+import { isDeletedUserViolation, isTransientDatabaseError } from './database-errors.ts';
+import { ConflictError, HttpError, ServiceUnavailableError } from './http-errors.ts';
 import type { Logger } from './logger.ts';
 
 /** The shape of the 4xx errors that Express and its body parser throw. */
@@ -15,6 +15,9 @@ function toHttpError(error: unknown): HttpError {
   if (error instanceof HttpError) return error;
   if (isTransientDatabaseError(error)) {
     return new ServiceUnavailableError('database_unavailable', 'The database is unavailable; retry the request', error);
+  }
+  if (isDeletedUserViolation(error)) {
+    return new ConflictError('account_deleted', 'An account that the request refers to has just been deleted');
   }
 
   const clientError = expressClientErrorSchema.safeParse(error).data;

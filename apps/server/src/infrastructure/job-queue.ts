@@ -10,7 +10,7 @@ const POOL_SIZE = 3;
 
 export interface JobDefinition {
   name: string;
-  /** In UTC. Each occurrence runs once, however many instances there are. */
+  /** In UTC. An occurrence runs once, however many instances there are. After downtime, only the last one runs. */
   cron?: string;
   retryLimit?: number;
   timeoutSeconds?: number;
@@ -23,7 +23,7 @@ export interface JobQueue {
   enqueueJob: (job: JobDefinition, data: object, transaction: DatabaseTransaction) => Promise<void>;
   /** Registers the schedules and starts processing jobs in the background. */
   startWorkers: (context: Context) => Promise<void>;
-  /** Processes the jobs that are due, in the foreground. */
+  /** Processes the jobs that are due, in the foreground. A job that throws is left for its retry, and the call rejects. */
   runQueuedJobs: (context: Context) => Promise<void>;
   /** Waits for running jobs. */
   close: () => Promise<void>;
@@ -63,7 +63,7 @@ export async function connectJobQueue(
     },
     async startWorkers(context) {
       for (const definition of definitions) {
-        if (definition.cron) await boss.schedule(definition.name, definition.cron);
+        if (definition.cron) await boss.schedule(definition.name, definition.cron, null, { missed: 'once' });
         await boss.work<object>(definition.name, async (jobs) => {
           for (const job of jobs) await runJob(context, definition, job);
         });
@@ -72,7 +72,12 @@ export async function connectJobQueue(
     async runQueuedJobs(context) {
       for (const definition of definitions) {
         for (const job of await boss.fetch<object>(definition.name, { batchSize: 1000 })) {
-          await definition.run(context, job.data);
+          try {
+            await definition.run(context, job.data);
+          } catch (error) {
+            await boss.fail(definition.name, job.id);
+            throw error;
+          }
           await boss.complete(definition.name, job.id);
         }
       }

@@ -20,7 +20,8 @@ export function describeError(error: unknown): LoggedError {
     type: error.constructor.name,
     code: 'code' in error ? error.code : undefined,
     constraint: 'constraint' in error ? error.constraint : undefined,
-    stackFrames: error.stack?.match(/(?<=^ {4}at ).+/gm) ?? undefined,
+    // The stack starts with the message, in which a quoted value can look like a frame.
+    stackFrames: error.stack?.replace(error.message, '').match(/(?<=^ {4}at ).+/gm) ?? undefined,
     cause: error.cause === undefined ? undefined : describeError(error.cause),
   };
 }
@@ -33,7 +34,7 @@ export function createLogger(level: string, destination?: DestinationStream): Lo
 export function createRequestLogger(logger: Logger): RequestHandler {
   const describeRequest = (request: Request, response: Response): object => ({
     method: request.method,
-    route: request.route?.path,
+    route: request.route?.path.toString(),
     status: response.statusCode,
   });
   return pinoHttp<Request, Response>({

@@ -1,4 +1,4 @@
-import { idSchema, timestampSchema, type Page } from '@halal/contracts/common';
+import { idSchema, type Page } from '@halal/contracts/common';
 import type { Knex } from 'knex';
 import { z } from 'zod';
 import { BadRequestError } from './http-errors.ts';
@@ -6,7 +6,8 @@ import { parseInput } from './validation.ts';
 
 export const PAGE_SIZE = 20;
 
-const creationKeySchema = z.tuple([timestampSchema.refine((time) => time >= '1970'), idSchema]);
+// Exactly what `Date.toJSON` writes: PostgreSQL refuses large offsets, long fractions and the year 0.
+const creationKeySchema = z.tuple([z.iso.datetime({ precision: 3 }).refine((time) => time >= '1970'), idSchema]);
 
 /** Returns the sort key that `buildPage` encoded in `cursor`. */
 export function decodeCursor<Key>(keySchema: z.ZodType<Key>, cursor: string): Key {

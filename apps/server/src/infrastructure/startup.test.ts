@@ -3,10 +3,25 @@ import { createDatabaseIfMissing, dropDatabase } from '../../../../dev/databases
 import { createTestDatabaseUrl } from '../../../../test/harness/template-database.ts';
 import { loadConfig, loadDatabaseUrl } from './config.ts';
 import { connectDatabase, migrateDatabase } from './database.ts';
+import { prepareStorageDirectory } from './file-storage.ts';
 import { startHttpListener } from './http-listener.ts';
 
 test('a missing setting is named', () => {
   expect(() => loadConfig({})).toThrow(/DATABASE_URL is not set.*SECRET_KEY is not set/);
+});
+
+test('an empty setting counts as not set', () => {
+  expect(() => loadDatabaseUrl({ DATABASE_URL: '' })).toThrow('DATABASE_URL is not set');
+});
+
+test('a pool that is too small for migrations is refused', () => {
+  expect(() => loadConfig({ DATABASE_POOL_SIZE: '1' })).toThrow('DATABASE_POOL_SIZE is invalid');
+});
+
+test('an upload directory that cannot be created is named', async () => {
+  const pathBelowFile = `${import.meta.filename}/uploads`;
+
+  await expect(prepareStorageDirectory(pathBelowFile)).rejects.toThrow(`UPLOAD_DIRECTORY=${pathBelowFile}`);
 });
 
 test('an invalid setting is named without its value', () => {

@@ -1,11 +1,17 @@
+import { inspect } from 'node:util';
 import type { z } from 'zod';
 import { BadRequestError } from './http-errors.ts';
 
 const MAX_QUOTED_VALUE_LENGTH = 80;
 
+function quoteValue(value: unknown): string {
+  // `JSON.stringify` overflows the stack on deeply nested input; `inspect` stops at a fixed depth.
+  const text = typeof value === 'string' ? JSON.stringify(value) : inspect(value, { breakLength: Infinity });
+  return text.slice(0, MAX_QUOTED_VALUE_LENGTH);
+}
+
 function describeIssue(issue: z.core.$ZodIssue): string {
-  const value = JSON.stringify(issue.input)?.slice(0, MAX_QUOTED_VALUE_LENGTH);
-  return `${issue.path.join('.') || 'input'}=${value}: ${issue.message}`;
+  return `${issue.path.join('.') || 'input'}=${quoteValue(issue.input)}: ${issue.message}`;
 }
 
 /** PostgreSQL text can hold neither a NUL character nor an unpaired surrogate. */

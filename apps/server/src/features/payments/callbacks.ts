@@ -9,7 +9,7 @@ import { finalizeTransaction } from './finalization.ts';
 
 const SIGNATURE_HEADERS = ['webhook-id', 'webhook-timestamp', 'webhook-signature'];
 
-const eventSchema = z.looseObject({ type: z.string() });
+const eventSchema = z.object({ type: z.string() });
 const chargeEventSchema = z.object({ data: chargeSchema });
 
 /** Returns the parsed body of a request that the payment backend signed within the last five minutes. */
@@ -25,9 +25,9 @@ function verifyCallback(secret: string, request: Request): unknown {
 }
 
 export async function handleCallback(context: Context, request: Request): Promise<void> {
-  const event = parseInput(eventSchema, verifyCallback(context.config.PAYMENT_CALLBACK_SECRET, request));
+  const event = verifyCallback(context.config.PAYMENT_CALLBACK_SECRET, request);
   // Other types are acknowledged, so that the backend can add one without causing endless redelivery.
-  if (event.type !== 'charge.updated') return;
+  if (parseInput(eventSchema, event).type !== 'charge.updated') return;
 
   const { data: charge } = parseInput(chargeEventSchema, event);
   await finalizeTransaction(context, charge.reference, charge);
