@@ -1,3 +1,4 @@
+import { pipeline } from 'node:stream/promises';
 import type { Response } from 'express';
 import Papa from 'papaparse';
 
@@ -15,16 +16,20 @@ export function formatCsvRows(rows: CsvRow[]): string {
   return Papa.unparse(rows, { newline: LINE_BREAK, escapeFormulae: FORMULA_PATTERN }) + LINE_BREAK;
 }
 
-/** Sends a download, and formats one batch of rows at a time so that other requests are served in between. */
-export async function sendCsv(
-  response: Response,
-  fileName: string,
-  rowBatches: Iterable<CsvRow[]> | AsyncIterable<CsvRow[]>,
-): Promise<void> {
-  response.attachment(fileName).set('cache-control', 'no-store').write(BYTE_ORDER_MARK);
-  for await (const rows of rowBatches) {
-    if (response.destroyed) return;
-    response.write(formatCsvRows(rows));
+type RowBatches = Iterable<CsvRow[]> | AsyncIterable<CsvRow[]>;
+
+async function* generateCsvChunks(rowBatches: RowBatches): AsyncGenerator<string> {
+  yield BYTE_ORDER_MARK;
+  for await (const rows of rowBatches) yield formatCsvRows(rows);
+}
+
+/** Sends a download. The next batch of rows is read only once the client has received the previous one. */
+export async function sendCsv(response: Response, fileName: string, rowBatches: RowBatches): Promise<void> {
+  try {
+    await pipeline(generateCsvChunks(rowBatches), response.attachment(fileName));
+  } catch (error) {
+    const hasClientDisconnected =
+      error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+    if (!hasClientDisconnected) throw error;
   }
-  response.end();
 }

@@ -49,7 +49,7 @@ export function createSettlementsAdminRouter(context: Context): Router {
   router.get('/admin/api/settlements/:id/payout-details', async (request, response) => {
     const admin = await authenticateAdmin(context, request);
     const details = await revealPayoutDetails(context, admin.id, parseInput(idParamsSchema, request.params).id);
-    response.set('cache-control', 'no-store').json(details);
+    response.json(details);
   });
 
   router.post('/admin/api/settlements/:id/mark-paid', async (request, response) => {

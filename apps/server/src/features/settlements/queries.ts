@@ -23,7 +23,7 @@ export function selectSettlements(database: Database): Knex.QueryBuilder {
 }
 
 /** Selects `SettlementLineDetailRow`s. */
-export function selectSettlementLines(database: Database, settlementId: string): Knex.QueryBuilder {
+function selectSettlementLines(database: Database, settlementId: string): Knex.QueryBuilder {
   return database('settlement_lines')
     .join('transactions', 'transactions.id', 'settlement_lines.transaction_id')
     .where({ settlement_id: settlementId })

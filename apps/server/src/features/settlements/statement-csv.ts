@@ -1,12 +1,11 @@
 import { formatDecimalAmount } from '@halal/domain/money';
-import { formatMinuteOfDay } from '@halal/domain/opening-hours';
-import { getLocalTime } from '@halal/domain/time';
 import type { Context } from '../../infrastructure/context.ts';
 import type { CsvRow } from '../../infrastructure/csv.ts';
-import { selectSettlementLines } from './queries.ts';
+import { queryRows, type Database } from '../../infrastructure/database.ts';
 import type { SettlementDetailRow, SettlementLineDetailRow } from './rows.ts';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 2000;
+
 const HEADER = [
   'Business',
   'Date',
@@ -20,12 +19,44 @@ const HEADER = [
   'Transaction ID',
 ];
 
-function toCsvRow(line: SettlementLineDetailRow, settlement: SettlementDetailRow, currency: string): CsvRow {
-  const { date, minuteOfDay } = getLocalTime(line.created_at, settlement.time_zone);
+interface StatementLineRow extends Pick<
+  SettlementLineDetailRow,
+  'id' | 'transaction_id' | 'kind' | 'gross_minor' | 'fee_minor' | 'confirmation_code'
+> {
+  local_date: string;
+  local_time: string;
+}
+
+/** PostgreSQL formats the local times, because doing it with `Intl` takes half of an export's processor time. */
+function listLinesAfter(
+  database: Database,
+  settlement: SettlementDetailRow,
+  lastLineId: string | undefined,
+): Promise<StatementLineRow[]> {
+  const afterLastLine =
+    'and (lines.created_at, lines.id) > (select created_at, id from settlement_lines where id = :lastLineId)';
+  return queryRows<StatementLineRow>(
+    database,
+    `select lines.id, transaction_id, kind, gross_minor, fee_minor, confirmation_code,
+       timezone(:timeZone, lines.created_at)::date as local_date,
+       to_char(timezone(:timeZone, lines.created_at), 'HH24":"MI') as local_time
+     from settlement_lines as lines join transactions on transactions.id = transaction_id
+     where settlement_id = :settlementId ${lastLineId ? afterLastLine : ''}
+     order by lines.created_at, lines.id limit :batchSize`,
+    {
+      settlementId: settlement.id,
+      timeZone: settlement.time_zone,
+      lastLineId: lastLineId ?? null,
+      batchSize: BATCH_SIZE,
+    },
+  );
+}
+
+function toCsvRow(line: StatementLineRow, businessName: string, currency: string): CsvRow {
   return [
-    settlement.business_name,
-    date,
-    formatMinuteOfDay(minuteOfDay),
+    businessName,
+    line.local_date,
+    line.local_time,
     line.kind === 'payment' ? 'Payment' : 'Refund',
     line.confirmation_code,
     formatDecimalAmount(line.gross_minor, currency),
@@ -42,17 +73,10 @@ export async function* generateStatementRows(
   settlement: SettlementDetailRow,
 ): AsyncGenerator<CsvRow[]> {
   yield [HEADER];
-
-  let lastLine: SettlementLineDetailRow | undefined;
+  let lastLineId: string | undefined;
   do {
-    const query = selectSettlementLines(database, settlement.id);
-    if (lastLine) {
-      query.whereRaw('(settlement_lines.created_at, settlement_lines.id) > (?, ?)', [lastLine.created_at, lastLine.id]);
-    }
-    const lines: SettlementLineDetailRow[] = await query
-      .orderBy(['settlement_lines.created_at', 'settlement_lines.id'])
-      .limit(BATCH_SIZE);
-    yield lines.map((line) => toCsvRow(line, settlement, config.CURRENCY));
-    lastLine = lines.at(-1);
-  } while (lastLine);
+    const lines = await listLinesAfter(database, settlement, lastLineId);
+    yield lines.map((line) => toCsvRow(line, settlement.business_name, config.CURRENCY));
+    lastLineId = lines.at(-1)?.id;
+  } while (lastLineId);
 }
