@@ -41,6 +41,19 @@ test('a payment found by its confirmation code is refunded to the member', async
   expect(await listNotificationTypes(member)).toEqual(['paymentResult', 'paymentResult']);
 });
 
+test('checking a succeeded payment with the backend finds a chargeback whose callback was lost', async () => {
+  const member = await server.createMember();
+  const payment = await payMerchant(member, await createMerchant(server), 1240);
+  server.paymentBackend.setBehavior({ callbacks: 'drop' });
+  await server.paymentBackend.setChargeStatus(payment.id, 'refunded');
+  const page = await openConsole(`transactions?open=${payment.id}`);
+
+  await clickButton(page, 'Check with backend');
+  await waitForText(page, 'Chargeback');
+
+  expect((await getTransaction(member.client, payment.id)).status).toBe('refunded');
+});
+
 describe('causes', () => {
   test('a new cause takes donations toward its goal', async () => {
     const page = await openConsole('causes');
@@ -139,6 +152,16 @@ describe('settlements', () => {
 
     expect(csv).toContain(PAYOUT_DETAILS.accountNumber);
     expect(csv).toContain("'=1+1");
+  });
+
+  test('the export starts with a byte order mark', async () => {
+    await createPayoutDue(server);
+    const page = await openConsole('settlements');
+
+    await clickButton(page, 'Export payouts due');
+    const csv = await readDownload(page, () => clickButton(page, 'Download CSV'));
+
+    expect(csv).toMatch(/^\uFEFFSettlement ID/);
   });
 
   test('a new fee applies to owners and enters the history', async () => {

@@ -61,6 +61,17 @@ describe('applications', () => {
     expect(await listNotificationTypes(applicant)).toEqual(['applicationDecision']);
   });
 
+  test('approving a claim of a certified listing warns that its certificate can be lost', async () => {
+    const business = await createBusiness(server, { halal_status: 'certified', certifier: 'Example Halal Board' });
+    const application = await createApplication(await server.createMember(), { claimedBusinessId: business.id });
+    const page = await openConsole(`applications/${application.id}`);
+
+    await clickButton(page, 'Approve');
+    await getDialog(page).getByLabel('Halal status').waitFor();
+
+    expect(await getDialog(page).textContent()).toContain('Any other status removes its certificate.');
+  });
+
   test('rejection sends the note to the applicant', async () => {
     const { applicant, application, page } = await openApplication();
 

@@ -103,11 +103,12 @@ export function getPayoutSummary(client: ApiClient): Promise<PayoutSummary> {
   return client.request(payoutSummarySchema, { method: 'GET', path: '/admin/api/payouts/summary' });
 }
 
-/** Returns every payout due, with its bank details, as CSV text. Each call is audited. */
-export async function exportPayoutsDue(client: ApiClient): Promise<string> {
+/** Returns every payout due, with its bank details, as a CSV file. Each call is audited. */
+export async function exportPayoutsDue(client: ApiClient): Promise<Blob> {
   const path = '/admin/api/payouts/export';
   const response = await client.send({ method: 'POST', path, timeoutMs: CSV_EXPORT_TIMEOUT_MS });
-  return response.text();
+  // `text()` would drop the byte order mark, without which spreadsheets misread non-ASCII account holders.
+  return response.blob();
 }
 
 /** Each call is audited, so call it only when an administrator asks. Answers 404 without `hasPayoutDetails`. */

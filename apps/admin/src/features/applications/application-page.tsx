@@ -22,14 +22,15 @@ import { DecisionAlert, HalalDecisionForm, ReviewActions } from '../reviews/revi
 import { REVIEW_STATUS_STYLES } from '../reviews/review-queue.tsx';
 import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
 
-function openApprovalDialog({ id, details, applicant }: ApplicationReview): void {
+function openApprovalDialog({ id, details, applicant, claimedListing, submittedAt }: ApplicationReview): void {
   openFormDialog(
     'Approve this application?',
     <HalalDecisionForm
       claim={details}
+      isCertified={claimedListing?.halalStatus === 'certified'}
       description={`${details.name} is listed with these details, and ${applicant.email} can manage it and take payments.`}
       successMessage="The application was approved."
-      approve={(client, decision) => approveApplication(client, id, decision)}
+      approve={(client, decision) => approveApplication(client, id, { ...decision, submittedAt })}
     />,
   );
 }

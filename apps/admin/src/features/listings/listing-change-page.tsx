@@ -25,7 +25,7 @@ import { REVIEW_STATUS_STYLES } from '../reviews/review-queue.tsx';
 import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
 import { CHANGE_KIND_LABELS } from './labels.ts';
 
-function openApprovalDialog({ id, kind, businessName, newValues }: ListingChangeReview): void {
+function openApprovalDialog({ id, kind, businessName, oldValues, newValues }: ListingChangeReview): void {
   const title = 'Approve this change?';
   const successMessage = 'The change was approved.';
   const message =
@@ -37,6 +37,7 @@ function openApprovalDialog({ id, kind, businessName, newValues }: ListingChange
       title,
       <HalalDecisionForm
         claim={newValues}
+        isCertified={oldValues.halalStatus === 'certified'}
         description={message}
         successMessage={successMessage}
         approve={(client, halal) => approveListingChange(client, id, { halal })}

@@ -21,13 +21,21 @@ import { REVIEW_STATUS_STYLES, type ReviewItem } from './review-queue.tsx';
 
 interface HalalDecisionFormProps {
   claim: BusinessValues;
+  /** Whether the listing is certified before this decision. */
+  isCertified: boolean;
   description: string;
   successMessage: string;
   approve: (client: ApiClient, decision: HalalDecision) => Promise<unknown>;
 }
 
 /** Starts from the owner's claim, which is never `certified`: the administrator has to choose that. */
-export function HalalDecisionForm({ claim, description, successMessage, approve }: HalalDecisionFormProps): ReactNode {
+export function HalalDecisionForm({
+  claim,
+  isCertified,
+  description,
+  successMessage,
+  approve,
+}: HalalDecisionFormProps): ReactNode {
   const { halalStatus = 'declared', certifier = null, certificateNumber = null, certificateExpiresOn = null } = claim;
   const form = useForm({
     resolver: zodResolver(halalDecisionSchema),
@@ -42,6 +50,11 @@ export function HalalDecisionForm({ claim, description, successMessage, approve 
       action={approve}
     >
       <HalalStatusFields />
+      {isCertified && (
+        <Alert color="accent" py="sm">
+          This listing is certified at the moment. Any other status removes its certificate.
+        </Alert>
+      )}
       {certifier && (
         <Alert color="info" py="sm">
           The owner names a certificate from {certifier}. Choose “Halal certified” only if the evidence shows it.

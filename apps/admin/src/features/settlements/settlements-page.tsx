@@ -73,7 +73,7 @@ function confirmExport({ dueCount }: PayoutSummary): void {
       "The file holds full bank details, so the export is recorded in the audit log. A payout stays in every export until it is marked paid: don't transfer it twice.",
     confirmLabel: 'Download CSV',
     action: async (client) => {
-      const content = new Blob([await exportPayoutsDue(client)], { type: 'text/csv' });
+      const content = await exportPayoutsDue(client);
       saveFile(content, `payouts-${getLocalDate(new Date(), 'UTC')}.csv`);
     },
   });

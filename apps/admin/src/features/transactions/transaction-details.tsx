@@ -91,7 +91,7 @@ function TransactionView({ transaction }: { transaction: AdminTransaction }): Re
             Refund
           </Button>
         )}
-        {(status === 'pending' || isRefundPending(transaction)) && (
+        {!refund?.refundedAt && (
           <Button
             variant="default"
             loading={runner.isRunning}

@@ -76,7 +76,8 @@ test('a deleted owner’s unpaid settlement is still paid to their account', asy
 
   const { admin, settlement } = await findSettlement('processing');
   expect(settlement).toMatchObject({ netMinor: 1209, isPayeeDeparted: true });
-  expect(await exportPayoutsDue(admin.client)).toContain(`${PAYOUT_DETAILS.accountNumber},601613,12.09`);
+  const payoutFile = await exportPayoutsDue(admin.client);
+  expect(await payoutFile.text()).toContain(`${PAYOUT_DETAILS.accountNumber},601613,12.09`);
 });
 
 test('no personal data of a deleted owner remains after the payout', async () => {

@@ -45,6 +45,10 @@ async function createDuePayout(columns) {
   return { ...merchant, settlement, admin: await server.createAdmin() };
 }
 
+async function exportPayoutsText(admin) {
+  return (await exportPayoutsDue(admin.client)).text();
+}
+
 function parseCsv(text) {
   return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
 }
@@ -60,7 +64,7 @@ test('from application to payout, a refund lowers the next settlement by exactly
   const payment = await receivePayment(server, merchant, 1240);
   await closeWeekAt(server, '2027-01-11T00:00Z');
   const admin = await server.createAdmin();
-  const [payout] = parseCsv(await exportPayoutsDue(admin.client));
+  const [payout] = parseCsv(await exportPayoutsText(admin));
   expect(payout).toMatchObject({ Amount: '12.09', 'Account number': PAYOUT_DETAILS.accountNumber });
   await markSettlementPaid(admin.client, payout['Settlement ID'], BANK_REFERENCE);
   await receivePayment(server, merchant, 4000);
@@ -139,8 +143,8 @@ test('a suspended business’s payout is still due', async () => {
 test('a second export shows that the payout was exported before', async () => {
   const { admin } = await createDuePayout();
 
-  const [first] = parseCsv(await exportPayoutsDue(admin.client));
-  const [second] = parseCsv(await exportPayoutsDue(admin.client));
+  const [first] = parseCsv(await exportPayoutsText(admin));
+  const [second] = parseCsv(await exportPayoutsText(admin));
 
   expect(first['Previously exported at']).toBe('');
   expect(second['Previously exported at']).toBe('2027-01-11T00:00:00.000Z');
@@ -149,7 +153,7 @@ test('a second export shows that the payout was exported before', async () => {
 test('every export and view of payout details is audited', async () => {
   const { admin, settlement } = await createDuePayout();
 
-  await exportPayoutsDue(admin.client);
+  await exportPayoutsText(admin);
   const details = await revealSettlementPayoutDetails(admin.client, settlement.id);
 
   expect(details).toEqual(PAYOUT_DETAILS);
@@ -159,7 +163,7 @@ test('every export and view of payout details is audited', async () => {
 test('a business named like a formula stays text in both exports', async () => {
   const { owner, admin, settlement } = await createDuePayout({ name: '=1+1' });
 
-  const exports = [await exportPayoutsDue(admin.client), await exportSettlement(owner.client, settlement.id)];
+  const exports = [await exportPayoutsText(admin), await exportSettlement(owner.client, settlement.id)];
 
   expect(exports.map((text) => parseCsv(text)[0].Business)).toEqual(["'=1+1", "'=1+1"]);
 });
