@@ -23,6 +23,8 @@ test.each([
   ['Halal Grill', 'Olive Halal Grill'],
   ['Istanbul Grill', 'Istanbul Market'],
   ['Sushi King', 'Burger King'],
+  ['Enjoy Tacos', "O'Tacos"],
+  ['Dober Doner', 'Doner KZ'],
   ['Noor Cafe', 'Door Cafe'],
   ['Stall 12', 'Stall 13'],
   ['مطعم الأمل', 'مطعم النور'],

@@ -1,3 +1,4 @@
+import { isWithinEdits } from './edit-distance.ts';
 import { normalizeName } from './names.ts';
 
 /** Businesses with similar names within this distance are taken to be the same. */
@@ -29,25 +30,9 @@ const TRADES_BY_WORD = new Map(
 const GENERIC_WORDS = new Set([...TRADES_BY_WORD.keys(), ...splitWords(OTHER_GENERIC_WORDS)]);
 const IGNORED_WORDS = new Set(splitWords(FILLER_WORDS));
 
-/** Whether one insertion, deletion, substitution or transposition turns `first` into `second`. */
-function differsByOneEdit(first: string, second: string): boolean {
-  let index = 0;
-  while (index < first.length && first[index] === second[index]) index++;
-  const isTransposition =
-    first[index] === second[index + 1] &&
-    first[index + 1] === second[index] &&
-    first.slice(index + 2) === second.slice(index + 2);
-  return (
-    isTransposition ||
-    first.slice(index + 1) === second.slice(index + 1) ||
-    first.slice(index + 1) === second.slice(index) ||
-    first.slice(index) === second.slice(index + 1)
-  );
-}
-
 function areWordsSimilar(first: string, second: string): boolean {
   if (first === second) return true;
-  return Math.max(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH && differsByOneEdit(first, second);
+  return Math.max(first.length, second.length) >= MIN_MISSPELLED_WORD_LENGTH && isWithinEdits(first, second, 1);
 }
 
 /** A name prepared for many comparisons. */
@@ -74,14 +59,18 @@ export function parseName(name: string): ParsedName {
   };
 }
 
-function containsAllWords(words: string[], expectedWords: string[]): boolean {
-  return expectedWords.every((expectedWord) => words.some((word) => areWordsSimilar(word, expectedWord)));
+function containsWord(words: string[], expectedWord: string): boolean {
+  return words.some((word) => areWordsSimilar(word, expectedWord));
 }
 
 /** Olive Grill Whitechapel extends Olive Grill. Sushi King does not extend Burger King. */
 function isExtensionOf(longName: ParsedName, shortName: ParsedName): boolean {
   const isMainPart = shortName.distinctiveWords.length * 2 >= longName.distinctiveWords.length;
-  return isMainPart && containsAllWords(longName.words, shortName.words);
+  // O'Tacos is one edit from the generic word of Enjoy Tacos, which is not a shared name.
+  const sharesDistinctiveWord = shortName.distinctiveWords.some((word) =>
+    containsWord(longName.distinctiveWords, word),
+  );
+  return isMainPart && sharesDistinctiveWord && shortName.words.every((word) => containsWord(longName.words, word));
 }
 
 export function areParsedNamesSimilar(first: ParsedName, second: ParsedName): boolean {

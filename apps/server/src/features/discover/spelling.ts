@@ -1,3 +1,4 @@
+import { isWithinEdits } from '@halal/domain/edit-distance';
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 
 // In letters of the typed word. A shorter word would be similar to too many others.
@@ -11,21 +12,6 @@ const MAX_SIMILAR_WORD_COUNT = 30;
 
 /** Names in these scripts have no spaces between words, so a part of any length is a word. */
 const UNSPACED_SCRIPT = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Thai}]/u;
-
-/** Whether `maxCount` insertions, deletions, substitutions or adjacent transpositions turn `first` into `second`. */
-function isWithinEdits(first: string, second: string, maxCount: number): boolean {
-  if (first === second) return true;
-  if (maxCount === 0) return false;
-  if (first[0] === second[0]) return isWithinEdits(first.slice(1), second.slice(1), maxCount);
-
-  const isTransposed = first[0] === second[1] && first[1] === second[0];
-  return (
-    isWithinEdits(first.slice(1), second, maxCount - 1) ||
-    isWithinEdits(first, second.slice(1), maxCount - 1) ||
-    isWithinEdits(first.slice(1), second.slice(1), maxCount - 1) ||
-    (isTransposed && isWithinEdits(first.slice(2), second.slice(2), maxCount - 1))
-  );
-}
 
 function isSimilarWord(typedWord: string, word: string): boolean {
   const { length } = typedWord;
