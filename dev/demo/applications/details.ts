@@ -34,7 +34,7 @@ export type DemoDetails = Partial<ApplicationDetails> & Omit<ApplicationDetails,
 export const NOODLE_BAR_DETAILS: DemoDetails = {
   name: 'Kashgar Noodle Bar',
   category: 'restaurant',
-  cuisines: ['uyghur', 'noodles'],
+  cuisines: ['uyghur', 'noodle'],
   address: '5 Sample Market, London E1',
   lat: 51.5171,
   lng: -0.0668,

@@ -74,7 +74,7 @@ export const BUSINESS_KINDS: BusinessKind[] = [
   },
   {
     category: 'restaurant',
-    cuisines: ['uyghur', 'noodles'],
+    cuisines: ['uyghur', 'noodle'],
     themes: ['restaurant-satay', 'restaurant-samosa', 'restaurant-beef'],
     names: 'Kashgar Noodle House, Laghman Lab, Tarim Oasis, Silk Caravan, Turpan Vine, Big Plate Chicken',
   },

@@ -4,14 +4,20 @@ const CUISINE_SYNONYMS = new Map([
   ['arabic', 'arab'],
   ['afghani', 'afghan'],
   ['bbq', 'barbecue'],
+  ['biriyani', 'biryani'],
   ['burgers', 'burger'],
   ['coffee shop', 'coffee'],
   ['doner', 'kebab'],
   ['doner kebab', 'kebab'],
+  ['hamburger', 'burger'],
   ['iranian', 'persian'],
   ['kebap', 'kebab'],
+  ['nepali', 'nepalese'],
+  ['noodles', 'noodle'],
+  ['snacks', 'snack'],
   ['steak house', 'steak'],
   ['steakhouse', 'steak'],
+  ['wraps', 'wrap'],
 ]);
 
 /** Values that data sources put in a cuisine field but that name no cuisine. */

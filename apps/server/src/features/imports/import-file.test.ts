@@ -143,6 +143,21 @@ describe('source ids', () => {
     ]);
   });
 
+  test('coordinates that differ only by rounding leave a listing unchanged', async () => {
+    await importRows(['node/1,Olive Grill,51.5012345,-0.0712345,yes,,']);
+
+    expect(listOutcomes(await importRows(['node/1,Olive Grill,51.50123,-0.07123,yes,,']))).toEqual(['unchanged']);
+  });
+
+  test('a row without a postcode does not remove the postcode from the address', async () => {
+    const header = 'id,name,lat,lng,halal,category,address,postcode';
+    await importContent(server, `${header}\nnode/1,Olive Grill,51.5,-0.07,yes,cafe,1 High St,E1 6AN`);
+
+    await importContent(server, `${header}\nnode/1,Olive Grill,51.5,-0.07,yes,cafe,1 High St,`);
+
+    expect(await listListings()).toMatchObject([{ address: '1 High St, E1 6AN' }]);
+  });
+
   test('another id holds only within its source', async () => {
     await importRows(['1,Olive Grill,51.5,-0.07,yes,,'], { fileName: 'first.csv' });
 

@@ -1,5 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { ImportResult } from '@halal/contracts/admin-imports';
+import { getDistanceMeters } from '@halal/domain/distance';
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { deriveBusinessColumns } from '../businesses/writes.ts';
@@ -15,17 +16,28 @@ const COLUMN_GROUPS = [
   ['halal_status', 'certifier', 'certificate_number', 'certificate_expires_on'],
 ];
 const DERIVED_COLUMNS = new Set(['search_name', 'time_zone']);
+/** Rounding coordinates to five decimals moves a position by less than this. */
+const MIN_MOVE_METERS = 1;
 
 function listProtectedColumns({ edited_columns: editedColumns }: BusinessRow): string[] {
   const editedGroups = COLUMN_GROUPS.filter((group) => group.some((column) => editedColumns.includes(column)));
   return [...editedColumns, ...editedGroups.flat()];
 }
 
+/** Returns the columns in which `row` repeats the listing's value with less detail, as another source's export does. */
+function listLessDetailedColumns(listing: BusinessRow, row: ParsedRow): string[] {
+  const { address } = row.columns;
+  const isSamePosition = getDistanceMeters(listing, row) < MIN_MOVE_METERS;
+  const isShortenedAddress = address && listing.address?.startsWith(`${address},`);
+  return [...(isSamePosition ? ['lat', 'lng'] : []), ...(isShortenedAddress ? ['address'] : [])];
+}
+
 /** Returns `listing` with the values that `row` states, except in columns that someone has edited. */
-function applyRow(listing: BusinessRow, { name, lat, lng, columns }: ParsedRow): BusinessRow {
-  const protectedColumns = listProtectedColumns(listing);
+function applyRow(listing: BusinessRow, row: ParsedRow): BusinessRow {
+  const { name, lat, lng, columns } = row;
+  const keptColumns = [...listProtectedColumns(listing), ...listLessDetailedColumns(listing, row)];
   const changes = Object.entries({ name, lat, lng, ...columns }).filter(
-    ([column, value]) => value !== undefined && !protectedColumns.includes(column),
+    ([column, value]) => value !== undefined && !keptColumns.includes(column),
   );
   return deriveBusinessColumns({ ...listing, ...Object.fromEntries(changes) });
 }

@@ -55,6 +55,7 @@ describe('CSV', () => {
 
   test.each([
     ['a file that is not UTF-8', Buffer.from('name,lat,lng\nCafé,1,1', 'latin1'), 'UTF-8'],
+    ['UTF-16 without a byte order mark', Buffer.from('name,lat,lng\nOlive,1,1', 'utf16le'), 'UTF-8'],
     ['a workbook', Buffer.from('504b030414000600', 'hex'), 'workbook'],
     ['an empty file', Buffer.from(''), 'empty'],
     ['a header without a position', Buffer.from('name,address\nOlive Grill,1 High St'), 'columns: lat, lng'],

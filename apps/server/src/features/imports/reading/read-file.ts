@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import { readCsvFile } from './csv-file.ts';
 import { readGeoJsonFile } from './geojson-file.ts';
 import { ImportFileError, type SourceFile } from './source-file.ts';
@@ -6,11 +7,13 @@ import { ImportFileError, type SourceFile } from './source-file.ts';
 const WORKBOOK_SIGNATURES = ['504b0304', 'd0cf11e0'];
 
 function decodeText(content: Buffer): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(content);
-  } catch {
+  // ASCII text in UTF-16 without a byte order mark is valid UTF-8, with a NUL beside each letter.
+  const isUtf16 = content.subarray(0, 2).includes(0);
+  if (isUtf16 || !isUtf8(content)) {
     throw new ImportFileError('The file is not encoded as UTF-8. In your spreadsheet, save it as "CSV UTF-8".');
   }
+  // Unlike `Buffer.toString`, this removes a byte order mark.
+  return new TextDecoder().decode(content);
 }
 
 export function readSourceFile(content: Buffer): SourceFile {
