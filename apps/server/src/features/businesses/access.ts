@@ -1,11 +1,18 @@
 import type { Database, DatabaseTransaction } from '../../infrastructure/database.ts';
 import { NotFoundError } from '../../infrastructure/http-errors.ts';
-import type { BusinessRow } from './rows.ts';
+import { hasBeenListed, type BusinessRow } from './rows.ts';
 
 /** Returns the business in any status. */
 export async function getBusiness(database: Database, businessId: string): Promise<BusinessRow> {
   const business = await database<BusinessRow>('businesses').where({ id: businessId }).first();
   if (!business) throw new NotFoundError('Business', businessId);
+  return business;
+}
+
+/** Like `getBusiness`, for a business that anyone may see: an approved or suspended one. */
+export async function getListedBusiness(database: Database, businessId: string): Promise<BusinessRow> {
+  const business = await getBusiness(database, businessId);
+  if (!hasBeenListed(business)) throw new NotFoundError('Business', businessId);
   return business;
 }
 

@@ -7,7 +7,7 @@ import { enqueueUserMail } from '../../infrastructure/mailer.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { attachUploads, replaceUploads } from '../uploads/service.ts';
 import { getBusiness, lockBusiness } from './access.ts';
-import type { BusinessRow } from './rows.ts';
+import { hasBeenListed, type BusinessRow } from './rows.ts';
 import { editBusiness, insertBusiness, type BusinessChanges } from './writes.ts';
 
 function toBusinessChanges(body: BusinessEditBody): BusinessChanges {
@@ -70,7 +70,7 @@ export function updateListing(context: Context, adminId: string, id: string, bod
   return context.database.transaction(async (transaction) => {
     const current = await lockBusiness(transaction, id);
     // Any other row belongs to an application, whose approval would overwrite the edit.
-    if (current.status !== 'approved' && current.status !== 'suspended') {
+    if (!hasBeenListed(current)) {
       throw new ConflictError('business_not_listed', `Business ${id} has status="${current.status}"`);
     }
     if (body.photos) await replaceUploads(transaction, adminId, current.photos, body.photos);

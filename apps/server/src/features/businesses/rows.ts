@@ -43,6 +43,11 @@ export interface BusinessRow {
   created_at: Date;
 }
 
+/** A business in any other status is part of an application, and has never been public. */
+export function hasBeenListed({ status }: Pick<BusinessRow, 'status'>): boolean {
+  return status === 'approved' || status === 'suspended';
+}
+
 /** The columns of a card or a row. Directory lists select only these. */
 export const SUMMARY_COLUMNS = [
   'id',

@@ -1,8 +1,7 @@
 import type { BusinessDetail } from '@halal/contracts/discover';
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
-import { NotFoundError } from '../../infrastructure/http-errors.ts';
-import { getBusiness } from '../businesses/access.ts';
+import { getListedBusiness } from '../businesses/access.ts';
 import { toBusinessProfile, type BusinessRow } from '../businesses/rows.ts';
 import { listLiveDeals } from './live-deals.ts';
 
@@ -18,10 +17,7 @@ async function findOpenAmountCode(database: Database, business: BusinessRow): Pr
 
 /** A suspended business is still returned, since saved places and receipts link to it. */
 export async function getBusinessDetail(context: Context, businessId: string): Promise<BusinessDetail> {
-  const business = await getBusiness(context.database, businessId);
-  if (business.status !== 'approved' && business.status !== 'suspended') {
-    throw new NotFoundError('Business', businessId);
-  }
+  const business = await getListedBusiness(context.database, businessId);
 
   const [deals, merchantCode] = await Promise.all([
     listLiveDeals(context, business),

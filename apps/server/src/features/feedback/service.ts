@@ -6,7 +6,7 @@ import type { Database } from '../../infrastructure/database.ts';
 import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
 import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import { recordAuditEntry } from '../audit/service.ts';
-import { getBusiness } from '../businesses/access.ts';
+import { getListedBusiness } from '../businesses/access.ts';
 
 interface FeedbackRow {
   id: string;
@@ -30,11 +30,7 @@ export async function createFeedback(
   userId: string,
   { topic, message, report }: CreateFeedbackBody,
 ): Promise<void> {
-  if (report) {
-    const { status } = await getBusiness(database, report.businessId);
-    // A listing in any other status has never been public.
-    if (status !== 'approved' && status !== 'suspended') throw new NotFoundError('Business', report.businessId);
-  }
+  if (report) await getListedBusiness(database, report.businessId);
   await database<FeedbackRow>('feedback').insert({
     user_id: userId,
     topic,

@@ -3,7 +3,7 @@ import type { SavedPlaceChange, SyncBody, SyncResult } from '@halal/contracts/sa
 import type { Context } from '../../infrastructure/context.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
 import { HttpError } from '../../infrastructure/http-errors.ts';
-import type { BusinessRow } from '../businesses/rows.ts';
+import { hasBeenListed, type BusinessRow } from '../businesses/rows.ts';
 import { lockUser } from '../rewards/user-lock.ts';
 import { mergeChange, type SyncBatch } from './merge.ts';
 import { hashChange, loadReceipts, saveReceipts } from './receipts.ts';
@@ -29,9 +29,7 @@ function createEmptyPlace({ userId, receivedAt }: SyncBatch, businessId: string)
 
 /** Returns a row for each business that the directory lists or once listed. */
 async function loadPlaces(batch: SyncBatch, businesses: BusinessRow[]): Promise<Map<string, SavedPlaceRow>> {
-  const businessIds = businesses
-    .filter(({ status }) => status === 'approved' || status === 'suspended')
-    .map(({ id }) => id);
+  const businessIds = businesses.filter(hasBeenListed).map(({ id }) => id);
   const storedRows = await batch
     .transaction<SavedPlaceRow>('saved_places')
     .where({ user_id: batch.userId })
