@@ -1,3 +1,4 @@
+import { toAsciiDigits } from '@halal/domain/digits';
 import { z } from 'zod';
 import type { ApiClient } from './client.ts';
 import { idSchema, timestampSchema } from './common.ts';
@@ -14,6 +15,7 @@ export const emailSchema = z
 export const signInCodeSchema = z
   .string()
   .trim()
+  .overwrite(toAsciiDigits)
   .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.');
 
 export const displayNameSchema = z.string().trim().min(1, 'Enter your name.').max(60, 'Use at most 60 characters.');

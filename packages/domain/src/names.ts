@@ -1,3 +1,5 @@
+import { toAsciiDigits } from './digits.ts';
+
 /** Letters that Unicode decomposition leaves unchanged, with the letter that people type for them. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
   ı: 'i',
@@ -23,7 +25,7 @@ const APOSTROPHES_AND_TATWEEL = /['’‘`´ʼʻʿʾ\u0640]/gu;
  * diacritics or punctuation. The result does not depend on the locale.
  */
 export function normalizeName(name: string): string {
-  return name
+  return toAsciiDigits(name)
     .replace(APOSTROPHES_AND_TATWEEL, '')
     .normalize('NFKD')
     .toLowerCase()

@@ -33,6 +33,14 @@ test('addresses that differ in case and surrounding spaces share one account', a
   expect(user.id).toBe(member.id);
 });
 
+test('a code typed in Arabic-Indic digits is accepted', async () => {
+  const code = (await requestCode()).replace(/\d/g, (digit) => '٠١٢٣٤٥٦٧٨٩'[digit]);
+
+  const { user } = await verifyCode(code);
+
+  expect(user.email).toBe(email);
+});
+
 test('displayName does not replace an existing name', async () => {
   await server.createMember({ email, display_name: 'Amina' });
 

@@ -7,7 +7,7 @@ const MIN_JOINED_PART_LENGTH = 2;
 const MAX_JOINED_WORD_LENGTH = 20;
 
 /** Words that people add to a name that does not have them. */
-const OPTIONAL_WORDS = new Set(['the', 'and', 'halal', 'restaurant', 'cafe', 'shop']);
+const OPTIONAL_WORDS = new Set(['the', 'and', 'n', 'halal', 'restaurant', 'cafe', 'shop']);
 
 /**
  * Established spellings of one word. They match each other as good matches; otherwise `kebap` in London would list
@@ -66,5 +66,6 @@ export async function buildApproximateQuery(database: Database, words: string[])
   const queries = await Promise.all(
     (requiredWords.length > 0 ? requiredWords : words).map((word) => buildAlternativesQuery(database, word)),
   );
-  return queries.join(' & ');
+  // Names are stored without apostrophes, so `nando s` must also match as one word.
+  return `${queries.join(' & ')} | '${words.join('')}':*`;
 }

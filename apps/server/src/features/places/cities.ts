@@ -15,14 +15,20 @@ function toCity(locality: Locality): City {
 }
 
 /** Cities whose name starts with `query` come first, then those with a later word that does, such as the country. */
-export async function searchCities(query: string): Promise<City[]> {
-  const { localities } = await loadGazetteer();
+function findCities(localities: Locality[], query: string): City[] {
   const text = normalizeName(query);
   if (text === '') return [];
 
   const prefixMatches = localities.filter(({ searchText }) => searchText.startsWith(text));
   const wordMatches = localities.filter(({ searchText }) => searchText.includes(` ${text}`));
   return [...new Set([...prefixMatches, ...wordMatches])].slice(0, PAGE_SIZE).map(toCity);
+}
+
+export async function searchCities(query: string): Promise<City[]> {
+  const { localities } = await loadGazetteer();
+  const cities = findCities(localities, query);
+  // The text after a comma may be a region that the gazetteer names differently, as in "London, UK".
+  return cities.length > 0 ? cities : findCities(localities, query.split(',')[0] ?? '');
 }
 
 /** Returns the cities that have the most listings, or the most populous ones while the directory is empty. */

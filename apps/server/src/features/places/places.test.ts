@@ -11,6 +11,7 @@ describe('city search', () => {
   test.each([
     ['lond', 'London', 'United Kingdom'],
     ['London, Can', 'London', 'Canada'],
+    ['London, UK', 'London', 'United Kingdom'],
     ['koln', 'Köln', 'Germany'],
     ['lumpur', 'Kuala Lumpur', 'Malaysia'],
   ])('%s finds %s, %s first', async (query, name, region) => {
