@@ -3,6 +3,7 @@ import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 const UNIQUE_VIOLATION = '23505';
+const QUERY_CANCELED = '57014';
 
 /** Connection exceptions, serialization failures and deadlocks, exhausted resources, and server shutdowns. */
 const TRANSIENT_SQL_STATE_PATTERN = /^(08|40001|40P01|53|57P)/;
@@ -39,4 +40,8 @@ export function isDeletedUserViolation(error: unknown): boolean {
 
 export function isUniqueViolation(error: unknown, constraintName: string): boolean {
   return error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION && error.constraint === constraintName;
+}
+
+export function isStatementTimeout(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.code === QUERY_CANCELED;
 }

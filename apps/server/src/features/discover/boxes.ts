@@ -6,6 +6,11 @@ export function getLngSpan({ west, east }: BoundingBox): number {
   return west <= east ? east - west : east - west + 360;
 }
 
+/** Returns the longer side of `box` in degrees. */
+export function getSpan(box: BoundingBox): number {
+  return Math.max(getLngSpan(box), box.north - box.south);
+}
+
 /** Returns one or two boxes that cover `box` and do not cross the antimeridian. */
 export function splitAtAntimeridian(box: BoundingBox): BoundingBox[] {
   if (box.west <= box.east) return [box];

@@ -3,7 +3,7 @@ import type { BoundingBox } from '@halal/domain/distance';
 import type { Knex } from 'knex';
 import type { Context } from '../../infrastructure/context.ts';
 import { queryRows } from '../../infrastructure/database.ts';
-import { buildBoxesCondition, getLngSpan, splitAtAntimeridian } from './boxes.ts';
+import { buildBoxesCondition, getSpan, splitAtAntimeridian } from './boxes.ts';
 import { buildListingCondition, hasFilter } from './conditions.ts';
 import { CELL_SIZES } from './map-cells.ts';
 
@@ -14,10 +14,6 @@ const MIN_CELLS_PER_SIDE = 24;
 
 interface Interior extends BoundingBox {
   cellSize: number;
-}
-
-function getSpan(box: BoundingBox): number {
-  return Math.max(getLngSpan(box), box.north - box.south);
 }
 
 /** Returns the side of a grid square in degrees. */
@@ -89,20 +85,20 @@ function selectTotals(context: Context, query: ViewportQuery, box: BoundingBox):
 
 /** Groups the viewport's businesses by a grid that is fixed to the globe, so clusters stay in place while panning. */
 export async function listClusters(context: Context, query: ViewportQuery): Promise<Cluster[]> {
-  const clustersByBox = await Promise.all(
-    splitAtAntimeridian(query.bbox).map((box) =>
-      // Rounding removes the error of the sums, which could put a cluster past 90 or 180 degrees.
-      queryRows<Cluster>(
-        context.database,
-        `select round(sum(lat_sum) / sum(business_count) * 1e6) / 1e6 as lat,
-           round(sum(lng_sum) / sum(business_count) * 1e6) / 1e6 as lng,
-           sum(business_count) as "businessCount"
-         from (:totals) as totals (west, south, business_count, lat_sum, lng_sum)
-         group by floor(west / :gridSize), floor(south / :gridSize)
-         having sum(business_count) > 0`,
-        { totals: selectTotals(context, query, box), gridSize: getClusterGridSize(query.bbox) },
-      ),
-    ),
-  );
-  return clustersByBox.flat();
+  const clusters: Cluster[] = [];
+  for (const box of splitAtAntimeridian(query.bbox)) {
+    // Rounding removes the error of the sums, which could put a cluster past 90 or 180 degrees.
+    const boxClusters = await queryRows<Cluster>(
+      context.database,
+      `select round(sum(lat_sum) / sum(business_count) * 1e6) / 1e6 as lat,
+         round(sum(lng_sum) / sum(business_count) * 1e6) / 1e6 as lng,
+         sum(business_count) as "businessCount"
+       from (:totals) as totals (west, south, business_count, lat_sum, lng_sum)
+       group by floor(west / :gridSize), floor(south / :gridSize)
+       having sum(business_count) > 0`,
+      { totals: selectTotals(context, query, box), gridSize: getClusterGridSize(query.bbox) },
+    );
+    clusters.push(...boxClusters);
+  }
+  return clusters;
 }

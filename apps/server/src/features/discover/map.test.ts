@@ -123,6 +123,24 @@ test.each([
   );
 });
 
+test('a filtered world viewport that exceeds the statement timeout answers 422', async () => {
+  await server.database.transaction(async (transaction) => {
+    await transaction.raw('lock table businesses');
+
+    const request = getViewport(server.guestClient, WORLD_BOX, { openNow: true });
+
+    await expect(request).rejects.toMatchObject({ status: 422, code: 'query_too_broad' });
+  });
+});
+
+test('a filtered viewport across the antimeridian counts the businesses on both sides', async () => {
+  await createBusinessesAtOneAddress(301, { lat: -18, lng: 178.4, cuisines: ['malay'] });
+  await createBusinessesAtOneAddress(2, { lat: -18, lng: -179.5, cuisines: ['malay'] });
+  const box = { west: 177, south: -20, east: -179, north: -16 };
+
+  expect(countBusinesses(await getViewport(server.guestClient, box, { cuisine: 'malay' }))).toBe(303);
+});
+
 test.each(['', '1,2,3', '0,60,1,50', '-200,0,0,1', 'a,b,c,d'])('bbox=%s answers 400', async (bbox) => {
   await expect(getJson(server, '/businesses', { bbox })).rejects.toMatchObject({ status: 400 });
 });

@@ -3,6 +3,7 @@ import type { Coordinates } from '@halal/domain/distance';
 import type { Knex } from 'knex';
 import type { Context } from '../../infrastructure/context.ts';
 import { getOnlyRow, queryRows, type Database } from '../../infrastructure/database.ts';
+import { runBroadQuery } from './broad-queries.ts';
 import {
   buildAfterCondition,
   buildAreaBindings,
@@ -102,9 +103,9 @@ function sortAllMatches(context: Context, request: MatchRequest): Promise<Sorted
  * scan the whole directory by distance for a word that is common only in another country.
  */
 export async function findMatches(context: Context, request: MatchRequest): Promise<SortedBusinessRow[]> {
-  if (request.origin && (await isCommonSearch(context.database, request))) {
-    const nearestRows = await scanNearestBusinesses(context, request.origin, request);
-    if (nearestRows.length === request.rowCount) return nearestRows;
-  }
-  return sortAllMatches(context, request);
+  if (!(await isCommonSearch(context.database, request))) return sortAllMatches(context, request);
+
+  const nearestRows = request.origin ? await scanNearestBusinesses(context, request.origin, request) : [];
+  if (nearestRows.length === request.rowCount) return nearestRows;
+  return runBroadQuery(context, (limitedContext) => sortAllMatches(limitedContext, request));
 }
