@@ -3,7 +3,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import { isStatementTimeout } from '../../infrastructure/database-errors.ts';
 import { HttpError } from '../../infrastructure/http-errors.ts';
 
-const STATEMENT_TIMEOUT_MS = 2 * SECOND_MS;
+const STATEMENT_TIMEOUT_MS = 3 * SECOND_MS;
 
 /**
  * Runs `read`, whose cost grows with the whole directory, under a statement timeout. Guests can send such requests,
