@@ -16,7 +16,6 @@ import type { ApiClient } from './client.ts';
 import {
   createPageSchema,
   hasSupportedMagnitude,
-  idSchema,
   localDateSchema,
   pageQuerySchema,
   timestampSchema,
