@@ -2,7 +2,7 @@ import { buildQrPayload, formatMerchantCode } from '@halal/domain/merchant-codes
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
-import Svg, { Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { G, Rect, Text as SvgText } from 'react-native-svg';
 import { FONT_FAMILIES, RADIUS } from '../../ui/theme.ts';
 
 // Scanners expect dark modules on a light ground, so these ignore the theme.
@@ -28,13 +28,16 @@ export function QrImage({ code, width, ref }: QrImageProps): ReactNode {
     <View accessible role="img" aria-label={`QR code ${formatMerchantCode(code)}`} style={styles.frame}>
       <Svg ref={ref} width={width} height={height}>
         <Rect width={width} height={height} fill={BACKGROUND_COLOR} />
-        <QRCode
-          value={buildQrPayload(code)}
-          size={width}
-          quietZone={width * QUIET_ZONE_RATIO}
-          color={MODULE_COLOR}
-          backgroundColor={BACKGROUND_COLOR}
-        />
+        {/* On iOS and Android a nested Svg leaves its clip and scale on later siblings, unless a group restores them. */}
+        <G>
+          <QRCode
+            value={buildQrPayload(code)}
+            size={width}
+            quietZone={width * QUIET_ZONE_RATIO}
+            color={MODULE_COLOR}
+            backgroundColor={BACKGROUND_COLOR}
+          />
+        </G>
         <SvgText
           x={width / 2}
           y={width * BASELINE_RATIO}
@@ -54,8 +57,11 @@ export function QrImage({ code, width, ref }: QrImageProps): ReactNode {
 export function capturePng(image: Svg | null): Promise<string> {
   return new Promise((resolve, reject) => {
     if (!image) reject(new Error('QrImage is not mounted'));
-    // iOS breaks the base64 text into lines.
-    image?.toDataURL((base64) => resolve(base64.replace(/\s/g, '')));
+    image?.toDataURL((base64?: string) => {
+      // iOS calls back without an argument when it cannot draw, and may break the base64 text into lines.
+      if (base64) resolve(base64.replace(/\s/g, ''));
+      else reject(new Error('Svg.toDataURL returned no image'));
+    });
   });
 }
 
