@@ -147,6 +147,18 @@ describe('notifications', () => {
     await waitFor(async () => expect(await server.database('notifications').pluck('is_read')).toEqual([true]));
   });
 
+  test("a badge's inbox row returns to the Profile tab instead of opening a second set of tabs", async () => {
+    const user = await server.createMember();
+    await notifyUser(server, user, BADGE);
+    await launchApp({ user, path: '/profile' });
+    await press('Notifications, 1 unread');
+
+    await press(/^Unread: You earned/);
+
+    await screen.findByRole('tab', { name: 'Profile', selected: true });
+    expect(screen.getAllByTestId('tab-bar', { includeHiddenElements: true })).toHaveLength(1);
+  });
+
   test('Mark all as read clears the unread state', async () => {
     await launchWithInbox();
     await press('Notifications, 1 unread');

@@ -28,9 +28,8 @@ function EmptyInbox(): ReactNode {
 }
 
 /** `newestId` is the newest notification on screen, so that a later arrival stays unread. */
-function UnreadHeader({ newestId }: { newestId: string }): ReactNode {
+function UnreadHeader({ newestId, unreadCount }: { newestId: string; unreadCount: number }): ReactNode {
   const scope = useUserScope();
-  const unreadCount = useLatestNotifications().data?.unreadCount ?? 0;
   const markAll = useAction(() => markAllRead(scope, newestId));
 
   if (unreadCount === 0) return null;
@@ -49,6 +48,7 @@ function UnreadHeader({ newestId }: { newestId: string }): ReactNode {
 
 export function InboxScreen(): ReactNode {
   const inbox = useInbox();
+  const unreadCount = useLatestNotifications().data?.unreadCount ?? 0;
   const now = useCurrentMinute();
   const newestId = inbox.data?.[0]?.id;
 
@@ -58,7 +58,7 @@ export function InboxScreen(): ReactNode {
         query={inbox}
         getKey={(notification) => notification.id}
         renderItem={(notification) => <NotificationRow notification={notification} now={now} />}
-        header={newestId !== undefined && <UnreadHeader newestId={newestId} />}
+        header={newestId !== undefined && <UnreadHeader newestId={newestId} unreadCount={unreadCount} />}
         empty={<EmptyInbox />}
       />
     </ScreenFrame>

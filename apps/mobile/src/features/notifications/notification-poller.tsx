@@ -8,7 +8,7 @@ import { useIsAppCovered } from '../lock/use-lock-cover.ts';
 import { showAlerts, SUMMARY_ALERT_ID } from './alerts.ts';
 import { takeNewNotifications } from './new-notifications.ts';
 import { markRead, useLatestNotifications } from './queries.ts';
-import { SUBJECTS } from './subjects.ts';
+import { openSubjectPath, SUBJECTS } from './subjects.ts';
 
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
 
@@ -34,7 +34,7 @@ function useAlertTaps(): void {
   useEffect(
     () =>
       scope.services.alerts.subscribeToTaps(({ id, path }) => {
-        router.navigate(path);
+        openSubjectPath(router, path);
         if (id !== SUMMARY_ALERT_ID) void markRead(scope, id);
       }),
     [scope, router],

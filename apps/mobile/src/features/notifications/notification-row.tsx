@@ -11,7 +11,7 @@ import { RADIUS, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { forceLeftToRight } from './format.ts';
 import { markRead } from './queries.ts';
-import { getSubjectPath, SUBJECTS } from './subjects.ts';
+import { getSubjectPath, openSubjectPath, SUBJECTS } from './subjects.ts';
 
 const DOT_SIZE = 10;
 
@@ -22,7 +22,7 @@ export function NotificationRow({ notification, now }: { notification: Notificat
   const timeText = formatDateTime(createdAt, now);
 
   function openSubject(): void {
-    router.navigate(getSubjectPath(notification));
+    openSubjectPath(router, getSubjectPath(notification));
     if (!isRead) void markRead(scope, id);
   }
 

@@ -1,4 +1,5 @@
 import type { Notification, NotificationType } from '@halal/contracts/notifications';
+import type { useRouter } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
@@ -11,6 +12,7 @@ import type { IconSource } from '../../ui/icon.tsx';
 import type { Tone } from '../../ui/theme.ts';
 
 export const INBOX_PATH = '/notifications';
+const PROFILE_TAB_PATH = '/profile';
 
 interface Subject {
   icon: IconSource;
@@ -38,7 +40,7 @@ export const SUBJECTS: Record<NotificationType, Subject> = {
     icon: PencilLine,
     tone: 'info',
     getPath: (businessId) => `/owner/${businessId}/listing`,
-    resources: ['listing', 'business', 'dashboard'],
+    resources: ['listing', 'business', 'dashboard', 'settlements'],
   },
   recommendationDecision: {
     icon: MapPinPlus,
@@ -64,11 +66,17 @@ export const SUBJECTS: Record<NotificationType, Subject> = {
     getPath: (settlementId) => `/settlements/${settlementId}`,
     resources: ['settlements', 'dashboard'],
   },
-  badgeEarned: { icon: Award, tone: 'accent', getPath: () => '/profile', resources: ['rewards'] },
+  badgeEarned: { icon: Award, tone: 'accent', getPath: () => PROFILE_TAB_PATH, resources: ['rewards'] },
   // Administrators act on it in the console.
   adminAlert: { icon: ShieldAlert, tone: 'danger', getPath: () => INBOX_PATH, resources: [] },
 };
 
 export function getSubjectPath({ type, subjectId }: Notification): string {
   return SUBJECTS[type].getPath(subjectId);
+}
+
+/** From a screen above the tabs, `navigate` to a tab would push a second set of tabs, without a back button. */
+export function openSubjectPath(router: ReturnType<typeof useRouter>, path: string): void {
+  if (path === PROFILE_TAB_PATH && router.canDismiss()) router.dismissTo(path);
+  else router.navigate(path);
 }
