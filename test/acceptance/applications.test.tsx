@@ -5,7 +5,7 @@ import {
   revealApplicationPayoutDetails,
 } from '@halal/contracts/admin-applications';
 import { getBusinessDetail } from '@halal/contracts/discover';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createApplication,
   createApprovedOwner,
@@ -113,6 +113,21 @@ test('a draft survives a restart, including text of an unfinished step', async (
   await press('Start');
 
   expect(await screen.findByLabelText('Business name')).toHaveDisplayValue('Saffron Hou');
+});
+
+test('signing out with a draft asks first', async () => {
+  const device = { isConfirmationAccepted: false };
+  const phone = await launchApp({ user: await server.createMember(), path: '/apply', device });
+  await startNewApplication();
+  await phone.close();
+  await launchApp({ phone, path: '/settings' });
+
+  await press('Sign out');
+
+  await waitFor(() =>
+    expect(phone.device.getState().confirmations).toMatchObject([{ title: 'Discard your application?' }]),
+  );
+  expect(screen.getByRole('heading', { name: 'Settings' })).toBeVisible();
 });
 
 test('payout details are never written to storage', async () => {

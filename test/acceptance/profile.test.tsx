@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { createBusiness } from '../factories/businesses.ts';
+import { createMerchant } from '../factories/payments.ts';
 import { createBusinesses, sendVisit } from '../factories/saved-places.ts';
 import { launchApp, press, server } from '../harness/phone/launch-app.tsx';
 
 const WEDNESDAY_NOON = '2027-01-13T12:00:00Z';
+const SATURDAY_NOON = '2027-01-16T12:00:00Z';
 let member;
 
 beforeEach(async () => {
@@ -46,6 +48,22 @@ test('the visit that earns a badge is celebrated, and not again after a restart'
 
   await screen.findByRole('button', { name: 'Culinary Explorer, Earned' });
   expect(screen.queryByText('New badge')).toBeNull();
+});
+
+test('a badge earned by paying is celebrated only after the confirmation code is closed', async () => {
+  server.clock.setTime(SATURDAY_NOON);
+  await visitRestaurants(7);
+  const { code } = await createMerchant(server);
+  await launchApp({ user: member, path: `/pay/${code}?amount=12.40` });
+  await press('Pay £12.40');
+  await press('Confirm £12.40');
+  await screen.findByText('Earned');
+
+  expect(screen.queryByText('New badge')).toBeNull();
+
+  await press('Done');
+
+  expect(await screen.findByText('New badge')).toBeVisible();
 });
 
 test('a badge earned before sign-in is a label without a celebration', async () => {

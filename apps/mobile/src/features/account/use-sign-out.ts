@@ -1,6 +1,7 @@
 import { revokeAllSessions } from '@halal/contracts/auth';
 import { useUserScope } from '../../data/scope.ts';
 import { formatQuantity } from '../../ui/format.ts';
+import { getDraftStore } from '../applications/draft-store.ts';
 import { signOut } from '../auth/session.ts';
 import { useUnsyncedChangeCount } from '../saved-places/hooks.ts';
 import { hasUnacknowledgedAttempt } from '../transactions/attempts.ts';
@@ -11,7 +12,7 @@ interface SignOutActions {
   signOutOfAllDevices: () => Promise<void>;
 }
 
-/** Both actions ask first when they would discard unsynced changes or the record of an unfinished payment. */
+/** Both actions ask first when they would discard unsynced changes, a draft or the record of an unfinished payment. */
 export function useSignOut(): SignOutActions {
   const scope = useUserScope();
   const { dialogs } = scope.services;
@@ -37,8 +38,18 @@ export function useSignOut(): SignOutActions {
     });
   }
 
+  async function confirmDraftLoss(): Promise<boolean> {
+    if (getDraftStore(scope).getState().draft === null) return true;
+    return dialogs.confirm({
+      title: 'Discard your application?',
+      message: "The application that you've started is saved only on this phone, and signing out erases it.",
+      confirmLabel: 'Sign out anyway',
+      isDestructive: true,
+    });
+  }
+
   async function confirmDataLoss(): Promise<boolean> {
-    return (await confirmUnfinishedPayment()) && confirmUnsyncedLoss();
+    return (await confirmUnfinishedPayment()) && (await confirmUnsyncedLoss()) && confirmDraftLoss();
   }
 
   return {

@@ -19,8 +19,14 @@ function WindowOverlay({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
+interface LockGateProps {
+  /** The way out for someone who cannot unlock. */
+  onSignOut: () => Promise<void>;
+  children: ReactNode;
+}
+
 /** Covers `children` while the app is locked. They stay mounted, so forms and navigation survive. */
-export function LockGate({ children }: { children: ReactNode }): ReactNode {
+export function LockGate({ onSignOut, children }: LockGateProps): ReactNode {
   const { services, userId } = useUserScope();
   const { status, isAppActive } = useLockState();
   const isArmed = useIsLockArmed();
@@ -58,7 +64,7 @@ export function LockGate({ children }: { children: ReactNode }): ReactNode {
         // The window overlay appears a frame after it is rendered; this view hides the content at once.
         <View style={[StyleSheet.absoluteFill, { backgroundColor: colors.hero }]}>
           <WindowOverlay>
-            <LockScreen />
+            <LockScreen onSignOut={onSignOut} />
           </WindowOverlay>
         </View>
       )}

@@ -11,19 +11,21 @@ import { Star, StarPattern } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
 import { MIN_TOUCH_SIZE, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
-import { useSignOut } from '../account/use-sign-out.ts';
 import { requestUnlock, useLockState } from './lock-store.ts';
 
 const PROMPT_TEXT = 'Unlock with your face, fingerprint or passcode.';
 const FAILURE_TEXT = "We couldn't confirm it's you. Try again, or sign out.";
 
-function FailureActions(): ReactNode {
+interface LockScreenProps {
+  onSignOut: () => Promise<void>;
+}
+
+function FailureActions({ onSignOut }: LockScreenProps): ReactNode {
   const services = useServices();
-  const { signOutOfThisDevice } = useSignOut();
   return (
     <Column gap={8}>
       <Button label="Retry" variant="onDark" onPress={() => requestUnlock(services)} />
-      <Touchable onPress={signOutOfThisDevice} style={styles.signOut}>
+      <Touchable onPress={onSignOut} style={styles.signOut}>
         <Text variant="rowTitle" color="onHero" isCentered>
           Sign out
         </Text>
@@ -33,13 +35,13 @@ function FailureActions(): ReactNode {
 }
 
 /** While the app is unlocked, this is the app switcher's cover and shows only the emblem. */
-export function LockScreen(): ReactNode {
+export function LockScreen({ onSignOut }: LockScreenProps): ReactNode {
   const { status } = useLockState();
   const colors = useColors();
   const insets = useSafeAreaInsets();
 
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, { backgroundColor: colors.hero }]}>
+    <View accessibilityViewIsModal style={[StyleSheet.absoluteFill, { backgroundColor: colors.hero }]}>
       <StatusBar style="light" />
       <StarPattern tileSize={64} />
       <ScrollView
@@ -61,7 +63,7 @@ export function LockScreen(): ReactNode {
             </Column>
           )}
         </Column>
-        <View style={styles.actions}>{status === 'failed' && <FailureActions />}</View>
+        <View style={styles.actions}>{status === 'failed' && <FailureActions onSignOut={onSignOut} />}</View>
       </ScrollView>
     </View>
   );

@@ -19,7 +19,7 @@ interface LockState {
   backgroundedAtMs: number | null;
 }
 
-export const getLockStore = createOncePerOwner((services: Services) => {
+const getLockStore = createOncePerOwner((services: Services) => {
   const isEnabled = services.secureStorage.getItem(ENABLED_KEY) === 'true';
   return createStore<LockState>(() => ({
     isEnabled,

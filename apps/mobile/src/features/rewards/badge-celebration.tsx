@@ -1,6 +1,7 @@
 import { BADGES, type BadgeKey } from '@halal/domain/badges';
+import { usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, BackHandler, ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { createStore, useStore } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import { createOncePerOwner, useUserScope, type UserScope } from '../../data/scope.ts';
@@ -9,8 +10,12 @@ import { Card } from '../../ui/card.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS } from '../../ui/theme.ts';
+import { useIsAppCovered } from '../lock/use-lock-cover.ts';
 import { BadgeBurst } from './badge-burst.tsx';
 import { useRewards } from './queries.ts';
+
+/** At the counter, nothing may cover the scanner, the amount or the confirmation code. */
+const PAYMENT_PATH_PATTERN = /^\/(scan|pay|checkout)(\/|$)/;
 
 interface SeenBadgesState {
   /** Null until the first response, whose badges were earned before this sign-in and are not celebrated. */
@@ -35,6 +40,7 @@ function CelebrationDialog({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
   const { name, achievement } = BADGES[badgeKey];
 
   useEffect(() => {
+    Keyboard.dismiss();
     scope.services.playHaptic('success');
     AccessibilityInfo.announceForAccessibility(`New badge: ${name}`);
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -46,7 +52,7 @@ function CelebrationDialog({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
 
   // Not a native `Modal`, which would appear above the app lock.
   return (
-    <View role="dialog" aria-modal aria-label="New badge" style={styles.backdrop}>
+    <View role="dialog" accessibilityViewIsModal aria-label="New badge" style={styles.backdrop}>
       <ScrollView contentContainerStyle={styles.content}>
         <Card style={styles.dialog}>
           <BadgeBurst badgeKey={badgeKey} />
@@ -68,16 +74,19 @@ function CelebrationDialog({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
   );
 }
 
-/** Covers the app once for each newly earned badge. */
+/** Covers the app once for each newly earned badge. It waits for the end of a payment, and for the app lock. */
 export function BadgeCelebration(): ReactNode {
   const store = getSeenBadgesStore(useUserScope());
   const seenKeys = useStore(store, (state) => state.seenKeys);
   const earnedKeys = useRewards().data?.badges.flatMap((badge) => (badge.earnedAt ? [badge.key] : []));
+  const isPaying = PAYMENT_PATH_PATTERN.test(usePathname());
+  const isCovered = useIsAppCovered();
 
   useEffect(() => {
     if (seenKeys === null && earnedKeys) store.setState({ seenKeys: earnedKeys });
   }, [store, seenKeys, earnedKeys]);
 
+  if (isPaying || isCovered) return null;
   const newKey = seenKeys && earnedKeys?.find((key) => !seenKeys.includes(key));
   return newKey ? <CelebrationDialog key={newKey} badgeKey={newKey} /> : null;
 }

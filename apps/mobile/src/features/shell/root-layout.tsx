@@ -7,6 +7,7 @@ import { QueryProvider } from '../../data/query-provider.tsx';
 import { useColors, useIsDark } from '../../ui/theme.ts';
 import { ToastHost } from '../../ui/toast.tsx';
 import { useAppFonts } from '../../ui/use-app-fonts.ts';
+import { useSignOut } from '../account/use-sign-out.ts';
 import { SessionProvider } from '../auth/session-provider.tsx';
 import { useCurrentUser } from '../auth/session.ts';
 import { LockGate } from '../lock/lock-gate.tsx';
@@ -30,6 +31,17 @@ function MemberTasks(): ReactNode {
   );
 }
 
+function AppContent(): ReactNode {
+  const { signOutOfThisDevice } = useSignOut();
+  return (
+    <LockGate onSignOut={signOutOfThisDevice}>
+      <RootStack />
+      <MemberTasks />
+      <ToastHost />
+    </LockGate>
+  );
+}
+
 export function RootLayout(): ReactNode {
   const areFontsReady = useAppFonts();
   const { background } = useColors();
@@ -47,11 +59,7 @@ export function RootLayout(): ReactNode {
           <QueryProvider>
             <SessionProvider>
               <StatusBar style="auto" />
-              <LockGate>
-                <RootStack />
-                <MemberTasks />
-                <ToastHost />
-              </LockGate>
+              <AppContent />
             </SessionProvider>
           </QueryProvider>
         </KeyboardProvider>
