@@ -2,13 +2,14 @@ import { markSettlementFailed } from '@halal/contracts/admin-settlements';
 import { listMerchantCodes } from '@halal/contracts/merchant-codes';
 import { formatMerchantCode } from '@halal/domain/merchant-codes';
 import { MINUTE_MS } from '@halal/domain/time';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import decodeQr from 'jsqr';
 import { NativeModules } from 'react-native';
 import sharp from 'sharp';
 import { createBusiness } from '../factories/businesses.ts';
 import { closeWeekAt, createPayee, listMerchantSettlements, receivePayment } from '../factories/settlements.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { setSwitchValue } from '../harness/phone/switches.ts';
 
 // The phone rasterizes a drawing natively. Here sharp does, from the QR modules that are on screen.
 beforeEach(() => {
@@ -70,6 +71,20 @@ test('a new payment appears on the dashboard with one haptic and its confirmatio
   expect(await screen.findByText(/^Payment received/)).toBeVisible();
   expect(screen.getAllByText(payment.confirmationCode)).toHaveLength(2);
   expect(phone.device.getState().haptics).toEqual(['success']);
+});
+
+test('the full-screen code shows both of two payments that arrive between polls', async () => {
+  const merchant = await createPayee(server);
+  const phone = await launchAsOwner(merchant);
+  await screen.findByText('Live');
+  await press('QR code');
+  await press('Full screen');
+  await setDeviceState(phone, { appStatus: 'background' });
+  const payments = [await receivePayment(server, merchant, 1000), await receivePayment(server, merchant, 1240)];
+
+  await setDeviceState(phone, { appStatus: 'active' });
+
+  for (const { confirmationCode } of payments) expect(await screen.findByText(confirmationCode)).toBeVisible();
 });
 
 test('an offline dashboard does not claim to be live', async () => {
@@ -141,13 +156,31 @@ test('the shared QR image decodes to a code that the scanner flow accepts', asyn
   expect(await screen.findByText(merchant.business.address)).toBeVisible();
 });
 
+test("the typeable code is drawn outside the group that the QR code's own viewport clips", async () => {
+  await launchAsOwner(await createPayee(server), 'qr');
+  const image = await screen.findByRole('img', { name: /^QR code/ });
+
+  const [, qrViewport] = image.queryAll((node) => node.type.startsWith('RNSVGSvgView'));
+
+  expect(qrViewport.parent.children).toEqual([qrViewport]);
+});
+
+test('a QR image that the phone cannot draw is reported', async () => {
+  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((_handle, _options, callback) => setTimeout(callback));
+  await launchAsOwner(await createPayee(server), 'qr');
+
+  await press('Share image');
+
+  expect(await screen.findByText(/The image couldn't be shared/)).toBeVisible();
+});
+
 test('replacing the QR code shows the new one', async () => {
   const merchant = await createPayee(server);
   await launchAsOwner(merchant, 'qr');
 
   await press(/^Replace QR code/);
 
-  await screen.findByText('Your new code is ready to print');
+  await screen.findByText('Your new code is ready to print.');
   const { openAmountCode } = await listMerchantCodes(merchant.owner.client, merchant.business.id);
   expect(openAmountCode.code).not.toBe(merchant.code);
   expect(await screen.findByRole('img', { name: `QR code ${formatMerchantCode(openAmountCode.code)}` })).toBeVisible();
@@ -190,7 +223,7 @@ test('a fixed-amount code is created and then revoked', async () => {
   expect(await listFixedCodes()).toMatchObject([{ fixedAmountMinor: 850, label: 'Lunch set' }]);
 
   await press('Revoke code');
-  await screen.findByText('Code revoked');
+  await screen.findByText('The code is revoked.');
   expect(await listFixedCodes()).toEqual([]);
 });
 
@@ -198,7 +231,7 @@ test('pausing payments refuses customers until the owner resumes', async () => {
   const merchant = await createPayee(server);
   await launchAsOwner(merchant, 'qr');
 
-  await fireEvent(await screen.findByLabelText('Pause payments'), 'valueChange', true);
+  await setSwitchValue('Pause payments', true);
   await screen.findByText(/Payments are paused/);
   await expect(receivePayment(server, merchant, 1240)).rejects.toMatchObject({ code: 'merchant_not_accepting' });
 

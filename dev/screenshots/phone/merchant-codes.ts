@@ -1,3 +1,4 @@
+import type { Page } from 'playwright-core';
 import { DEMO_MERCHANT_CODES } from '../../demo/merchant-codes.ts';
 import { addPayment, createOwnerPath, setUpNewOwner } from '../owner-fixtures.ts';
 import { failRequests, fillField, pressButton, stallRequests, type PhoneScene } from '../scene.ts';
@@ -5,6 +6,13 @@ import { failRequests, fillField, pressButton, stallRequests, type PhoneScene } 
 const { openAmount, fixedAmount, revoked } = DEMO_MERCHANT_CODES;
 const codes = { account: 'owner', path: createOwnerPath('qr') } as const;
 const newCode = { account: 'owner', path: createOwnerPath('qr/new') } as const;
+
+/** Waits for the first poll: payments made before it are not announced. */
+async function openFullScreen(page: Page): Promise<void> {
+  await pressButton(page, 'Full screen');
+  await page.waitForResponse(/\/dashboard$/);
+  await page.waitForResponse(/\/dashboard$/);
+}
 
 export const scenes: PhoneScene[] = [
   { ...codes, name: 'qr', isMain: true, height: 1000 },
@@ -22,11 +30,20 @@ export const scenes: PhoneScene[] = [
     name: 'qr-full-screen-paid',
     path: createOwnerPath('qr', 'Pistachio House'),
     async act({ page, stack }) {
-      await pressButton(page, 'Full screen');
-      await page.waitForResponse(/\/dashboard$/);
-      await page.waitForResponse(/\/dashboard$/);
+      await openFullScreen(page);
       await addPayment(stack, 'Pistachio House', 1240);
       await page.getByText(/^Payment received/).waitFor();
+    },
+  },
+  {
+    ...setUpNewOwner('Quince Kitchen'),
+    name: 'qr-full-screen-paid-twice',
+    path: createOwnerPath('qr', 'Quince Kitchen'),
+    isMain: true,
+    async act({ page, stack }) {
+      await openFullScreen(page);
+      for (const amountMinor of [1240, 3850]) await addPayment(stack, 'Quince Kitchen', amountMinor);
+      await page.getByText('Latest payments received').waitFor();
     },
   },
   {

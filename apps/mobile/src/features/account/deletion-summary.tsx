@@ -11,9 +11,9 @@ import type { ReactNode } from 'react';
 import { Banner } from '../../ui/banner.tsx';
 import { formatQuantity } from '../../ui/format.ts';
 import { Icon } from '../../ui/icon.tsx';
+import { RowSection } from '../../ui/row-section.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { ExportRow } from './export-row.tsx';
-import { RowSection } from './row-section.tsx';
 
 export function DeletionSummary({ user }: { user: User }): ReactNode {
   const isOwner = user.roles.includes('owner');

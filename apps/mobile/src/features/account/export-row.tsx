@@ -2,7 +2,7 @@ import { downloadPersonalData } from '@halal/contracts/account';
 import Download from 'lucide-react-native/icons/download';
 import type { ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
-import { ActionRow } from './action-row.tsx';
+import { ActionRow } from '../../ui/action-row.tsx';
 
 const ERROR_TEXTS = { rate_limited: "You've exported your data several times. Try again in an hour." };
 

@@ -1,3 +1,4 @@
+import type { BusinessSummary } from '@halal/contracts/businesses';
 import { getBusinessDetail, MAX_SEARCH_LENGTH } from '@halal/contracts/discover';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
@@ -26,7 +27,7 @@ import { useClaimSearch } from './queries.ts';
 export function FindBusinessScreen(): ReactNode {
   const scope = useUserScope();
   const [text, setText] = useState('');
-  const [ownedListingName, setOwnedListingName] = useState<string | null>(null);
+  const [ownedListing, setOwnedListing] = useState<BusinessSummary | null>(null);
   const searchText = useDebouncedValue(text.trim());
   const query = useClaimSearch(searchText);
 
@@ -38,9 +39,14 @@ export function FindBusinessScreen(): ReactNode {
 
   const claim = useAction(async (businessId: string) => {
     const business = await getBusinessDetail(scope.client, businessId);
-    setOwnedListingName(business.hasOwner ? business.name : null);
-    if (!business.hasOwner) startDraft(createClaimDraft(business));
+    if (business.hasOwner) setOwnedListing(business);
+    else startDraft(createClaimDraft(business));
   });
+
+  function changeText(nextText: string): void {
+    setText(nextText);
+    setOwnedListing(null);
+  }
 
   const newBusinessRow = (
     <RowGroup>
@@ -59,16 +65,18 @@ export function FindBusinessScreen(): ReactNode {
         <SearchField
           placeholder="Business name"
           value={text}
-          onChange={setText}
+          onChange={changeText}
           maxLength={MAX_SEARCH_LENGTH}
           autoFocus
         />
         <ErrorBanner message={claim.errorText} />
-        {ownedListingName !== null && (
+        {ownedListing && (
           <Banner
             tone="accent"
-            message={`Someone already manages ${ownedListingName}.`}
-            actions={[{ label: "That's a mistake", onPress: () => router.push('/feedback') }]}
+            message={`Someone already manages ${ownedListing.name}.`}
+            actions={[
+              { label: "That's a mistake", onPress: () => router.push(`/feedback?businessId=${ownedListing.id}`) },
+            ]}
           />
         )}
       </Column>

@@ -9,20 +9,27 @@ import type { PayoutDetails } from '@halal/contracts/payout-details';
 import { router } from 'expo-router';
 import Check from 'lucide-react-native/icons/check';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import type { ErrorTexts } from '../../data/error-text.ts';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { useIsOnline } from '../../device/hooks.ts';
-import { Banner, ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
+import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { IconBadge } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { Text } from '../../ui/text.tsx';
-import { replaceDraft, STEP_NAMES, useDraftState, type ApplicationDraft, type StepName } from './draft-store.ts';
+import {
+  replaceDraft,
+  STEP_NAMES,
+  useDraftState,
+  type ApplicationDraft,
+  type DraftState,
+  type StepName,
+} from './draft-store.ts';
 import { NoDraftScreen } from './no-draft-screen.tsx';
 import { invalidateApplications } from './queries.ts';
 import { getStepValues, listIncompleteSteps, STEPS } from './steps.tsx';
@@ -50,29 +57,32 @@ function openStep(stepName: StepName): void {
   router.push(`/apply/steps/${stepName}`);
 }
 
-function SubmitButton({ draft, payoutDetails }: { draft: ApplicationDraft; payoutDetails: PayoutDetails }): ReactNode {
+interface SubmitButtonProps {
+  draft: ApplicationDraft;
+  payoutDetails: PayoutDetails;
+  onSent: () => void;
+}
+
+function SubmitButton({ draft, payoutDetails, onSent }: SubmitButtonProps): ReactNode {
   const scope = useUserScope();
-  const isOnline = useIsOnline();
   const submission = useAction(async () => {
     // After a failure too: the server may have stored an application whose response was lost.
     await sendDraft(scope.client, draft, payoutDetails).finally(() => invalidateApplications(scope));
     scope.services.playHaptic('success');
-    router.dismissTo('/apply');
+    onSent();
     replaceDraft(scope, null);
+    router.dismissTo('/apply');
   }, SUBMISSION_ERROR_TEXTS);
 
-  return (
-    <>
-      <OfflineBanner message="You're offline. Connect to send your application." />
-      <ErrorBanner message={submission.errorText} />
-      <Button label="Send application" isBusy={submission.isRunning} isDisabled={!isOnline} onPress={submission.run} />
-    </>
-  );
+  return <SubmitFooter label="Send application" action={submission} offlinePurpose="send your application" />;
 }
 
 /** Lists the steps with what has been entered: first as a checklist, and at the end as the review. */
 export function ReviewScreen(): ReactNode {
-  const state = useDraftState();
+  const currentState = useDraftState();
+  // Sending erases the draft, and the screen keeps showing it while it slides away.
+  const [sentState, setSentState] = useState<DraftState | null>(null);
+  const state = sentState ?? currentState;
   const { draft, payoutDetails } = state;
   if (!draft) return <NoDraftScreen />;
 
@@ -83,7 +93,7 @@ export function ReviewScreen(): ReactNode {
   const footer = nextStep ? (
     <Button label={draft.confirmedSteps.length > 0 ? 'Continue' : 'Start'} onPress={() => openStep(nextStep)} />
   ) : (
-    <SubmitButton draft={draft} payoutDetails={payoutDetails} />
+    <SubmitButton draft={draft} payoutDetails={payoutDetails} onSent={() => setSentState(state)} />
   );
 
   return (

@@ -16,7 +16,7 @@ import { Screen } from '../../ui/screen.tsx';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { AvailabilityNotice } from '../merchant-codes/availability-notice.tsx';
-import { NewPaymentCard } from '../received-payments/new-payment-card.tsx';
+import { NewPaymentsCard } from '../received-payments/new-payments-card.tsx';
 import { useLiveDashboard } from '../received-payments/use-live-dashboard.ts';
 import { useOwnedBusinesses, useSelectedBusiness } from './owned-businesses.ts';
 import { TodayCard } from './today-card.tsx';
@@ -57,7 +57,7 @@ function BusinessTiles({ businessId }: { businessId: string }): ReactNode {
 }
 
 function BusinessDashboard({ business, canSwitch }: { business: OwnedBusiness; canSwitch: boolean }): ReactNode {
-  const { query, newPayment, dismissNewPayment } = useLiveDashboard(business.id);
+  const { query, newPayments, dismissNewPayments } = useLiveDashboard(business.id);
   const isOnline = useIsOnline();
   const dashboard = query.data;
   const switchButton = (
@@ -78,7 +78,7 @@ function BusinessDashboard({ business, canSwitch }: { business: OwnedBusiness; c
       <StaleNotice query={query} />
       {dashboard && <AvailabilityNotice business={dashboard.business} />}
       {dashboard?.failedSettlementId && <FailedPayoutNotice settlementId={dashboard.failedSettlementId} />}
-      {newPayment && <NewPaymentCard payment={newPayment} onDismiss={dismissNewPayment} />}
+      {newPayments.length > 0 && <NewPaymentsCard payments={newPayments} onDismiss={dismissNewPayments} />}
       {dashboard && <TodayCard dashboard={dashboard} isLive={isOnline && !query.error} />}
       {/* The tiles need no response: the QR code opens without a connection. */}
       {(dashboard !== undefined || query.error !== undefined) && <BusinessTiles businessId={business.id} />}

@@ -29,8 +29,16 @@ const STATE_TAGS: Record<DealState, TagProps> = {
 
 /** Says where a deal that was just saved, published or unpublished now is. */
 export function describeDealState(deal: Deal): string {
-  if (deal.state === 'live') return 'Your deal is live.';
-  return deal.state === 'scheduled' ? `Your deal goes live on ${formatLocalDay(deal.startsOn)}.` : 'Saved in Drafts.';
+  switch (deal.state) {
+    case 'live':
+      return 'Your deal is live.';
+    case 'scheduled':
+      return `Your deal goes live on ${formatLocalDay(deal.startsOn)}.`;
+    case 'draft':
+      return 'Saved in Drafts.';
+    case 'ended':
+      return 'Its last day has passed, so you will find it in Ended.';
+  }
 }
 
 function formatDates({ startsOn, endsOn }: Deal): string {

@@ -24,7 +24,8 @@ export function DealFields(): ReactNode {
         name="title"
         label="Title"
         placeholder="Free tea with any grill"
-        returnKeyType="next"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('description')}
       />
       <FormTextField
@@ -46,7 +47,7 @@ export function DealFields(): ReactNode {
         hint="Customers show it or say it at the counter."
         autoCapitalize="characters"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <PathsField
         label="Photo"

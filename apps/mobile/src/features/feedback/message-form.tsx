@@ -10,11 +10,9 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { useIsOnline } from '../../device/hooks.ts';
-import { ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { RadioField, type RadioOption } from '../../ui/radio-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 
@@ -40,7 +38,6 @@ interface MessageFormProps<Subject extends string> {
 export function MessageForm<Subject extends string>(props: MessageFormProps<Subject>): ReactNode {
   const { subjectOptions, subjectSchema, buildBody, onSent } = props;
   const { client, services } = useUserScope();
-  const isOnline = useIsOnline();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(z.object({ subject: subjectSchema, message: feedbackMessageSchema })),
     defaultValues: { subject: '', message: '' },
@@ -62,11 +59,12 @@ export function MessageForm<Subject extends string>(props: MessageFormProps<Subj
     <Screen
       title={props.title}
       footer={
-        <>
-          <OfflineBanner message="You're offline. Connect to send this." />
-          <ErrorBanner message={submit.errorText} />
-          <Button label={props.submitLabel} isBusy={submit.isRunning} isDisabled={!isOnline} onPress={submit.run} />
-        </>
+        <SubmitFooter
+          label={props.submitLabel}
+          action={submit}
+          offlinePurpose="send this"
+          hasFieldErrors={Object.keys(formState.errors).length > 0}
+        />
       }
     >
       {props.header}

@@ -2,11 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { ErrorTexts } from '../../data/error-text.ts';
 import { useAction } from '../../data/use-action.ts';
-import { useIsOnline } from '../../device/hooks.ts';
-import { ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { ScreenBody } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { PendingUploadCountContext } from './fields/form-upload-field.tsx';
 
@@ -35,7 +32,6 @@ export function FormBody<Values extends FieldValues, Result>({
   const { isDirty, errors } = useFormState({ control: form.control });
   const [pendingUploadCount, setPendingUploadCount] = useState(0);
   const hasPendingUploads = pendingUploadCount > 0;
-  const isBlockedOffline = !useIsOnline() && !isDraft;
   const leaveScreen = useDiscardGuard(hasPendingUploads || (isDirty && !isDraft));
 
   async function saveValues(values: Values): Promise<void> {
@@ -44,28 +40,14 @@ export function FormBody<Values extends FieldValues, Result>({
   }
   const submit = useAction(() => form.handleSubmit(saveValues)(), errorTexts);
 
-  // The invalid field may be scrolled out of view.
-  const validationNote = Object.keys(errors).length > 0 ? 'Check the fields marked in red.' : null;
-  const note = hasPendingUploads ? 'Finish or cancel your upload first.' : validationNote;
   const footer = (
-    <>
-      {isBlockedOffline ? (
-        <OfflineBanner message="You're offline. Connect to save." />
-      ) : (
-        <ErrorBanner message={submit.errorText} />
-      )}
-      {note !== null && (
-        <Text variant="caption" color="textMuted" isCentered aria-live="polite">
-          {note}
-        </Text>
-      )}
-      <Button
-        label={submitLabel}
-        isBusy={submit.isRunning}
-        isDisabled={isBlockedOffline || hasPendingUploads}
-        onPress={submit.run}
-      />
-    </>
+    <SubmitFooter
+      label={submitLabel}
+      action={submit}
+      offlinePurpose={isDraft ? null : 'save'}
+      hasPendingUploads={hasPendingUploads}
+      hasFieldErrors={Object.keys(errors).length > 0}
+    />
   );
 
   return (

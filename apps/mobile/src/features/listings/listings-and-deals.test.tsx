@@ -4,6 +4,7 @@ import { getListing, submitListingChange } from '@halal/contracts/listings';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBusiness, createDeal, getRelativeDate } from '../../../../../test/factories/businesses.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../../../../../test/harness/phone/launch-app.tsx';
+import { setSwitchValue } from '../../../../../test/harness/phone/switches.ts';
 
 const NAME_CHANGE = { kind: 'name', values: { name: 'Olive Kitchen', category: 'restaurant', cuisines: [] } };
 
@@ -23,11 +24,6 @@ function getPublicListing() {
   return getBusinessDetail(server.guestClient, business.id);
 }
 
-/** The role query does not match Android's native switch component. */
-async function toggleSwitch(name, value) {
-  await fireEvent(await screen.findByLabelText(name), 'valueChange', value);
-}
-
 async function saveSection() {
   await press('Save');
   await screen.findByText('Day to day');
@@ -37,7 +33,7 @@ describe('hours editor', () => {
   beforeEach(async () => {
     await openOwnerScreen('listing');
     await press(/Opening hours/);
-    await toggleSwitch('Show opening hours', true);
+    await setSwitchValue('Show opening hours', true);
   });
 
   test('one change of the times applies to every open day', async () => {
@@ -101,7 +97,7 @@ describe('listing editor', () => {
     await openOwnerScreen('listing');
     await press(/Halal details/);
 
-    await toggleSwitch('We have a halal certificate', true);
+    await setSwitchValue('We have a halal certificate', true);
     await typeText('Certified by', 'Sample Halal Board');
     await press('Send for review');
     await screen.findByText(/Waiting for review/);

@@ -76,7 +76,7 @@ function CodeSettings({
     if (!isConfirmed) return;
     await revokeMerchantCode(scope.client, business.id, openAmountCode.code);
     await refreshCodes();
-    showToast(scope.services, 'Your new code is ready to print');
+    showToast(scope.services, 'Your new code is ready to print.');
   });
 
   return (
@@ -95,9 +95,9 @@ function CodeSettings({
         <ListRow
           icon={RefreshCw}
           title="Replace QR code"
-          subtitle="If a copy is somewhere it shouldn't be"
+          subtitle={isOnline ? "If a copy is somewhere it shouldn't be" : 'Needs a connection'}
           isDestructive
-          onPress={replace.run}
+          onPress={isOnline ? replace.run : undefined}
         />
       </RowGroup>
     </>

@@ -1,6 +1,5 @@
 import type { MerchantCode } from '@halal/contracts/merchant-codes';
-import { useLocalSearchParams } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
+import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -12,11 +11,12 @@ import { goBack, Screen } from '../../ui/screen.tsx';
 import { StarPattern } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
-import { NewPaymentCard } from '../received-payments/new-payment-card.tsx';
+import { NewPaymentsCard } from '../received-payments/new-payments-card.tsx';
 import { useLiveDashboard } from '../received-payments/use-live-dashboard.ts';
 import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeHeading } from './code-card.tsx';
 import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
+import { CounterDisplayMode } from './counter-display-mode.tsx';
 import { QrImage } from './qr-image.tsx';
 import { findCode, useBusinessCodes, type BusinessCodes } from './queries.ts';
 
@@ -24,14 +24,15 @@ const MAX_QR_WIDTH = 420;
 const QR_MARGIN = 28;
 
 function CounterDisplay({ codes, merchantCode }: { codes: BusinessCodes; merchantCode: MerchantCode }): ReactNode {
-  const { query, newPayment, dismissNewPayment } = useLiveDashboard(codes.business.id);
+  const { query, newPayments, dismissNewPayments } = useLiveDashboard(codes.business.id);
+  const isFocused = useIsFocused();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const qrWidth = Math.min(MAX_QR_WIDTH, useWindowDimensions().width - 2 * QR_MARGIN);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.hero, paddingTop: top, paddingBottom: bottom }]}>
-      <StatusBar style="light" />
+      {isFocused && <CounterDisplayMode />}
       <StarPattern />
       <View style={styles.header}>
         <IconButton icon={X} accessibilityLabel="Close" onPress={goBack} />
@@ -46,9 +47,9 @@ function CounterDisplay({ codes, merchantCode }: { codes: BusinessCodes; merchan
       <Column gap={8} style={styles.footer}>
         <StaleNotice query={query} />
         <AvailabilityNotice business={query.data?.business ?? codes.business} />
-        {newPayment && (
+        {newPayments.length > 0 && (
           <View style={[styles.paymentOutline, { borderColor: colors.onHeroAccent }]}>
-            <NewPaymentCard payment={newPayment} onDismiss={dismissNewPayment} />
+            <NewPaymentsCard payments={newPayments} onDismiss={dismissNewPayments} />
           </View>
         )}
       </Column>

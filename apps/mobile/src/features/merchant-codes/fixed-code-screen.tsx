@@ -3,10 +3,9 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { ErrorBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeCard } from './code-card.tsx';
@@ -29,15 +28,12 @@ export function FixedCodeScreen(): ReactNode {
     if (!isConfirmed) return;
     await revokeMerchantCode(scope.client, businessId, code);
     await query.refresh();
-    showToast(scope.services, 'Code revoked');
+    showToast(scope.services, 'The code is revoked.');
     goBack();
   });
 
   const footer = merchantCode && (
-    <>
-      <ErrorBanner message={revoke.errorText} />
-      <Button label="Revoke code" variant="danger" isBusy={revoke.isRunning} onPress={revoke.run} />
-    </>
+    <SubmitFooter label="Revoke code" variant="danger" action={revoke} offlinePurpose="revoke this code" />
   );
 
   return (

@@ -8,10 +8,9 @@ import { useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useApiClient } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { ErrorBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { QueryPlaceholder } from '../../ui/query-view.tsx';
 import { ScreenBody, ScreenFrame } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
@@ -44,15 +43,8 @@ function NewCodeForm({ businessId, settings }: { businessId: string; settings: P
     ERROR_TEXTS,
   );
 
-  const footer = (
-    <>
-      <ErrorBanner message={submit.errorText} />
-      <Button label="Create code" isBusy={submit.isRunning} onPress={submit.run} />
-    </>
-  );
-
   return (
-    <ScreenBody footer={footer}>
+    <ScreenBody footer={<SubmitFooter label="Create code" action={submit} offlinePurpose="create a code" />}>
       <Text color="textMuted">Customers who scan this code pay exactly this amount, with nothing to type.</Text>
       <FormTextField
         control={form.control}

@@ -73,7 +73,7 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen
       title="Profile"
-      footer={<Button variant="plain" label="Privacy and data credits" onPress={() => router.push('/privacy')} />}
+      footer={<Button variant="plain" label="Privacy and credits" onPress={() => router.push('/privacy')} />}
     >
       <GuestState
         icon={Award}

@@ -9,9 +9,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { useCurrentMinute, useIsOnline } from '../../device/hooks.ts';
-import { Banner, ErrorBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
+import { useCurrentMinute } from '../../device/hooks.ts';
+import { Banner } from '../../ui/banner.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { IconBadge } from '../../ui/icon.tsx';
@@ -19,8 +18,10 @@ import { Column } from '../../ui/layout.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { DetailRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import type { TagProps } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
+import { ConfirmationCode } from '../transactions/confirmation-code.tsx';
 import { refundReceivedPayment, useReceivedPayment } from './queries.ts';
 
 const STATUS_STYLES: Record<ReceivedPayment['status'], Required<TagProps>> = {
@@ -28,6 +29,8 @@ const STATUS_STYLES: Record<ReceivedPayment['status'], Required<TagProps>> = {
   refundPending: { label: 'Refund in progress', tone: 'accent', icon: Hourglass },
   refunded: { label: 'Refunded in full', tone: 'info', icon: Undo2 },
 };
+
+const REFUND_ERROR_TEXTS = { not_refundable: "This payment can't be refunded. Pull down to see its latest state." };
 
 function PaymentDetails({ payment }: { payment: ReceivedPayment }): ReactNode {
   const currentMinute = useCurrentMinute();
@@ -47,9 +50,7 @@ function PaymentDetails({ payment }: { payment: ReceivedPayment }): ReactNode {
       </Column>
       <RowGroup>
         <DetailRow label="Code">
-          <Text variant="section" style={styles.code}>
-            {payment.confirmationCode}
-          </Text>
+          <ConfirmationCode code={payment.confirmationCode} />
         </DetailRow>
         <DetailRow label="Paid">{formatDateTime(payment.paidAt, currentMinute, timeZone)}</DetailRow>
         <DetailRow label={`Fee (${formatFeeRate(payment.feeBasisPoints)})`}>
@@ -78,7 +79,6 @@ interface RefundButtonProps {
 
 function RefundButton({ businessId, payment, onRefund }: RefundButtonProps): ReactNode {
   const scope = useUserScope();
-  const isOnline = useIsOnline();
   const amount = formatMoney(payment.amountMinor, payment.currency);
   const net = formatMoney(payment.amountMinor - payment.feeMinor, payment.currency);
   const refund = useAction(async () => {
@@ -91,20 +91,16 @@ function RefundButton({ businessId, payment, onRefund }: RefundButtonProps): Rea
     if (!isConfirmed) return;
     await refundReceivedPayment(scope, businessId, payment.id);
     await onRefund();
-  });
+  }, REFUND_ERROR_TEXTS);
 
   return (
-    <>
-      <ErrorBanner message={refund.errorText} />
-      <Button
-        label={isOnline ? `Refund ${amount}` : 'Connect to refund'}
-        variant="danger"
-        icon={Undo2}
-        isBusy={refund.isRunning}
-        isDisabled={!isOnline}
-        onPress={refund.run}
-      />
-    </>
+    <SubmitFooter
+      label={`Refund ${amount}`}
+      variant="danger"
+      icon={Undo2}
+      action={refund}
+      offlinePurpose="refund this payment"
+    />
   );
 }
 
@@ -124,5 +120,4 @@ export function PaymentScreen(): ReactNode {
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', paddingVertical: 12 },
   amount: { marginTop: 8 },
-  code: { letterSpacing: 3 },
 });

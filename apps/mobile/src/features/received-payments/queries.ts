@@ -17,14 +17,16 @@ export function useReceivedPayments(businessId: string, confirmationCode: string
   );
 }
 
-/** Polls, because the payment backend may confirm a refund while the screen is open. */
+function getRefundPollInterval(payment: ReceivedPayment | undefined): number {
+  return payment?.status === 'refundPending' ? POLL_INTERVAL_MS : 0;
+}
+
+/** Polls until the payment backend has confirmed a requested refund. */
 export function useReceivedPayment(businessId: string, transactionId: string): Query<ReceivedPayment> {
   return useApiQuery(
     ['received-payment', transactionId],
     (client) => getReceivedPayment(client, businessId, transactionId),
-    {
-      pollIntervalMs: POLL_INTERVAL_MS,
-    },
+    { pollIntervalMs: getRefundPollInterval },
   );
 }
 

@@ -6,15 +6,17 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useApiQuery, type Query } from '../../data/queries.ts';
 import { useServices } from '../../device/services.ts';
+import { useIsAppCovered } from '../lock/use-lock-cover.ts';
 import { POLL_INTERVAL_MS } from './queries.ts';
 
 const NEW_PAYMENT_DISPLAY_MS = MINUTE_MS;
+const MAX_NEW_PAYMENT_COUNT = 3;
 
 export interface LiveDashboard {
   query: Query<Dashboard>;
-  /** The latest payment that arrived while the screen was open, for a minute or until it is dismissed. */
-  newPayment: ReceivedPayment | undefined;
-  dismissNewPayment: () => void;
+  /** The latest payments that arrived while the screen was open, until a minute after the last or their dismissal. */
+  newPayments: ReceivedPayment[];
+  dismissNewPayments: () => void;
 }
 
 function usePolledDashboard(businessId: string, isFocused: boolean): Query<Dashboard> {
@@ -33,42 +35,48 @@ function usePolledDashboard(businessId: string, isFocused: boolean): Query<Dashb
   return query;
 }
 
+function describePayment({ amountMinor, currency, confirmationCode }: ReceivedPayment): string {
+  return `Received ${formatMoney(amountMinor, currency)}, code ${confirmationCode}.`;
+}
+
 /** Polls while its screen is focused, and announces each new payment. Mount it again for another `businessId`. */
 export function useLiveDashboard(businessId: string): LiveDashboard {
   const { playHaptic } = useServices();
   const isFocused = useIsFocused();
+  const isCovered = useIsAppCovered();
   const query = usePolledDashboard(businessId, isFocused);
   const payments = query.data?.payments;
   const previousPaymentsRef = useRef(payments);
-  const [newPaymentId, setNewPaymentId] = useState<string | null>(null);
+  const [newPaymentIds, setNewPaymentIds] = useState<string[]>([]);
 
-  const announcePayment = useEffectEvent((payment: ReceivedPayment) => {
-    // Another screen on top of this one announces it.
+  const announcePayments = useEffectEvent((arrivals: ReceivedPayment[]) => {
+    // Another screen on top of this one announces them.
     if (!isFocused) return;
-    setNewPaymentId(payment.id);
+    setNewPaymentIds((ids) => [...arrivals.map(({ id }) => id), ...ids].slice(0, MAX_NEW_PAYMENT_COUNT));
+    // A screen reader must not read amounts aloud through the app lock.
+    if (isCovered) return;
     playHaptic('success');
-    AccessibilityInfo.announceForAccessibility(
-      `Received ${formatMoney(payment.amountMinor, payment.currency)}, code ${payment.confirmationCode}`,
-    );
+    AccessibilityInfo.announceForAccessibility(arrivals.slice(0, MAX_NEW_PAYMENT_COUNT).map(describePayment).join(' '));
   });
 
   useEffect(() => {
     const previousPayments = previousPaymentsRef.current;
     previousPaymentsRef.current = payments;
-    if (!previousPayments) return;
-    const payment = payments?.find(({ id }) => !previousPayments.some((previous) => previous.id === id));
-    if (payment?.status === 'succeeded') announcePayment(payment);
+    if (!previousPayments || !payments) return;
+    const previousIds = new Set(previousPayments.map(({ id }) => id));
+    const arrivals = payments.filter(({ id, status }) => status === 'succeeded' && !previousIds.has(id));
+    if (arrivals.length > 0) announcePayments(arrivals);
   }, [payments]);
 
   useEffect(() => {
-    if (newPaymentId === null) return undefined;
-    const timer = setTimeout(() => setNewPaymentId(null), NEW_PAYMENT_DISPLAY_MS);
+    if (newPaymentIds.length === 0) return undefined;
+    const timer = setTimeout(() => setNewPaymentIds([]), NEW_PAYMENT_DISPLAY_MS);
     return () => clearTimeout(timer);
-  }, [newPaymentId]);
+  }, [newPaymentIds]);
 
   return {
     query,
-    newPayment: payments?.find(({ id, status }) => id === newPaymentId && status === 'succeeded'),
-    dismissNewPayment: () => setNewPaymentId(null),
+    newPayments: payments?.filter(({ id, status }) => newPaymentIds.includes(id) && status === 'succeeded') ?? [],
+    dismissNewPayments: () => setNewPaymentIds([]),
   };
 }

@@ -8,22 +8,19 @@ import { useController, useForm } from 'react-hook-form';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { useIsOnline } from '../../device/hooks.ts';
-import { Banner, ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
+import { Banner } from '../../ui/banner.tsx';
 import { Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { useUploads } from '../uploads/use-uploads.ts';
-import { RECOMMENDATIONS_RESOURCE } from './queries.ts';
 import { RecommendationFields } from './recommendation-fields.tsx';
-import { recommendationFormSchema, summarizeErrors } from './recommendation-form.ts';
+import { recommendationFormSchema } from './recommendation-form.ts';
 import { RecommendationResult } from './recommendation-result.tsx';
 
 const ERROR_TEXTS = { rate_limited: "That's a lot of places at once. Please send this one in an hour." };
 
 function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) => void }): ReactNode {
   const scope = useUserScope();
-  const isOnline = useIsOnline();
   const { name = '' } = useLocalSearchParams<{ name?: string }>();
   const { control, formState, handleSubmit } = useForm({
     resolver: zodResolver(recommendationFormSchema),
@@ -42,7 +39,7 @@ function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) =>
     () =>
       handleSubmit(async (body) => {
         const recommendation = await createRecommendation(scope.client, body);
-        invalidateResources(scope, [RECOMMENDATIONS_RESOURCE]);
+        invalidateResources(scope, ['recommendations']);
         scope.services.playHaptic('success');
         onSent(recommendation);
       })(),
@@ -53,17 +50,13 @@ function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) =>
     <Screen
       title="Recommend a business"
       footer={
-        <>
-          <OfflineBanner message="You're offline. Connect to send this." />
-          {uploads.hasPendingUploads && <Banner message="Finish or cancel the photo upload to send this." />}
-          <ErrorBanner message={submit.errorText ?? summarizeErrors(formState.errors)} />
-          <Button
-            label="Send recommendation"
-            isBusy={submit.isRunning}
-            isDisabled={!isOnline || uploads.hasPendingUploads}
-            onPress={submit.run}
-          />
-        </>
+        <SubmitFooter
+          label="Send recommendation"
+          action={submit}
+          offlinePurpose="send this"
+          hasPendingUploads={uploads.hasPendingUploads}
+          hasFieldErrors={Object.keys(formState.errors).length > 0}
+        />
       }
     >
       <Banner tone="accent" icon={Sparkles} message={`Earn ${RECOMMENDATION_POINTS} points when we add your place.`} />

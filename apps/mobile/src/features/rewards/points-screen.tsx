@@ -1,26 +1,13 @@
-import type { PointsEntry } from '@halal/contracts/rewards';
 import { router } from 'expo-router';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { formatMonth } from '../../ui/format.ts';
+import { MonthHeading } from '../../ui/month-heading.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ScreenFrame } from '../../ui/screen.tsx';
-import { Text } from '../../ui/text.tsx';
 import { PointsCard } from './points-card.tsx';
 import { PointsEntryRow } from './points-entry-row.tsx';
 import { usePointsEntries, useRewards } from './queries.ts';
-
-function MonthHeading({ entry, previousEntry }: { entry: PointsEntry; previousEntry?: PointsEntry }): ReactNode {
-  const month = formatMonth(entry.createdAt);
-  if (previousEntry && formatMonth(previousEntry.createdAt) === month) return null;
-  return (
-    <Text variant="captionStrong" color="textMuted" role="heading" style={styles.month}>
-      {month}
-    </Text>
-  );
-}
 
 export function PointsScreen(): ReactNode {
   const rewards = useRewards();
@@ -40,7 +27,7 @@ export function PointsScreen(): ReactNode {
         }
         renderItem={(entry, index) => (
           <>
-            <MonthHeading entry={entry} previousEntry={entries.data?.[index - 1]} />
+            <MonthHeading timestamp={entry.createdAt} previousTimestamp={entries.data?.[index - 1]?.createdAt} />
             <PointsEntryRow entry={entry} />
           </>
         )}
@@ -57,5 +44,3 @@ export function PointsScreen(): ReactNode {
     </ScreenFrame>
   );
 }
-
-const styles = StyleSheet.create({ month: { paddingTop: 14, paddingBottom: 2 } });

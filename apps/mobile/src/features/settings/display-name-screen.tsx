@@ -5,9 +5,8 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { ErrorBanner } from '../../ui/banner.tsx';
-import { Button } from '../../ui/button.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
+import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { setSessionUser, useCurrentUser } from '../auth/session.ts';
@@ -24,14 +23,8 @@ export function DisplayNameScreen(): ReactNode {
   }
   const submit = useAction(() => form.handleSubmit(saveProfile)());
 
-  const footer = (
-    <>
-      <ErrorBanner message={submit.errorText} />
-      <Button label="Save" isBusy={submit.isRunning} onPress={submit.run} />
-    </>
-  );
   return (
-    <Screen title="Your name" footer={footer}>
+    <Screen title="Your name" footer={<SubmitFooter label="Save" action={submit} offlinePurpose="save" />}>
       <FormTextField
         control={form.control}
         name="displayName"

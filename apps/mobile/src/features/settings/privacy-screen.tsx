@@ -12,10 +12,10 @@ import { useServices } from '../../device/services.ts';
 import { HeroCard } from '../../ui/card.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column } from '../../ui/layout.tsx';
+import { RowSection } from '../../ui/row-section.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { Text } from '../../ui/text.tsx';
-import { RowSection } from '../account/row-section.tsx';
 
 const PROMISES = [
   {

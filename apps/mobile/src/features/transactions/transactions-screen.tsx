@@ -6,8 +6,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Choice } from '../../ui/choice-field.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
-import { formatCount, formatDate, formatMonth } from '../../ui/format.ts';
+import { formatCount, formatDate } from '../../ui/format.ts';
 import { Column } from '../../ui/layout.tsx';
+import { MonthHeading } from '../../ui/month-heading.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { ScreenFrame } from '../../ui/screen.tsx';
@@ -71,15 +72,9 @@ export function TransactionsScreen(): ReactNode {
   const query = useTransactions(type);
 
   function renderTransaction(transaction: Transaction, index: number): ReactElement {
-    const month = formatMonth(transaction.createdAt);
-    const previous = query.data?.[index - 1];
     return (
       <Column>
-        {(!previous || formatMonth(previous.createdAt) !== month) && (
-          <Text variant="section" role="heading" style={styles.month}>
-            {month}
-          </Text>
-        )}
+        <MonthHeading timestamp={transaction.createdAt} previousTimestamp={query.data?.[index - 1]?.createdAt} />
         <TransactionRow transaction={transaction} />
       </Column>
     );
@@ -99,7 +94,6 @@ export function TransactionsScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  month: { marginTop: 14, marginBottom: 2 },
   amount: { alignItems: 'flex-end' },
   voidAmount: { textDecorationLine: 'line-through' },
 });

@@ -27,7 +27,7 @@ export function ContactFields(): ReactNode {
         keyboardType="url"
         autoCapitalize="none"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
       />
     </>
   );

@@ -62,7 +62,7 @@ export function CuisinesField(): ReactNode {
         value={typedText}
         maxLength={MAX_CUISINE_LENGTH}
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={(text) => updateCuisines(chosenCuisines, text)}
         onSubmitEditing={() => updateCuisines(field.value, '')}
       />

@@ -27,7 +27,7 @@ export function IdentityFields(): ReactNode {
         hint="As it appears on your sign."
         autoCapitalize="words"
         autoComplete="organization"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <ChoiceField
         label="Category"

@@ -22,7 +22,7 @@ export function LocationFields({ category }: { category?: Category }): ReactNode
         placeholder="Number, street and town"
         autoComplete="street-address"
         autoCapitalize="words"
-        returnKeyType="done"
+        enterKeyHint="done"
       />
       <PinField
         address={address ?? ''}

@@ -19,14 +19,16 @@ export function PayoutFields(): ReactNode {
         name="accountHolder"
         label="Name on the account"
         autoCapitalize="words"
-        returnKeyType="next"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('accountNumber')}
       />
       <FormTextField
         control={control}
         name="accountNumber"
         label="Account number or IBAN"
-        returnKeyType="next"
+        enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('bankCode')}
         {...BANK_IDENTIFIER_PROPS}
       />
@@ -35,7 +37,7 @@ export function PayoutFields(): ReactNode {
         name="bankCode"
         label="Sort code, routing number or BIC"
         hint="Not needed with an IBAN."
-        returnKeyType="done"
+        enterKeyHint="done"
         {...BANK_IDENTIFIER_PROPS}
       />
       <Banner

@@ -37,7 +37,7 @@ function OverrideCard({ override, usualIntervals, labelError, onChange, onRemove
         label="Occasion"
         value={override.label}
         error={labelError}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={(label) => onChange({ ...override, label })}
       />
       <Column>

@@ -26,6 +26,12 @@ async function sendRecommendation(page: Page, name: string): Promise<void> {
   await page.getByRole('button', { name: 'Done' }).waitFor();
 }
 
+async function choosePhoto(page: Page, expectedText: string): Promise<void> {
+  const [fileChooser] = await Promise.all([page.waitForEvent('filechooser'), pressButton(page, 'Choose photo')]);
+  await fileChooser.setFiles('apps/mobile/assets/icon.png');
+  await page.getByText(expectedText).scrollIntoViewIfNeeded();
+}
+
 async function fillFeedback(page: Page): Promise<void> {
   await page.getByRole('radio', { name: 'Idea' }).click();
   await fillField(page, 'Message', 'It would be lovely to filter by places that are open for suhoor.');
@@ -49,6 +55,18 @@ export const scenes: PhoneScene[] = [
   { ...recommend, name: 'recommend-filled', height: 1560, act: ({ page }) => fillRecommendation(page, 'Mandi Tent') },
   { ...recommend, name: 'recommend-invalid', act: ({ page }) => pressButton(page, 'Send recommendation') },
   { ...recommend, name: 'recommend-offline', act: ({ page }) => setDeviceState(page, { isOnline: false }) },
+  {
+    ...recommend,
+    name: 'recommend-uploading',
+    prepare: (context) => stallRequests(context, /uploads$/),
+    act: ({ page }) => choosePhoto(page, 'Uploading…'),
+  },
+  {
+    ...recommend,
+    name: 'recommend-upload-failed',
+    prepare: (context) => failRequests(context, /uploads$/),
+    act: ({ page }) => choosePhoto(page, 'Retry'),
+  },
   { ...recommend, name: 'recommend-sent', act: ({ page }) => sendRecommendation(page, 'Mandi Tent') },
   {
     ...recommend,

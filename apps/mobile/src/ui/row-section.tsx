@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RowGroup } from '../../ui/card.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { RowGroup } from './card.tsx';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
 
 /** A group of rows under a small heading. */
 export function RowSection({ title, children }: { title: string; children: ReactNode }): ReactNode {

@@ -11,27 +11,40 @@ import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
 
+interface NewPaymentsCardProps {
+  /** Newest first. */
+  payments: ReceivedPayment[];
+  onDismiss: () => void;
+}
+
+function formatHeading([latest, ...others]: ReceivedPayment[]): string {
+  if (latest && others.length === 0) return `Payment received at ${formatTime(latest.paidAt, latest.timeZone)}`;
+  return 'Latest payments received';
+}
+
 /** Large enough to read across a counter, and to compare with the code on the customer's screen. */
-export function NewPaymentCard({ payment, onDismiss }: { payment: ReceivedPayment; onDismiss: () => void }): ReactNode {
+export function NewPaymentsCard({ payments, onDismiss }: NewPaymentsCardProps): ReactNode {
   return (
     <HeroCard role="alert" style={styles.card}>
       <Row style={styles.heading}>
         <Icon source={CircleCheck} size={18} color="onHeroAccent" />
         <Column isFlexible>
           <Text variant="bodyStrong" color="onHero">
-            Payment received at {formatTime(payment.paidAt, payment.timeZone)}
+            {formatHeading(payments)}
           </Text>
         </Column>
         <IconButton icon={X} variant="plain" color="onHero" accessibilityLabel="Dismiss" onPress={onDismiss} />
       </Row>
-      <Row isWrapping style={styles.values}>
-        <Text variant="display" color="onHero">
-          {formatMoney(payment.amountMinor, payment.currency)}
-        </Text>
-        <Text variant="display" color="onHeroAccent" style={styles.code}>
-          {payment.confirmationCode}
-        </Text>
-      </Row>
+      {payments.map((payment) => (
+        <Row key={payment.id} isWrapping style={styles.values}>
+          <Text variant="display" color="onHero">
+            {formatMoney(payment.amountMinor, payment.currency)}
+          </Text>
+          <Text variant="display" color="onHeroAccent" style={styles.code}>
+            {payment.confirmationCode}
+          </Text>
+        </Row>
+      ))}
     </HeroCard>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import type { ErrorTexts } from '../../data/error-text.ts';
-import { useAction } from '../../data/use-action.ts';
-import { ErrorBanner } from '../../ui/banner.tsx';
-import type { IconSource } from '../../ui/icon.tsx';
-import { ListRow } from '../../ui/rows.tsx';
-import { useColors } from '../../ui/theme.ts';
+import type { ErrorTexts } from '../data/error-text.ts';
+import { useAction } from '../data/use-action.ts';
+import { ErrorBanner } from './banner.tsx';
+import type { IconSource } from './icon.tsx';
+import { ListRow } from './rows.tsx';
+import { useColors } from './theme.ts';
 
 interface ActionRowProps {
   icon: IconSource;
