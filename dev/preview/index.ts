@@ -43,6 +43,7 @@ registerApp({
     confirm: async ({ title, message = '' }) => window.confirm(`${title}\n\n${message}`),
   },
   sharing: {
+    ...services.sharing,
     shareText: async (text) => window.alert(text),
     copyText: (text) => navigator.clipboard.writeText(text),
     shareFile: downloadBrowserFile,

@@ -72,7 +72,7 @@ function enlargeText(): void {
     return { element, fontSize: Number.parseFloat(fontSize), lineHeight: Number.parseFloat(lineHeight) };
   });
   for (const { element, fontSize, lineHeight } of sizes) {
-    const scale = { 11: 1, 20: 1.5, 28: 1.5, 34: 1.3, 40: 1.2, 64: 1 }[fontSize] ?? 2;
+    const scale = { 11: 1, 20: 1.5, 24: 1.1, 28: 1.5, 34: 1.3, 40: 1.2, 64: 1 }[fontSize] ?? 2;
     Object.assign(element.style, { fontSize: `${fontSize * scale}px`, lineHeight: `${lineHeight * scale}px` });
   }
 }

@@ -166,3 +166,12 @@ test('a rendering error shows the crash screen, and Try again restores the app',
   expect(await findSelectedTab('Discover')).toBeVisible();
   console.error.mockRestore();
 });
+
+test('signing out deletes the files that were shared', async () => {
+  const sharedFiles = [{ name: 'my-data.json' }];
+  const app = await launchApp({ user: await server.createMember(), path: '/settings', device: { sharedFiles } });
+
+  await press('Sign out');
+
+  await waitFor(() => expect(app.device.getState().sharedFiles).toEqual([]));
+});

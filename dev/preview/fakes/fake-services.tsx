@@ -135,6 +135,7 @@ export function createFakeServices(device: FakeDevice, { pickFile, ...hostServic
       shareText: recordText,
       copyText: recordText,
       printHtml: recordText,
+      deleteSharedFiles: () => device.setState({ sharedFiles: [] }),
       shareFile: async (file) => device.setState((state) => ({ sharedFiles: [...state.sharedFiles, file] })),
     },
     links: {

@@ -9,6 +9,7 @@ const COMMON_ERROR_TEXTS: ErrorTexts = {
   unauthenticated: 'Please sign in again.',
   not_found: "We couldn't find that. It may have been removed.",
   invalid_request: "Something you entered wasn't accepted. Check it and try again.",
+  query_too_broad: 'There are too many places to check. Zoom in, or type more of the name.',
   upload_not_found: 'One of your files has expired. Remove it and add it again.',
 };
 

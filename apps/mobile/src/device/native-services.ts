@@ -11,12 +11,12 @@ import { location } from './native/location.ts';
 import { map } from './native/map.tsx';
 import { observeIsOnline } from './native/network.ts';
 import { scanner } from './native/scanner.tsx';
-import { deleteSharedFiles, sharing } from './native/sharing.ts';
+import { sharing } from './native/sharing.ts';
 import { secureStorage, storage } from './native/storage.ts';
 import type { Services } from './services.ts';
 
 export function createNativeServices(apiUrl: string): Services {
-  deleteSharedFiles();
+  sharing.deleteSharedFiles();
   return {
     apiUrl,
     clock: systemClock,

@@ -127,6 +127,8 @@ export interface SharedFile {
 export interface SharingService {
   shareText: (text: string) => Promise<void>;
   shareFile: (file: SharedFile) => Promise<void>;
+  /** Deletes the copies that `shareFile` has left on the phone. */
+  deleteSharedFiles: () => void;
   printHtml: (html: string) => Promise<void>;
   copyText: (text: string) => Promise<void>;
 }

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Icon, type IconSource } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+
+/** From this window width, four tiles of equal width fit their labels on one line. */
+const EQUAL_TILES_WINDOW_WIDTH = 375;
 
 interface ActionTileProps {
   label: string;
@@ -16,6 +19,7 @@ interface ActionTileProps {
 
 export function ActionTile({ label, icon, onPress, isSelected, isIconFilled }: ActionTileProps): ReactNode {
   const colors = useColors();
+  const minWidth = useWindowDimensions().width >= EQUAL_TILES_WINDOW_WIDTH ? '23%' : '18%';
   const selectionStyle = isSelected
     ? { backgroundColor: colors.brandSoft, borderColor: colors.brandSoft }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -24,7 +28,7 @@ export function ActionTile({ label, icon, onPress, isSelected, isIconFilled }: A
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, selectionStyle]}
+      style={[styles.tile, selectionStyle, { minWidth }]}
     >
       <Icon source={icon} color="brand" isFilled={isIconFilled} />
       <Text variant="captionStrong" isCentered style={styles.label}>
@@ -47,7 +51,6 @@ const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   tile: {
     flexGrow: 1,
-    minWidth: '18%',
     minHeight: 66,
     paddingHorizontal: 4,
     paddingVertical: 8,

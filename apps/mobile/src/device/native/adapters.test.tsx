@@ -20,7 +20,7 @@ import { links } from './links.ts';
 import { location } from './location.ts';
 import { observeIsOnline } from './network.ts';
 import { toPermissionStatus } from './permissions.ts';
-import { deleteSharedFiles, sharing } from './sharing.ts';
+import { sharing } from './sharing.ts';
 import { secureStorage, storage } from './storage.ts';
 
 function mockFunctions(...names) {
@@ -209,7 +209,7 @@ describe('sharing', () => {
   test('deleteSharedFiles removes what was shared', async () => {
     const file = await shareAndGetFile('data.json');
 
-    deleteSharedFiles();
+    sharing.deleteSharedFiles();
 
     expect(file.exists).toBe(false);
   });

@@ -13,7 +13,7 @@ function getSharedDirectory(): Directory {
 }
 
 /** Shared files hold personal data, but Android's receiving app may read one after `shareAsync` has resolved. */
-export function deleteSharedFiles(): void {
+function deleteSharedFiles(): void {
   const directory = getSharedDirectory();
   if (directory.exists) directory.delete();
 }
@@ -29,6 +29,7 @@ export const sharing: SharingService = {
     await file.write(content, { encoding });
     await shareAsync(file.uri, { mimeType });
   },
+  deleteSharedFiles,
   async printHtml(html) {
     try {
       await printAsync({ html });

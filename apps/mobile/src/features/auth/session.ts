@@ -15,6 +15,7 @@ function isCurrentScope({ services, token }: Pick<UserScope, 'services' | 'token
 function endSession(scope: UserScope): void {
   getSessionStore(scope.services).setState({ session: null, isGuest: false });
   removeKeysWithPrefix(scope.cacheStorage, '');
+  scope.services.sharing.deleteSharedFiles();
 }
 
 export function createUserScope(services: Services, userId: string | null, token: string | null): UserScope {
