@@ -1,6 +1,5 @@
-import { addCuratedBusiness, createCuratedList } from '@halal/contracts/admin-curated-lists';
 import { listFeedback } from '@halal/contracts/admin-feedback';
-import { getBusinessDetail, getFeed, listCuratedBusinesses, listNearby } from '@halal/contracts/discover';
+import { getBusinessDetail, listNearby } from '@halal/contracts/discover';
 import { sendFeedback } from '@halal/contracts/feedback';
 import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
@@ -104,6 +103,16 @@ describe('businesses', () => {
     expect(await listNearbyNames()).toEqual(['Olive Grill']);
   });
 
+  test("clearing an import's flag removes it from the listing", async () => {
+    const business = await createBusiness(server, { review_reason: 'london.csv marks it as not halal.' });
+    const page = await openConsole(`businesses/${business.id}`);
+
+    await clickButton(page, 'Clear flag');
+    await waitForText(page, 'Flag cleared.');
+
+    expect(await server.database('businesses').pluck('review_reason')).toEqual([null]);
+  });
+
   test('an unpublished deal leaves the listing', async () => {
     const { business } = await createMerchant(server);
     await createDeal(server, business);
@@ -181,55 +190,5 @@ describe('imports', () => {
     const report = await readDownload(page, () => clickButton(page, 'Download report'));
 
     expect(report).toContain("'=1+1");
-  });
-});
-
-describe('curated lists', () => {
-  async function createListOf(title, businesses) {
-    const { client } = await server.createAdmin();
-    const list = await createCuratedList(client, { title });
-    for (const business of businesses) await addCuratedBusiness(client, list.id, business.id);
-    return list;
-  }
-
-  async function listFeedTitles() {
-    return (await getFeed(server.guestClient, AROUND_LONDON)).curatedLists.map((list) => list.title);
-  }
-
-  test('a new list shows in Discover once it has a business', async () => {
-    await createBusiness(server);
-    const page = await openConsole('curated-lists');
-
-    await clickButton(page, 'New list');
-    await fillField(page, 'Title', 'Best for iftar');
-    await submitDialog(page, 'Create list');
-    await fillField(page, 'Add a business by name', 'oli');
-    await page.getByRole('option', { name: 'Olive Grill' }).click();
-    await waitForText(page, 'Olive Grill was added.');
-
-    expect(await listFeedTitles()).toEqual(['Best for iftar']);
-  });
-
-  test('members see the lists in the order set here', async () => {
-    const business = await createBusiness(server);
-    await createListOf('Brunch', [business]);
-    await createListOf('Iftar', [business]);
-    const page = await openConsole('curated-lists');
-
-    await clickButton(page, 'Move Iftar up');
-
-    await expect.poll(listFeedTitles, { timeout: 10_000 }).toEqual(['Iftar', 'Brunch']);
-  });
-
-  test("members see a list's businesses in the order set here", async () => {
-    const businesses = [await createBusiness(server), await createBusiness(server, { name: 'Cedar Cafe' })];
-    const list = await createListOf('Brunch', businesses);
-    const page = await openConsole(`curated-lists/${list.id}`);
-
-    await clickButton(page, 'Move Olive Grill down');
-
-    await expect
-      .poll(() => listCuratedBusinesses(server.guestClient, list.id, AROUND_LONDON), { timeout: 10_000 })
-      .toMatchObject({ items: [{ name: 'Cedar Cafe' }, { name: 'Olive Grill' }] });
   });
 });

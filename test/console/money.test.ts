@@ -80,6 +80,16 @@ describe('causes', () => {
     expect((await listCauses(server.guestClient)).items).toMatchObject([{ goalMinor: 1_200_050 }]);
   });
 
+  test('an activated cause shows in the app', async () => {
+    const cause = await createActiveCause(server, { is_active: false });
+    const page = await openConsole('causes');
+
+    await clickButton(page, 'Activate');
+    await submitDialog(page, 'Activate');
+
+    expect((await listCauses(server.guestClient)).items).toMatchObject([{ id: cause.id }]);
+  });
+
   test('a deactivated cause leaves the app', async () => {
     await createActiveCause(server);
     const page = await openConsole('causes');

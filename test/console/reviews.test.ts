@@ -137,6 +137,25 @@ describe('listing changes', () => {
     expect(await listNotificationTypes(owner)).toContain('listingChangeDecision');
   });
 
+  test('starting a review shows the owner that the change is in review', async () => {
+    const { owner, businessId, page } = await openChange(NAME_CHANGE);
+
+    await clickButton(page, 'Start review');
+    await waitForText(page, 'Review started.');
+
+    expect((await getListing(owner.client, businessId)).changes).toMatchObject([{ status: 'inReview' }]);
+  });
+
+  test("approval of a payout change replaces the owner's payout account", async () => {
+    const values = { ...PAYOUT_DETAILS, accountNumber: '12345678' };
+    const { owner, businessId, page } = await openChange({ kind: 'payout', values });
+
+    await clickButton(page, 'Approve');
+    await submitDialog(page, 'Approve');
+
+    expect((await getListing(owner.client, businessId)).maskedPayoutAccount).toBe('Saffron House Ltd •••• 5678');
+  });
+
   test('approval of a halal change sets the status that the administrator chose', async () => {
     const values = { ...HALAL_CLAIM, certifier: 'Example Halal Board' };
     const { businessId, page } = await openChange({ kind: 'halal', values, evidence: [] });

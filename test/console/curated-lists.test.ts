@@ -1,0 +1,90 @@
+import { addCuratedBusiness, createCuratedList } from '@halal/contracts/admin-curated-lists';
+import { getFeed, listCuratedBusinesses } from '@halal/contracts/discover';
+import { expect, test } from 'vitest';
+import { createBusiness, LONDON } from '../factories/businesses.ts';
+import { clickButton, fillField, setUpConsole, submitDialog, waitForText } from './harness.ts';
+
+const { server, openConsole } = await setUpConsole();
+
+const AROUND_LONDON = { origin: LONDON, filters: {} };
+
+async function createListOf(title, businesses) {
+  const { client } = await server.createAdmin();
+  const list = await createCuratedList(client, { title });
+  for (const business of businesses) await addCuratedBusiness(client, list.id, business.id);
+  return list;
+}
+
+async function listFeedTitles() {
+  return (await getFeed(server.guestClient, AROUND_LONDON)).curatedLists.map((list) => list.title);
+}
+
+test('a new list shows in Discover once it has a business', async () => {
+  await createBusiness(server);
+  const page = await openConsole('curated-lists');
+
+  await clickButton(page, 'New list');
+  await fillField(page, 'Title', 'Best for iftar');
+  await submitDialog(page, 'Create list');
+  await fillField(page, 'Add a business by name', 'oli');
+  await page.getByRole('option', { name: 'Olive Grill' }).click();
+  await waitForText(page, 'Olive Grill was added.');
+
+  expect(await listFeedTitles()).toEqual(['Best for iftar']);
+});
+
+test('members see the lists in the order set here', async () => {
+  const business = await createBusiness(server);
+  await createListOf('Brunch', [business]);
+  await createListOf('Iftar', [business]);
+  const page = await openConsole('curated-lists');
+
+  await clickButton(page, 'Move Iftar up');
+
+  await expect.poll(listFeedTitles, { timeout: 10_000 }).toEqual(['Iftar', 'Brunch']);
+});
+
+test("members see a list's businesses in the order set here", async () => {
+  const businesses = [await createBusiness(server), await createBusiness(server, { name: 'Cedar Cafe' })];
+  const list = await createListOf('Brunch', businesses);
+  const page = await openConsole(`curated-lists/${list.id}`);
+
+  await clickButton(page, 'Move Olive Grill down');
+
+  await expect
+    .poll(() => listCuratedBusinesses(server.guestClient, list.id, AROUND_LONDON), { timeout: 10_000 })
+    .toMatchObject({ items: [{ name: 'Cedar Cafe' }, { name: 'Olive Grill' }] });
+});
+
+test('members see the new title of a renamed list', async () => {
+  await createListOf('Brunch', [await createBusiness(server)]);
+  const page = await openConsole('curated-lists');
+
+  await clickButton(page, 'Rename');
+  await fillField(page, 'Title', 'Weekend brunch');
+  await submitDialog(page, 'Rename');
+
+  expect(await listFeedTitles()).toEqual(['Weekend brunch']);
+});
+
+test('a removed business leaves the list that members see', async () => {
+  const businesses = [await createBusiness(server), await createBusiness(server, { name: 'Cedar Cafe' })];
+  const list = await createListOf('Brunch', businesses);
+  const page = await openConsole(`curated-lists/${list.id}`);
+
+  await clickButton(page, 'Remove Olive Grill');
+  await submitDialog(page, 'Remove');
+
+  const { items } = await listCuratedBusinesses(server.guestClient, list.id, AROUND_LONDON);
+  expect(items).toMatchObject([{ name: 'Cedar Cafe' }]);
+});
+
+test('a deleted list leaves Discover', async () => {
+  await createListOf('Brunch', [await createBusiness(server)]);
+  const page = await openConsole('curated-lists');
+
+  await clickButton(page, 'Delete');
+  await submitDialog(page, 'Delete');
+
+  expect(await listFeedTitles()).toEqual([]);
+});
