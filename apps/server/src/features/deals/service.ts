@@ -9,7 +9,7 @@ import { BadRequestError, ConflictError, NotFoundError } from '../../infrastruct
 import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { getBusiness } from '../businesses/access.ts';
-import type { OwnerAccess } from '../businesses/owner-access.ts';
+import { lockOwnedBusiness, type OwnerAccess } from '../businesses/owner-access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { detachUploads, replaceUploads } from '../uploads/service.ts';
 import { announceDealsJob } from './jobs.ts';
@@ -98,6 +98,7 @@ export async function createDeal(context: Context, { userId, business }: OwnerAc
   const today = getToday(context, business);
   assertNotEnded(body.endsOn, today);
   return await context.database.transaction(async (transaction) => {
+    await lockOwnedBusiness(transaction, { userId, business });
     await replaceUploads(transaction, userId, [], listPhotoPaths(body));
     const rows = await transaction<DealRow>('deals')
       .insert({ ...toDealColumns(body), business_id: business.id, created_at: context.clock.now() })

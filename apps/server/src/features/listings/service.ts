@@ -3,8 +3,7 @@ import { isAwaitingDecision } from '@halal/contracts/reviews';
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database, DatabaseTransaction } from '../../infrastructure/database.ts';
 import { NotFoundError } from '../../infrastructure/http-errors.ts';
-import { lockBusiness } from '../businesses/access.ts';
-import type { OwnerAccess } from '../businesses/owner-access.ts';
+import { lockOwnedBusiness, type OwnerAccess } from '../businesses/owner-access.ts';
 import { toBusinessProfile, type BusinessRow } from '../businesses/rows.ts';
 import { editBusiness } from '../businesses/writes.ts';
 import { encryptPayoutDetails, maskPayoutDetails } from '../settlements/payout-details.ts';
@@ -21,13 +20,6 @@ export async function loadListing(context: Context, database: Database, business
     maskedPayoutAccount: await loadMaskedPayoutAccount(context, database, business),
     changes: changeRows.map(toListingChange),
   };
-}
-
-/** Every write of a listing's changes takes this lock first. The owner may have left since the access check. */
-async function lockOwnedBusiness(transaction: DatabaseTransaction, access: OwnerAccess): Promise<BusinessRow> {
-  const business = await lockBusiness(transaction, access.business.id);
-  if (business.owner_id !== access.userId) throw new NotFoundError('Business', business.id);
-  return business;
 }
 
 /** Removes a change from the listing editor. An open one also leaves the review queue. */

@@ -8,7 +8,7 @@ import type { Context } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
 import { assertAmountInRange } from '../../infrastructure/payment-settings.ts';
-import { lockBusiness } from '../businesses/access.ts';
+import { lockOwnedBusiness, type OwnerAccess } from '../businesses/owner-access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { ensureMerchantCode, insertMerchantCode, type MerchantCodeRow } from './codes.ts';
 
@@ -39,13 +39,13 @@ export async function listOwnerCodes(context: Context, business: BusinessRow): P
 
 export async function addFixedCode(
   context: Context,
-  businessId: string,
+  access: OwnerAccess,
   { fixedAmountMinor, label }: CreateFixedCodeBody,
 ): Promise<MerchantCode> {
   assertAmountInRange(context.config, 'fixedAmountMinor', fixedAmountMinor);
   return context.database.transaction(async (transaction) => {
     // The lock keeps concurrent requests from passing the count check together.
-    await lockBusiness(transaction, businessId);
+    const { id: businessId } = await lockOwnedBusiness(transaction, access);
     if ((await listFixedCodeRows(transaction, businessId)).length >= MAX_FIXED_CODE_COUNT) {
       throw new ConflictError('too_many_codes', `A business has at most ${MAX_FIXED_CODE_COUNT} fixed-amount codes`);
     }

@@ -1,5 +1,4 @@
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
-import { HttpError } from '../../infrastructure/http-errors.ts';
 import type { TransactionRow } from './rows.ts';
 
 // An advisory lock orders a new transaction and its payer's deletion. The user's row lock cannot, because it comes last
@@ -8,11 +7,9 @@ function getPayerLockKey(userId: string): string {
   return `payer:${userId}`;
 }
 
-/** Makes the deletion of `userId` wait for `transaction`. Answers 401 if the deletion came first. */
+/** Waits for a running deletion of `userId`, and makes a later one wait for `transaction`. */
 export async function lockPayer(transaction: DatabaseTransaction, userId: string): Promise<void> {
   await transaction.raw('select pg_advisory_xact_lock_shared(hashtextextended(?, 0))', [getPayerLockKey(userId)]);
-  const user = await transaction('users').where({ id: userId }).first('id');
-  if (!user) throw new HttpError(401, 'unauthenticated', `User ${userId} was deleted during the request`);
 }
 
 /** The first step of deleting `userId`. The user gets no further transaction until `transaction` ends. */

@@ -3,6 +3,8 @@ import sharp, { type Metadata } from 'sharp';
 import { HttpError } from '../../infrastructure/http-errors.ts';
 
 const ACCEPTED_FORMATS = new Set(['jpeg', 'png', 'webp']);
+/** The type and major brand of the first box of a HEIC file, after its 4-byte length. */
+const HEIC_SIGNATURE_PATTERN = /^ftyp(heic|heix|mif1)/;
 const MAX_IMAGE_EDGE_PIXELS = 2000;
 const MAX_THUMBNAIL_EDGE_PIXELS = 640;
 
@@ -14,8 +16,8 @@ export interface EncodedImage {
   thumbnail: Buffer;
 }
 
-function rejectUndecodableImage(error: unknown): never {
-  throw new HttpError(415, 'unsupported_file', `file is not a readable JPEG, PNG or WebP image (${String(error)})`);
+function rejectUndecodableImage(cause: unknown): never {
+  throw new HttpError(415, 'unsupported_file', 'file is not a readable JPEG, PNG or WebP image', { cause });
 }
 
 /** Applies the orientation tag. Sharp writes no metadata, so GPS tags are dropped. */
@@ -33,6 +35,10 @@ async function readMetadata(content: Buffer): Promise<Metadata> {
 }
 
 export async function encodeImage(content: Buffer): Promise<EncodedImage> {
+  // Sharp's build has no HEIC decoder, and its error would not name the format.
+  if (HEIC_SIGNATURE_PATTERN.test(content.toString('latin1', 4, 12))) {
+    throw new HttpError(415, 'unsupported_file', 'file has format HEIC; expected JPEG, PNG or WebP');
+  }
   const { format, width, height } = await readMetadata(content).catch(rejectUndecodableImage);
   if (!ACCEPTED_FORMATS.has(format)) {
     throw new HttpError(415, 'unsupported_file', `file has format ${format}; expected JPEG, PNG or WebP`);

@@ -67,6 +67,11 @@ export async function detachUploads(database: Database, paths: string[]): Promis
   await database<UploadRow>('uploads').whereIn('path', paths).update({ is_attached: false });
 }
 
+/** Like `detachUploads`, for every file of a user who is being deleted. A listing's or cause's photo is thus kept. */
+export async function detachUserUploads(database: Database, userId: string): Promise<void> {
+  await database<UploadRow>('uploads').where({ user_id: userId }).update({ is_attached: false });
+}
+
 /** For an edit of a record's files: attaches the added paths and detaches the removed ones. */
 export async function replaceUploads(
   database: Database,

@@ -79,6 +79,10 @@ describe('encoding', () => {
     expect(await server.database('uploads')).toEqual([]);
   });
 
+  test('the refusal of a HEIC file names its format', async () => {
+    await expect(uploadBytes(HEIC_BYTES)).rejects.toThrow('file has format HEIC');
+  });
+
   test('a truncated JPEG is refused', async () => {
     const jpeg = await createImage(400, 400).jpeg().toBuffer();
 
