@@ -1,6 +1,9 @@
 import { localDateSchema } from '@halal/contracts/common';
 import type { LocalDate } from '@halal/domain/time';
-import { format, isValid, parse } from 'date-fns';
+// The package's index loads all of its modules, which takes about 200 MB.
+import { format } from 'date-fns/format';
+import { isValid } from 'date-fns/isValid';
+import { parse } from 'date-fns/parse';
 import { InvalidValueError, quoteValue } from './invalid-value-error.ts';
 
 /** Both orders of day and month are listed where both are in use, so that an ambiguous date has two readings. */
