@@ -23,7 +23,7 @@ export async function up(database: Knex): Promise<void> {
       constraint deal_ends_after_start check (ends_on >= starts_on)
     );
     create index on deals (business_id, created_at, id);
-    create index on deals (ends_on) where is_published;
+    create index on deals (business_id, ends_on) where is_published;
     create index on deals (ends_on) where is_published and announced_at is null;
   `);
 }
