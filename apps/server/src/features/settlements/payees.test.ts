@@ -22,6 +22,7 @@ import {
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { verifyLedger } from '../ledger/verification.ts';
 import { eraseUnneededPayoutDetails } from './payees.ts';
+import { assertSecretKeyUnchanged } from './secret-key.ts';
 
 const server = await setUpTestServer();
 const BANK_REFERENCE = { bankReference: 'FPS-1001' };
@@ -209,4 +210,17 @@ test('a current owner’s negative balance cannot be written off', async () => {
   await expect(writeOffSettlement(admin.client, settlement.id)).rejects.toMatchObject({
     code: 'write_off_not_allowed',
   });
+});
+
+test('the startup check accepts the SECRET_KEY that encrypted the payout details', async () => {
+  await createPayee(server);
+
+  await expect(assertSecretKeyUnchanged(server.context)).resolves.toBeUndefined();
+});
+
+test('the startup check refuses another SECRET_KEY', async () => {
+  await createPayee(server);
+  const config = { ...server.context.config, SECRET_KEY: 'another-secret-key-of-32-characters' };
+
+  await expect(assertSecretKeyUnchanged({ ...server.context, config })).rejects.toThrow('SECRET_KEY does not decrypt');
 });
