@@ -6,5 +6,8 @@ export async function waitForShutdownSignal(): Promise<void> {
     process.on('SIGINT', resolve);
     process.on('SIGTERM', resolve);
   });
-  setTimeout(() => process.exit(1), SHUTDOWN_TIMEOUT_MS).unref();
+  setTimeout(() => {
+    console.error(`A request or job was still running ${SHUTDOWN_TIMEOUT_MS} ms after the shutdown signal.`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
 }
