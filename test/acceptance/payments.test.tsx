@@ -270,6 +270,21 @@ test('a receipt is shared with its confirmation code', async () => {
   expect(app.device.getState().sharedTexts[0]).toContain(`Confirmation code: ${payment.confirmationCode}`);
 });
 
+test('a payment whose end was seen on its receipt is not reopened by the next launch', async () => {
+  const phone = await payAmount('12.31');
+  await waitFor(() => expect(phone.requestedUrls.join()).toMatch(/payments\/[\da-f-]{36}/));
+  await press('Close');
+  await confirmSlowPayment();
+  const [id] = await server.database('transactions').pluck('id');
+  await act(() => router.push(`/transactions/${id}`));
+  await screen.findByText('Paid');
+  await phone.close();
+
+  await launchApp({ phone });
+
+  expect(await screen.findByRole('tab', { name: 'Discover', selected: true })).toBeVisible();
+});
+
 test('a filter of Transactions that was opened before shows a payment made since', async () => {
   await launchApp({ user: member, path: '/transactions' });
   await press('Payments');

@@ -29,6 +29,16 @@ async function searchFor({ page }: SceneContext, text: string): Promise<void> {
 }
 
 /** Opens a business from search, so that the screen has a distance to show. */
+/** Selects the restaurant nearest to a point that neither the header nor the preview card covers. */
+async function selectCentralPin({ page }: SceneContext): Promise<void> {
+  const pins = page.getByRole('button', { name: /, Restaurant$/ });
+  await pins.first().waitFor();
+  const distances = await pins.evaluateAll((elements) =>
+    elements.map((element) => element.getBoundingClientRect()).map(({ x, y }) => Math.hypot(x - 170, y - 310)),
+  );
+  await pins.nth(distances.indexOf(Math.min(...distances))).dispatchEvent('click');
+}
+
 async function openBusiness(context: SceneContext, name: string): Promise<void> {
   await searchFor(context, name);
   await context.page.getByText(name, { exact: true }).first().click();
@@ -46,11 +56,7 @@ export const scenes: PhoneScene[] = [
     ...discover,
     name: 'discover-map-preview',
     isMain: true,
-    act: ({ page }) =>
-      page
-        .getByRole('button', { name: /, Restaurant$/ })
-        .nth(5)
-        .dispatchEvent('click'),
+    act: selectCentralPin,
   },
   { ...discover, name: 'discover-map-clusters', act: ({ page }) => zoomMap(page, 1200) },
   { ...discover, name: 'discover-map-filtered', act: ({ page }) => pressButton(page, 'Certified') },
