@@ -1,4 +1,5 @@
 import type { Context } from '@halal/server/infrastructure/context';
+import { sendUserMailJob } from '@halal/server/infrastructure/mailer';
 import { seedAccounts } from './accounts.ts';
 import { seedActivity } from './activity.ts';
 import { seedApplications } from './applications.ts';
@@ -18,4 +19,6 @@ export async function seedDemoData(context: Context): Promise<void> {
   await seedApplications(context, accounts);
   await seedRecommendations(context, accounts);
   await seedActivity(context, accounts);
+  // The seeded history queued e-mails, which would bury sign-in codes in the terminal.
+  await context.database('pgboss.job').where({ name: sendUserMailJob.name }).delete();
 }
