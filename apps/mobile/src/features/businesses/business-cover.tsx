@@ -16,7 +16,7 @@ function selectTint(businessId: string): string | undefined {
 }
 
 interface BusinessCoverProps {
-  business: Pick<BusinessSummary, 'id' | 'category' | 'cuisines' | 'coverPhoto'>;
+  business: Pick<BusinessSummary, 'id' | 'name' | 'category' | 'cuisines' | 'coverPhoto'>;
   height: number;
   /** Defaults to `height`. */
   width?: DimensionValue;
@@ -31,12 +31,15 @@ export function BusinessCover({
   radius = RADIUS.input,
 }: BusinessCoverProps): ReactNode {
   const { color, icon } = CATEGORY_STYLES[business.category];
+  // A name such as "Italian Tailors" says nothing about food.
+  const sellsFood = ['restaurant', 'cafe', 'grocery'].includes(business.category);
+  const cuisineIcon = findCuisineIcon(business.cuisines, sellsFood ? business.name : '');
   return (
     <View style={[styles.cover, { width, height, borderRadius: radius, backgroundColor: color }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: selectTint(business.id) }]} />
       {!business.coverPhoto && <StarPattern tileSize={Math.max(26, height / 4)} />}
       <View>
-        <Icon source={findCuisineIcon(business.cuisines) ?? icon} size={Math.min(height * 0.4, 72)} color="onHero" />
+        <Icon source={cuisineIcon ?? icon} size={Math.min(height * 0.4, 72)} color="onHero" />
       </View>
       {business.coverPhoto && <Photo path={business.coverPhoto} style={StyleSheet.absoluteFill} />}
     </View>

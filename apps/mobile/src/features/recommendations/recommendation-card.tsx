@@ -42,7 +42,10 @@ function SubmittedPlace({ recommendation }: { recommendation: Recommendation }):
   const { id, name, category, address, photo } = recommendation;
   return (
     <Row gap={12} style={styles.place}>
-      <BusinessCover business={{ id, category, cuisines: [], coverPhoto: photo }} height={BUSINESS_ROW_COVER_SIZE} />
+      <BusinessCover
+        business={{ id, name, category, cuisines: [], coverPhoto: photo }}
+        height={BUSINESS_ROW_COVER_SIZE}
+      />
       <Column gap={3} isFlexible>
         <Text variant="rowTitle" numberOfLines={2}>
           {name}
