@@ -93,6 +93,27 @@ describe('listing editor', () => {
     expect((await getPublicListing()).name).toBe('Olive Grill');
   });
 
+  test('an unchanged form sends nothing for review', async () => {
+    await openOwnerScreen('listing');
+    await press(/Name and category/);
+
+    await press('Send for review');
+
+    expect(await screen.findByText(/^Nothing changed/)).toBeOnTheScreen();
+    expect(await server.database('listing_changes')).toEqual([]);
+  });
+
+  test('a moved pin is sent for review', async () => {
+    await openOwnerScreen('listing/location');
+    await fireEvent(await screen.findByTestId('map'), 'mapPress', { lat: 51.5, lng: -0.1 });
+
+    await press('Send for review');
+
+    await screen.findByText(/^Sent\./);
+    const { changes } = await getListing(owner.client, business.id);
+    expect(changes).toMatchObject([{ newValues: { lat: 51.5, lng: -0.1 } }]);
+  });
+
   test('a certificate is sent for review as a claim', async () => {
     await openOwnerScreen('listing');
     await press(/Halal details/);

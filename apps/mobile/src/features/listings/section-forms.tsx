@@ -81,9 +81,16 @@ function ChangeForm<Values extends FieldValues>({
 }: ChangeFormProps<Values>): ReactNode {
   const scope = useUserScope();
   const form = useForm({ resolver: zodResolver(schema), defaultValues });
+  const { isDirty } = form.formState;
 
   async function submitChange(values: Values): Promise<void> {
-    await submitListingChange(scope.client, listing.business.id, toChange(values));
+    const body = toChange(values);
+    // A rejected change may be sent again as it is.
+    if (!isDirty && findChange(listing, body.kind)?.status !== 'rejected') {
+      showToast(scope.services, 'Nothing changed, so there is nothing to review.');
+      return;
+    }
+    await submitListingChange(scope.client, listing.business.id, body);
     invalidateListing(scope);
     showToast(scope.services, "Sent. We'll tell you when it's been reviewed.");
   }
