@@ -43,7 +43,7 @@ export const scenes: PhoneScene[] = [
     async act({ page, stack }) {
       await openFullScreen(page);
       for (const amountMinor of [1240, 3850]) await addPayment(stack, 'Quince Kitchen', amountMinor);
-      await page.getByText('Latest payments received').waitFor();
+      await page.getByText(/^Received since/).waitFor();
     },
   },
   {

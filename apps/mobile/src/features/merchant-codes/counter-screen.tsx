@@ -1,8 +1,8 @@
 import type { MerchantCode } from '@halal/contracts/merchant-codes';
 import { useIsFocused, useLocalSearchParams } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
@@ -17,18 +17,33 @@ import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeHeading } from './code-card.tsx';
 import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
 import { CounterDisplayMode } from './counter-display-mode.tsx';
-import { QrImage } from './qr-image.tsx';
+import { QR_HEIGHT_RATIO, QrImage } from './qr-image.tsx';
 import { findCode, useBusinessCodes, type BusinessCodes } from './queries.ts';
 
+const MIN_QR_WIDTH = 120;
 const MAX_QR_WIDTH = 420;
 const QR_MARGIN = 28;
+
+/** Shrinks when payments or notices need the room, so that the whole code stays in view for the next customer. */
+function ShrinkingQrImage({ code }: { code: string }): ReactNode {
+  const maxWidth = Math.min(MAX_QR_WIDTH, useWindowDimensions().width - 2 * QR_MARGIN);
+  const [availableHeight, setAvailableHeight] = useState(Infinity);
+  const width = Math.min(maxWidth, Math.max(MIN_QR_WIDTH, Math.floor(availableHeight / QR_HEIGHT_RATIO)));
+  return (
+    <View
+      onLayout={(event) => setAvailableHeight(event.nativeEvent.layout.height)}
+      style={[styles.qrArea, { height: maxWidth * QR_HEIGHT_RATIO }]}
+    >
+      <QrImage code={code} width={width} />
+    </View>
+  );
+}
 
 function CounterDisplay({ codes, merchantCode }: { codes: BusinessCodes; merchantCode: MerchantCode }): ReactNode {
   const { query, newPayments, dismissNewPayments } = useLiveDashboard(codes.business.id);
   const isFocused = useIsFocused();
   const colors = useColors();
   const { top, bottom } = useSafeAreaInsets();
-  const qrWidth = Math.min(MAX_QR_WIDTH, useWindowDimensions().width - 2 * QR_MARGIN);
 
   return (
     <View style={[styles.screen, { backgroundColor: colors.hero, paddingTop: top, paddingBottom: bottom }]}>
@@ -37,13 +52,15 @@ function CounterDisplay({ codes, merchantCode }: { codes: BusinessCodes; merchan
       <View style={styles.header}>
         <IconButton icon={X} accessibilityLabel="Close" onPress={goBack} />
       </View>
-      <ScrollView contentContainerStyle={styles.content}>
+      <View style={styles.content}>
         <CodeHeading codes={codes} merchantCode={merchantCode} />
-        <QrImage code={merchantCode.code} width={qrWidth} />
-        <Text color="onHeroMuted" isCentered>
-          Open Halal Directory and tap Pay.
-        </Text>
-      </ScrollView>
+        <ShrinkingQrImage code={merchantCode.code} />
+        {newPayments.length === 0 && (
+          <Text color="onHeroMuted" isCentered>
+            Open Halal Directory and tap Pay.
+          </Text>
+        )}
+      </View>
       <Column gap={8} style={styles.footer}>
         <StaleNotice query={query} />
         <AvailabilityNotice business={query.data?.business ?? codes.business} />
@@ -74,7 +91,8 @@ export function CounterScreen(): ReactNode {
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   header: { paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
-  content: { flexGrow: 1, justifyContent: 'center', gap: 20, padding: SCREEN_PADDING },
+  content: { flex: 1, justifyContent: 'center', gap: 16, paddingHorizontal: SCREEN_PADDING, paddingBottom: 16 },
+  qrArea: { flexShrink: 1, minHeight: MIN_QR_WIDTH * QR_HEIGHT_RATIO },
   footer: { minHeight: 60, paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 },
   paymentOutline: { borderWidth: 2, borderRadius: RADIUS.hero + 2 },
 });

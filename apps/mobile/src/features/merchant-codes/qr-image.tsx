@@ -11,7 +11,7 @@ const BACKGROUND_COLOR = '#FFFFFF';
 
 /** Fractions of the width. The quiet zone is the four modules that ISO 18004 asks for. */
 const QUIET_ZONE_RATIO = 0.14;
-const HEIGHT_RATIO = 1.12;
+export const QR_HEIGHT_RATIO = 1.12;
 const FONT_SIZE_RATIO = 0.105;
 const BASELINE_RATIO = 1.035;
 
@@ -23,7 +23,7 @@ interface QrImageProps {
 
 /** The QR code with the typeable code beneath, as one drawing so that a shared or printed copy has both. */
 export function QrImage({ code, width, ref }: QrImageProps): ReactNode {
-  const height = Math.round(width * HEIGHT_RATIO);
+  const height = Math.round(width * QR_HEIGHT_RATIO);
   return (
     <View accessible role="img" aria-label={`QR code ${formatMerchantCode(code)}`} style={styles.frame}>
       <Svg ref={ref} width={width} height={height}>

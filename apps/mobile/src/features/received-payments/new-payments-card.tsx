@@ -17,9 +17,10 @@ interface NewPaymentsCardProps {
   onDismiss: () => void;
 }
 
-function formatHeading([latest, ...others]: ReceivedPayment[]): string {
-  if (latest && others.length === 0) return `Payment received at ${formatTime(latest.paidAt, latest.timeZone)}`;
-  return 'Latest payments received';
+function formatHeading(payments: ReceivedPayment[]): string {
+  const earliest = payments.at(-1);
+  const time = earliest && formatTime(earliest.paidAt, earliest.timeZone);
+  return payments.length === 1 ? `Payment received at ${time}` : `Received since ${time}`;
 }
 
 /** Large enough to read across a counter, and to compare with the code on the customer's screen. */
