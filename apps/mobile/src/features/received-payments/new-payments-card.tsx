@@ -25,6 +25,8 @@ function formatHeading(payments: ReceivedPayment[]): string {
 
 /** Large enough to read across a counter, and to compare with the code on the customer's screen. */
 export function NewPaymentsCard({ payments, onDismiss }: NewPaymentsCardProps): ReactNode {
+  // With several payments, a line that wraps would pair a code with the wrong amount.
+  const variant = payments.length === 1 ? 'display' : 'section';
   return (
     <HeroCard role="alert" style={styles.card}>
       <Row style={styles.heading}>
@@ -38,10 +40,10 @@ export function NewPaymentsCard({ payments, onDismiss }: NewPaymentsCardProps): 
       </Row>
       {payments.map((payment) => (
         <Row key={payment.id} isWrapping style={styles.values}>
-          <Text variant="display" color="onHero">
+          <Text variant={variant} color="onHero">
             {formatMoney(payment.amountMinor, payment.currency)}
           </Text>
-          <Text variant="display" color="onHeroAccent" style={styles.code}>
+          <Text variant={variant} color="onHeroAccent" style={styles.code}>
             {payment.confirmationCode}
           </Text>
         </Row>
