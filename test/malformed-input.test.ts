@@ -8,9 +8,10 @@ import Papa from 'papaparse';
 import { afterAll, beforeEach, describe, expect, test } from 'vitest';
 import { importContent } from './factories/imports.ts';
 import { startTestServer } from './harness/test-server.ts';
-import { createFixtures, saveSnapshot } from './malformed-input/fixtures.ts';
+import { createFixtures } from './malformed-input/fixtures.ts';
 import { checkMutations, toJson, toText } from './malformed-input/mutations.ts';
 import { sendRequest } from './malformed-input/send-request.ts';
+import { saveSnapshot } from './malformed-input/snapshot.ts';
 import { buildValidRequests } from './malformed-input/valid-requests.ts';
 import { ADMIN_ROUTES, MEMBER_ROUTES, PRIVATE_ROUTES, PUBLIC_ROUTES, SIGNED_ROUTES } from './route-access-table.ts';
 

@@ -68,23 +68,3 @@ export async function createFixtures(server) {
     charge: await server.context.paymentProvider.getChargeStatus(ids.transactionId),
   };
 }
-
-/** Copies every table, and returns a function that restores the rows of this moment. */
-export async function saveSnapshot(database) {
-  const tables = await database('information_schema.columns')
-    .whereIn('table_name', database('pg_tables').where({ schemaname: 'public' }).select('tablename'))
-    .where({ table_schema: 'public', is_generated: 'NEVER' })
-    .groupBy('table_name')
-    .select(database.raw("quote_ident(table_name) as name, string_agg(quote_ident(column_name), ', ') as columns"));
-  const copyStatements = tables.map(
-    ({ name, columns }) => `create table snapshot.${name} as select ${columns} from ${name}`,
-  );
-  await database.raw(`create schema snapshot; ${copyStatements.join('; ')}`);
-
-  const restoreStatements = tables.map(
-    ({ name, columns }) =>
-      `delete from ${name}; insert into ${name} (${columns}) overriding system value table snapshot.${name}`,
-  );
-  // The replica role skips foreign keys and triggers.
-  return () => database.raw(`set local session_replication_role = replica; ${restoreStatements.join('; ')}`);
-}
