@@ -166,7 +166,9 @@ test("the typeable code is drawn outside the group that the QR code's own viewpo
 });
 
 test('a QR image that the phone cannot draw is reported', async () => {
-  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((_handle, _options, callback) => setTimeout(callback));
+  NativeModules.RNSVGSvgViewModule.toDataURL.mockImplementation((_handle, _options, callback) =>
+    setTimeout(() => callback()),
+  );
   await launchAsOwner(await createPayee(server), 'qr');
 
   await press('Share image');

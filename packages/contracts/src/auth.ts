@@ -18,7 +18,7 @@ export const signInCodeSchema = z
   .overwrite(toAsciiDigits)
   .regex(/^\d{6}$/, 'Enter the six digits from the e-mail.');
 
-export const displayNameSchema = z.string().trim().min(1, 'Enter your name.').max(60, 'Use at most 60 characters.');
+const displayNameSchema = z.string().trim().min(1, 'Enter your name.').max(60, 'Use at most 60 characters.');
 
 export const requestCodeBodySchema = z.object({ email: emailSchema });
 export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;

@@ -62,7 +62,6 @@ export const halalDetailsSchema = z.object({
   isHandSlaughtered: z.boolean().nullable(),
   hasPrayerSpace: z.boolean().nullable(),
 });
-export type HalalDetails = z.infer<typeof halalDetailsSchema>;
 
 /** Every public field of a business. */
 export const businessProfileSchema = businessSummarySchema.extend({

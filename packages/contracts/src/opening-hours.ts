@@ -21,7 +21,7 @@ const intervalSchema = z
 
 const dayIntervalsSchema = z.array(intervalSchema).max(MAX_INTERVALS_PER_DAY);
 
-export const hoursOverrideSchema = z
+const hoursOverrideSchema = z
   .object({
     startsOn: localDateSchema,
     endsOn: localDateSchema,

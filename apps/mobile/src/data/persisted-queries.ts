@@ -18,7 +18,3 @@ export function readPersistedQuery<Data>(scope: UserScope, key: QueryKey): Data 
 export function persistQuery(scope: UserScope, key: QueryKey, data: unknown): void {
   scope.cacheStorage.setItem(getStorageKey(key), JSON.stringify(data));
 }
-
-export function removePersistedQuery(scope: UserScope, key: QueryKey): void {
-  scope.cacheStorage.removeItem(getStorageKey(key));
-}
