@@ -21,11 +21,14 @@ async function runWhileRowIsLocked(tableName, key, requests) {
   const blocker = await server.database.transaction();
   await blocker(tableName).where(key).forUpdate();
   const results = [];
-  for (const sendRequest of requests) {
-    results.push(sendRequest().catch((error) => error));
-    await waitForBlockedQueries(server, results.length);
+  try {
+    for (const sendRequest of requests) {
+      results.push(sendRequest().catch((error) => error));
+      await waitForBlockedQueries(server, results.length);
+    }
+  } finally {
+    await blocker.rollback();
   }
-  await blocker.rollback();
   return Promise.all(results);
 }
 
