@@ -69,3 +69,9 @@ test('open status equals membership in the set of open minutes of the week', asy
     { seed: 1, numRuns: 300 },
   );
 });
+
+test('a time zone that the runtime does not know does not throw', () => {
+  const state = getOpenState(createDailyHours(0, 1440), 'Europe/Unknown', new Date('2027-01-11T15:00Z'));
+
+  expect(state.status).toBe('open');
+});

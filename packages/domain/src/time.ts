@@ -18,6 +18,15 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
+/** An old phone may not know a renamed zone, such as Europe/Kyiv. Undefined selects its own zone, the best estimate. */
+export function toSupportedTimeZone(timeZone: string | undefined): string | undefined {
+  try {
+    return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;
+  } catch {
+    return undefined;
+  }
+}
+
 // Constructing a formatter costs about 100 times more than using one.
 const formattersByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
@@ -25,7 +34,7 @@ function getFormatter(timeZone: string): Intl.DateTimeFormat {
   let formatter = formattersByTimeZone.get(timeZone);
   if (!formatter) {
     formatter = new Intl.DateTimeFormat('en-US', {
-      timeZone,
+      timeZone: toSupportedTimeZone(timeZone),
       hourCycle: 'h23',
       year: 'numeric',
       month: '2-digit',

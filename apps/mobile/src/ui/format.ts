@@ -1,4 +1,4 @@
-import type { LocalDate } from '@halal/domain/time';
+import { toSupportedTimeZone, type LocalDate } from '@halal/domain/time';
 
 /** The app's text is English, and dates and numbers follow it. */
 const LOCALE = 'en-GB';
@@ -36,12 +36,21 @@ export function formatLocalDay(date: LocalDate): string {
 
 /** `19:42`, in `timeZone` or else the phone's. */
 export function formatTime(timestamp: string, timeZone?: string): string {
-  return new Date(timestamp).toLocaleTimeString(LOCALE, { hour: '2-digit', minute: '2-digit', timeZone });
+  return new Date(timestamp).toLocaleTimeString(LOCALE, {
+    hour: '2-digit',
+    minute: '2-digit',
+    timeZone: timeZone && toSupportedTimeZone(timeZone),
+  });
 }
 
 /** `4 Jan 2027`, in `timeZone` or else the phone's. */
 export function formatDate(timestamp: string, timeZone?: string): string {
-  return new Date(timestamp).toLocaleDateString(LOCALE, { day: 'numeric', month: 'short', year: 'numeric', timeZone });
+  return new Date(timestamp).toLocaleDateString(LOCALE, {
+    day: 'numeric',
+    month: 'short',
+    year: 'numeric',
+    timeZone: timeZone && toSupportedTimeZone(timeZone),
+  });
 }
 
 /** `January 2027` */
