@@ -8,6 +8,8 @@ export default class PhoneEnvironment extends NativeEnvironment {
     this.server = await startTestServer();
     // React Native's preset replaces `fetch`, `FormData` and `Blob` with stubs; setup.ts restores these.
     this.global.host = { server: this.server, fetch, FormData, Blob, AbortController };
+    // A retry that the app scheduled in a file's last test must not keep the worker process alive.
+    this.global.setTimeout = (...values) => setTimeout(...values).unref();
   }
 
   async teardown() {
