@@ -9,7 +9,7 @@ export default class PhoneEnvironment extends NativeEnvironment {
     // React Native's preset replaces `fetch`, `FormData` and `Blob` with stubs; setup.ts restores these.
     this.global.host = { server: this.server, fetch, FormData, Blob, AbortController };
     // A retry that the app scheduled in a file's last test must not keep the worker process alive.
-    this.global.setTimeout = (...values) => setTimeout(...values).unref();
+    this.global.setTimeout = (callback, delayMs, ...values) => setTimeout(() => callback(...values), delayMs).unref();
   }
 
   async teardown() {
