@@ -5,6 +5,8 @@ export default defineConfig({
   base: '/admin/',
   plugins: [react()],
   build: {
+    // `npm run dev` and the tests both build here, and neither may remove the files that the other is serving.
+    emptyOutDir: false,
     // The content security policy allows no `data:` URL.
     assetsInlineLimit: 0,
     reportCompressedSize: false,
