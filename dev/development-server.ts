@@ -25,6 +25,7 @@ export async function startDevelopmentServer(): Promise<LocalStack> {
     prepare: seedDemoData,
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
   });
+  stack.paymentBackend.startBackgroundTimer();
   await stack.context.jobQueue.startWorkers(stack.context);
 
   console.log(`API:            ${stack.apiUrl}`);

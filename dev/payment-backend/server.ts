@@ -25,8 +25,10 @@ export interface FakePaymentBackend extends Pick<CallbackSender, 'postCallback' 
   /** Changes a charge from the backend's side, as a chargeback or a late success does, and reports it. */
   setChargeStatus: (reference: string, status: Charge['status']) => Promise<void>;
   listCharges: () => Charge[];
-  /** Confirms and expires the charges that are due, and redelivers callbacks. It also runs every second. */
+  /** Confirms and expires the charges that are due, and redelivers callbacks. */
   runBackgroundTasks: () => Promise<void>;
+  /** Calls `runBackgroundTasks` every second until `close`. The timer would race a test that moves the clock. */
+  startBackgroundTimer: () => void;
   close: () => Promise<void>;
 }
 
@@ -60,13 +62,16 @@ export async function startPaymentBackend(options: PaymentBackendOptions): Promi
     .use(createApiRouter({ store, toCharge, getResponseMode: () => getBehavior().responses }))
     .use(createCheckoutRouter(store));
   const listener = await startHttpListener(app, options.port, options.lanAddress ? undefined : LOOPBACK_HOST);
-  const timer = setInterval(runBackgroundTasks, BACKGROUND_INTERVAL_MS);
+  let timer: NodeJS.Timeout | undefined;
 
   return {
     url: `http://${LOOPBACK_HOST}:${listener.port}`,
     postCallback: sender.postCallback,
     takeHeldCallbacks: sender.takeHeldCallbacks,
     runBackgroundTasks,
+    startBackgroundTimer() {
+      timer = setInterval(runBackgroundTasks, BACKGROUND_INTERVAL_MS);
+    },
     listCharges: () => store.listCharges().map(toCharge),
     setBehavior(behavior) {
       getBehaviorOverrides = typeof behavior === 'function' ? behavior : () => behavior;
