@@ -1,10 +1,19 @@
 import { deleteAccount } from '@halal/contracts/account';
+import { approveApplication } from '@halal/contracts/admin-applications';
 import { approveListingChange } from '@halal/contracts/admin-listings';
+import { submitApplication } from '@halal/contracts/applications';
 import { requestSignInCode } from '@halal/contracts/auth';
 import { createDeal } from '@halal/contracts/deals';
 import { submitListingChange } from '@halal/contracts/listings';
 import { expect, test } from 'vitest';
-import { createApprovedOwner, PAYOUT_DETAILS } from '../../../../../test/factories/applications.ts';
+import {
+  buildApplicationBody,
+  createApplication,
+  createApprovedOwner,
+  DECLARED_DECISION,
+  PAYOUT_DETAILS,
+} from '../../../../../test/factories/applications.ts';
+import { createBusiness } from '../../../../../test/factories/businesses.ts';
 import { createMerchant, payMerchant } from '../../../../../test/factories/payments.ts';
 import { waitForBlockedQueries } from '../../../../../test/harness/database-locks.ts';
 import { setUpPaymentsServer } from '../../../../../test/harness/payments-server.ts';
@@ -101,4 +110,55 @@ test("the approval of a payout change does not deadlock with its owner's deletio
   ]);
 
   expect(results.map((result) => result?.code)).not.toContain('database_unavailable');
+});
+
+test("a claim approved just before its applicant's deletion leaves a listing without an owner or payments", async () => {
+  const [applicant, admin] = [await server.createMember(), await server.createAdmin()];
+  const { id } = await createApplication(applicant, { claimedBusinessId: (await createBusiness(server)).id });
+
+  await runWhileRowIsLocked('applications', { id }, [
+    () => approveApplication(admin.client, id, DECLARED_DECISION),
+    () => deleteUser(applicant),
+  ]);
+
+  expect(await server.database('audit_entries')).toMatchObject([{ action: 'application.approve' }]);
+  expect(await server.database('businesses')).toMatchObject([{ owner_id: null, accepts_payments: false }]);
+});
+
+test("the approval of a claim during its applicant's deletion finds no application", async () => {
+  const [applicant, admin] = [await server.createMember(), await server.createAdmin()];
+  const { id } = await createApplication(applicant, { claimedBusinessId: (await createBusiness(server)).id });
+
+  const results = await runWhileRowIsLocked('applications', { id }, [
+    () => deleteUser(applicant),
+    () => approveApplication(admin.client, id, DECLARED_DECISION),
+  ]);
+
+  expect(results.map((result) => result?.code)).toEqual([undefined, 'not_found']);
+});
+
+test("the approval of a claim does not deadlock with a competing applicant's deletion", async () => {
+  const [competitor, admin] = [await server.createMember(), await server.createAdmin()];
+  const claim = { claimedBusinessId: (await createBusiness(server)).id };
+  const { id } = await createApplication(await server.createMember(), claim);
+  const competingClaim = await createApplication(competitor, claim);
+
+  const results = await runWhileRowIsLocked('applications', { id: competingClaim.id }, [
+    () => approveApplication(admin.client, id, DECLARED_DECISION),
+    () => deleteUser(competitor),
+  ]);
+
+  expect(results.map((result) => result?.code)).toEqual([undefined, undefined]);
+});
+
+test("an application sent just before its applicant's deletion leaves no pending business", async () => {
+  const applicant = await server.createMember();
+  const body = await buildApplicationBody(applicant);
+
+  await runWhileRowIsLocked('uploads', { path: body.ownershipEvidence[0] }, [
+    () => submitApplication(applicant.client, body),
+    () => deleteUser(applicant),
+  ]);
+
+  expect(await server.database('businesses')).toEqual([]);
 });

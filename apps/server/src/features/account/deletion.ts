@@ -1,4 +1,5 @@
 import type { Context } from '../../infrastructure/context.ts';
+import { lockApplicant } from '../applications/rows.ts';
 import { redeemSignInCode } from '../auth/sign-in-codes.ts';
 import type { UserRow } from '../auth/users.ts';
 import { releaseOwnedBusinesses } from '../listings/release.ts';
@@ -18,8 +19,9 @@ export async function deleteAccount(context: Context, { user, code, ipAddress }:
   await redeemSignInCode(context, { email: user.email, code, ipAddress });
 
   await context.database.transaction(async (transaction) => {
-    // Payments and administrators' decisions also lock in this order: transaction, business, payee, user.
+    // Payments, applications and decisions also lock in this order: transaction, applicant, business, payee, user.
     await anonymizeTransactions(transaction, user.id);
+    await lockApplicant(transaction, user.id);
     await releaseOwnedBusinesses(transaction, user.id);
     await releasePayees(transaction, user.id);
     await detachUserUploads(transaction, user.id);

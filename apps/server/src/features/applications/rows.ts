@@ -59,6 +59,14 @@ export async function getApplicationRow(database: Database, key: ApplicationKey)
   return row;
 }
 
+/**
+ * Serializes one user's submissions and the deletion of their account. It is not the user's row lock, which comes after
+ * a business's in the lock order.
+ */
+export async function lockApplicant(transaction: DatabaseTransaction, userId: string): Promise<void> {
+  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`application:${userId}`]);
+}
+
 /** The business's lock guards all its applications, so that two competing claims cannot both be approved. */
 export async function lockApplication(
   transaction: DatabaseTransaction,

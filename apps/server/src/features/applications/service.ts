@@ -10,7 +10,14 @@ import type { BusinessRow } from '../businesses/rows.ts';
 import { editBusiness, insertBusiness, type NewBusiness } from '../businesses/writes.ts';
 import { encryptPayoutDetails } from '../settlements/payout-details.ts';
 import { attachUploads, replaceUploads } from '../uploads/service.ts';
-import { assertClaimable, getApplicationRow, lockApplication, toApplication, type ApplicationRow } from './rows.ts';
+import {
+  assertClaimable,
+  getApplicationRow,
+  lockApplicant,
+  lockApplication,
+  toApplication,
+  type ApplicationRow,
+} from './rows.ts';
 
 /** A new business has an unlisted row from its submission on, so that a recommendation of it counts as a duplicate. */
 function toPendingBusiness(context: Context, details: ApplicationDetails): NewBusiness {
@@ -39,8 +46,7 @@ async function assertNotApplied(
   userId: string,
   { claimedBusinessId, details }: Pick<ApplicationBody, 'claimedBusinessId' | 'details'>,
 ): Promise<void> {
-  // Serializes one user's submissions. It is not the user's row lock, which comes after a business's in the lock order.
-  await transaction.raw('select pg_advisory_xact_lock(hashtextextended(?, 0))', [`application:${userId}`]);
+  await lockApplicant(transaction, userId);
   const openRows = await transaction<ApplicationRow>('applications')
     .where({ user_id: userId })
     .whereIn('status', OPEN_REVIEW_STATUSES);
