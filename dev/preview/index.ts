@@ -1,6 +1,7 @@
 import { systemClock } from '@halal/domain/time';
 import type { EnumerableStorage } from '@halal/mobile/src/device/services.ts';
 import { registerApp } from '@halal/mobile/src/register-app.tsx';
+import { Dimensions } from 'react-native';
 import { downloadBrowserFile, pickBrowserFile, printBrowserHtml } from './browser-files.ts';
 import { mountDeviceControls } from './device-controls.ts';
 import { createDeviceFetch, createFakeDevice, type FakeDeviceState } from './fakes/fake-device.ts';
@@ -8,8 +9,8 @@ import { createFakeServices } from './fakes/fake-services.tsx';
 import { createSchematicMap } from './fakes/schematic-map.tsx';
 
 declare global {
-  /** Set by the screenshot runner before the page loads. */
-  var previewSettings: { apiUrl: string; device: Partial<FakeDeviceState> } | undefined;
+  /** Set by the screenshot runner. `fontScale` takes effect at the next resize of the window. */
+  var previewSettings: { apiUrl: string; device: Partial<FakeDeviceState>; fontScale?: number } | undefined;
 }
 
 const storage: EnumerableStorage = {
@@ -35,6 +36,10 @@ const services = createFakeServices(device, {
 });
 
 Object.assign(globalThis, { fakeDevice: device, fetch: createDeviceFetch(device, fetch.bind(globalThis)) });
+// react-native-web always reports fontScale=1. This listener is the first, so the app's listeners see the new value.
+Dimensions.addEventListener('change', () => {
+  Object.assign(Dimensions.get('window'), { fontScale: globalThis.previewSettings?.fontScale ?? 1 });
+});
 mountDeviceControls(device);
 registerApp({
   ...services,

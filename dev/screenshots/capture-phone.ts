@@ -6,11 +6,13 @@ import { loadUserWithRoles, upsertUser } from '@halal/server/features/auth/users
 import type { Browser, BrowserContext, Page } from 'playwright-core';
 import { DEMO_EMAILS } from '../demo/accounts.ts';
 import type { LocalStack } from '../local-stack.ts';
+import { enlargeText } from './enlarge-text.ts';
 import type { PhoneScene } from './scene.ts';
 
 const PHONE_SIZE = { width: 390, height: 844 };
 const NARROW_SIZE = { width: 320, height: 640 };
 const SAFE_AREA_INSETS = { top: 47, bottom: 34 };
+const LARGE_FONT_SCALE = 2;
 const STEP_TIMEOUT_MS = 30_000;
 const QUIET_PERIOD_MS = 400;
 const MAX_SETTLE_MS = 2500;
@@ -62,21 +64,6 @@ function trackRequests(page: Page): () => Promise<void> {
   };
 }
 
-/** Runs in the page. The browser has no system text size, so this applies the limits of the app's `Text`. */
-function enlargeText(): void {
-  const elements = [
-    ...document.querySelectorAll<HTMLElement>('#root [dir="auto"], #root span, #root input, #root textarea'),
-  ];
-  const sizes = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize: Number.parseFloat(fontSize), lineHeight: Number.parseFloat(lineHeight) };
-  });
-  for (const { element, fontSize, lineHeight } of sizes) {
-    const scale = { 11: 1, 20: 1.5, 24: 1.1, 28: 1.5, 34: 1.3, 40: 1.2, 64: 1 }[fontSize] ?? 2;
-    Object.assign(element.style, { fontSize: `${fontSize * scale}px`, lineHeight: `${lineHeight * scale}px` });
-  }
-}
-
 /** Writes the scene's screenshots. An error in the page fails the scene. */
 export async function capturePhoneScene(
   { browserContext, stack, previewUrl, outputDirectory }: CaptureOptions,
@@ -119,9 +106,10 @@ export async function capturePhoneScene(
       await page.emulateMedia({ colorScheme: 'light' });
       await page.setViewportSize(NARROW_SIZE);
       await saveScreenshot('narrow');
+      await page.evaluate(`previewSettings.fontScale = ${LARGE_FONT_SCALE}`);
       await page.setViewportSize(size);
       await waitForRequests();
-      await page.evaluate(enlargeText);
+      await page.evaluate(enlargeText, LARGE_FONT_SCALE);
       await saveScreenshot('large-text');
     }
     if (pageErrors.length > 0) throw new AggregateError(pageErrors, pageErrors.join('; '));

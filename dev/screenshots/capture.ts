@@ -40,9 +40,12 @@ async function capturePhoneScenes(options: CaptureOptions, scenes: PhoneScene[])
   }
 }
 
-// Usage: npm run screenshots -- [NAME_PATTERN] [--skip-build]
+// Usage: npm run screenshots -- [NAME_PATTERN] [--skip-build] [--all-variants]
 await runEntryPoint(async () => {
-  const { values, positionals } = parseArgs({ options: { 'skip-build': { type: 'boolean' } }, allowPositionals: true });
+  const { values, positionals } = parseArgs({
+    options: { 'skip-build': { type: 'boolean' }, 'all-variants': { type: 'boolean' } },
+    allowPositionals: true,
+  });
   const namePattern = new RegExp(positionals[0] ?? '');
   const phoneScenes = await loadPhoneScenes(namePattern);
   if (phoneScenes.length > 0 && !values['skip-build']) await buildPreview();
@@ -72,7 +75,7 @@ await runEntryPoint(async () => {
   const options = { stack, outputDirectory: OUTPUT_DIRECTORY };
   await capturePhoneScenes(
     { ...options, browserContext: await createPhoneContext(browser), previewUrl: `http://127.0.0.1:${preview.port}` },
-    phoneScenes,
+    values['all-variants'] ? phoneScenes.map((scene) => ({ ...scene, isMain: true })) : phoneScenes,
   );
   await captureConsoleScenes({ ...options, browser, namePattern });
   console.log(`Screenshots are in ${OUTPUT_DIRECTORY}`);

@@ -7,11 +7,13 @@ import type {
 } from '@halal/mobile/src/device/services.ts';
 import { FONT_FAMILIES, useColors } from '@halal/mobile/src/ui/theme.ts';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import type { FakeDevice, FakeDeviceState } from './fake-device.ts';
 import { createFakeScannerView } from './fake-scanner.tsx';
 
 const VALUE_PATTERNS = { date: /^\d{4}-(0[1-9]|1[0-2])-(0[1-9]|[12]\d|3[01])$/, time: /^([01]\d|2[0-3]):[0-5]\d$/ };
+const TEXT_WIDTHS = { date: 96, time: 44 };
+const INPUT_PADDING = 14;
 
 /** The services that differ between the browser preview and the tests. */
 type HostServices = Pick<Services, 'apiUrl' | 'clock' | 'createUuid' | 'storage' | 'secureStorage' | 'map'> &
@@ -19,6 +21,7 @@ type HostServices = Pick<Services, 'apiUrl' | 'clock' | 'createUuid' | 'storage'
 
 function DateTimeInput({ mode, value, onChange, accessibilityLabel }: DateTimeInputProps): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
 
   function handleChange(text: string): void {
@@ -34,7 +37,11 @@ function DateTimeInput({ mode, value, onChange, accessibilityLabel }: DateTimeIn
       onChangeText={handleChange}
       style={[
         styles.input,
-        { width: mode === 'date' ? 124 : 72, backgroundColor: colors.surfaceMuted, color: colors.text },
+        {
+          width: TEXT_WIDTHS[mode] * fontScale + 2 * INPUT_PADDING,
+          backgroundColor: colors.surfaceMuted,
+          color: colors.text,
+        },
       ]}
     />
   );
@@ -149,5 +156,5 @@ export function createFakeServices(device: FakeDevice, { pickFile, ...hostServic
 }
 
 const styles = StyleSheet.create({
-  input: { height: 44, borderRadius: 10, textAlign: 'center', fontFamily: FONT_FAMILIES.semibold, fontSize: 15 },
+  input: { minHeight: 44, borderRadius: 10, textAlign: 'center', fontFamily: FONT_FAMILIES.semibold, fontSize: 15 },
 });
