@@ -2,7 +2,7 @@ import { systemClock } from '@halal/domain/time';
 import { createGazetteerGeocoder } from './features/places/geocoder.ts';
 import type { Config } from './infrastructure/config.ts';
 import type { Context } from './infrastructure/context.ts';
-import { connectDatabase, migrateDatabase } from './infrastructure/database.ts';
+import { BROAD_QUERY_POOL, connectDatabase, migrateDatabase } from './infrastructure/database.ts';
 import { createDiskStorage, prepareStorageDirectory } from './infrastructure/file-storage.ts';
 import { createHttpPaymentProvider } from './infrastructure/http-payment-provider.ts';
 import { connectJobQueue } from './infrastructure/job-queue.ts';
@@ -15,13 +15,14 @@ import { jobDefinitions } from './jobs.ts';
 export async function createContext(config: Config, logger = createLogger(config.LOG_LEVEL)): Promise<Context> {
   assertValidAmountLimits(config);
   await prepareStorageDirectory(config.UPLOAD_DIRECTORY);
-  const database = await connectDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const database = await connectDatabase(config.DATABASE_URL, { poolSize: config.DATABASE_POOL_SIZE });
   await migrateDatabase(database);
   await recordCurrency(database, config.CURRENCY);
   return {
     config,
     logger,
     database,
+    broadQueryDatabase: await connectDatabase(config.DATABASE_URL, BROAD_QUERY_POOL),
     clock: systemClock,
     jobQueue: await connectJobQueue(config.DATABASE_URL, jobDefinitions, logger),
     paymentProvider: createHttpPaymentProvider(config),
@@ -33,5 +34,6 @@ export async function createContext(config: Config, logger = createLogger(config
 
 export async function closeContext(context: Context): Promise<void> {
   await context.jobQueue.close();
+  await context.broadQueryDatabase.destroy();
   await context.database.destroy();
 }

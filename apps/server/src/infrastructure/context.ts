@@ -14,6 +14,8 @@ export interface Context {
   clock: Clock;
   logger: Logger;
   database: Database;
+  /** A small pool with a statement timeout. Use it through `runBroadQuery`. */
+  broadQueryDatabase: Database;
   jobQueue: JobQueue;
   mailer: Mailer;
   fileStorage: FileStorage;

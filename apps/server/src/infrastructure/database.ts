@@ -8,9 +8,17 @@ const MIGRATION_LOCK_ID = 1;
 const CONNECT_TIMEOUT_MS = 5000;
 const DEFAULT_POOL_SIZE = 10;
 
+/** The pool for statements whose cost grows with the whole directory. */
+export const BROAD_QUERY_POOL = { poolSize: 3, statementTimeoutMs: 3000 };
+
 /** A connection pool or an open transaction. */
 export type Database = Knex;
 export type DatabaseTransaction = Knex.Transaction;
+
+interface PoolOptions {
+  poolSize?: number;
+  statementTimeoutMs?: number;
+}
 
 // Counts and amounts stay far below 2^53, and a `date` has no time zone to convert to.
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -27,11 +35,19 @@ export function getDatabaseAddress(databaseUrl: string): string {
 }
 
 /** Returns a connection pool, after checking that the server at `databaseUrl` answers. */
-export async function connectDatabase(databaseUrl: string, poolSize = DEFAULT_POOL_SIZE): Promise<Database> {
+export async function connectDatabase(
+  databaseUrl: string,
+  { poolSize = DEFAULT_POOL_SIZE, statementTimeoutMs }: PoolOptions = {},
+): Promise<Database> {
   const database = knex({
     client: 'pg',
-    // JIT compilation takes longer than any query of this server.
-    connection: { connectionString: databaseUrl, options: '-c jit=off', connectionTimeoutMillis: CONNECT_TIMEOUT_MS },
+    connection: {
+      connectionString: databaseUrl,
+      // JIT compilation takes longer than any query of this server.
+      options: '-c jit=off',
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      statement_timeout: statementTimeoutMs,
+    },
     pool: { min: 0, max: poolSize },
     acquireConnectionTimeout: 2 * CONNECT_TIMEOUT_MS,
     // Keeps bound values, which may be personal data, out of error messages.

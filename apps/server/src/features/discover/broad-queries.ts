@@ -1,30 +1,25 @@
-import { SECOND_MS } from '@halal/domain/time';
 import type { Context } from '../../infrastructure/context.ts';
 import { isStatementTimeout } from '../../infrastructure/database-errors.ts';
+import { BROAD_QUERY_POOL } from '../../infrastructure/database.ts';
 import { HttpError } from '../../infrastructure/http-errors.ts';
 
-const STATEMENT_TIMEOUT_MS = 3 * SECOND_MS;
-
 /**
- * Runs `read`, whose cost grows with the whole directory, under a statement timeout. Guests can send such requests,
- * and each one holds a connection that payments need too. `read` must send its statements one at a time.
+ * Runs `read`, whose cost grows with the whole directory, on a separate pool. Guests can send such requests, and must
+ * not be able to occupy the connections that payments need.
  */
 export async function runBroadQuery<Result>(
   context: Context,
   read: (context: Context) => Promise<Result>,
 ): Promise<Result> {
   try {
-    return await context.database.transaction(async (transaction) => {
-      await transaction.raw(`set local statement_timeout = ${STATEMENT_TIMEOUT_MS}`);
-      return read({ ...context, database: transaction });
-    });
+    return await read({ ...context, database: context.broadQueryDatabase });
   } catch (error) {
     if (!isStatementTimeout(error)) throw error;
     // Not a 5xx, which clients retry.
     throw new HttpError(
       422,
       'query_too_broad',
-      `The statement timeout of ${STATEMENT_TIMEOUT_MS} ms was exceeded; send a smaller bbox or a longer query`,
+      `The statement timeout of ${BROAD_QUERY_POOL.statementTimeoutMs} ms was exceeded; send a smaller bbox or a longer query`,
     );
   }
 }

@@ -1,7 +1,7 @@
 import { getViewport } from '@halal/contracts/discover';
 import { getDistanceMeters } from '@halal/domain/distance';
 import * as fc from 'fast-check';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { getPositionAtDistance, LONDON } from '../../../../../test/factories/businesses.ts';
 import { createBusinesses, getIds, getJson, listAllItems } from '../../../../../test/factories/discover.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
@@ -131,6 +131,16 @@ test('a filtered world viewport that exceeds the statement timeout answers 422',
 
     await expect(request).rejects.toMatchObject({ status: 422, code: 'query_too_broad' });
   });
+});
+
+test('a filtered world viewport needs no connection of the pool that payments use', async () => {
+  const { DATABASE_POOL_SIZE } = server.context.config;
+  const transactions = await Promise.all(
+    Array.from({ length: DATABASE_POOL_SIZE }, () => server.database.transaction()),
+  );
+  onTestFinished(() => Promise.all(transactions.map((transaction) => transaction.rollback())));
+
+  expect(await getViewport(server.guestClient, WORLD_BOX, { openNow: true })).toEqual({ pins: [], clusters: [] });
 });
 
 test('a filtered viewport across the antimeridian counts the businesses on both sides', async () => {

@@ -167,7 +167,8 @@ test('a misspelled Arabic name is found in a database with the C locale', async 
   await migrateDatabase(database);
   await createBusinesses({ ...server, database }, [{ name: 'مَطْعَم الأمل' }, { name: 'مخبز النور' }]);
 
-  const { items } = await searchService.searchBusinesses({ ...server.context, database }, { query: 'مطعن الامل' });
+  const context = { ...server.context, database, broadQueryDatabase: database };
+  const { items } = await searchService.searchBusinesses(context, { query: 'مطعن الامل' });
 
   expect(items).toMatchObject([{ name: 'مَطْعَم الأمل' }]);
 });
