@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBusiness, LONDON } from '../factories/businesses.ts';
 import { buildAcceptance, recommendBusiness } from '../factories/recommendations.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import { dropNextResponse } from '../harness/phone/requests.ts';
 
 async function launchAsMember(path) {
   return launchApp({ user: await server.createMember(), path });
@@ -53,6 +54,20 @@ describe('recommending', () => {
     await waitFor(() => expect(app.getPathname()).toBe(`/businesses/${business.id}`));
   });
 
+  test('a retry after a lost response creates one recommendation', async () => {
+    await launchAsMember('/recommend');
+    await describeBusiness('Mandi Tent');
+    await placePin();
+    dropNextResponse(/recommendations$/);
+    await press('Send recommendation');
+    await screen.findByText(/can't reach the server/);
+
+    await press('Send recommendation');
+
+    await screen.findByText('Pending');
+    expect(await server.database('recommendations')).toHaveLength(1);
+  });
+
   test('a form without a pin is not sent', async () => {
     await launchAsMember('/recommend');
     await describeBusiness('Mandi Tent');
@@ -101,6 +116,23 @@ describe('feedback', () => {
 
     expect(await screen.findByText('Thank you')).toBeVisible();
     expect(await server.database('feedback')).toMatchObject([{ topic: 'idea', message: 'Please add prayer times.' }]);
+  });
+
+  test('a message edited after a lost response is sent only after a notice', async () => {
+    await launchAsMember('/feedback');
+    await selectOption('Idea');
+    await typeText('Message', 'Please add prayer times.');
+    dropNextResponse(/feedback$/);
+    await press('Send feedback');
+    await screen.findByText(/can't reach the server/);
+    await typeText('Message', 'Please add Eid prayer times.');
+
+    await press('Send feedback');
+    await screen.findByText(/We already have your message/);
+    await press('Send feedback');
+
+    await screen.findByText('Thank you');
+    expect(await server.database('feedback')).toHaveLength(2);
   });
 
   test('a short message shows the limit and the counter', async () => {

@@ -56,9 +56,10 @@ function buildMemberRequests(server, fixtures) {
     'POST /callbacks/payments': { body: { type: 'charge.updated', data: { ...fixtures.charge, status: 'refunded' } } },
     'POST /feedback': {
       body: { topic: 'businessInfo', message: 'It has closed.', report: { businessId, problem: 'closed' } },
+      headers,
     },
     'POST /notifications/read': { body: { throughId: ownerIds.notifications } },
-    'POST /recommendations': { body: { ...recommendation, address: '12 Sample Road', position: LONDON } },
+    'POST /recommendations': { body: { ...recommendation, address: '12 Sample Road', position: LONDON }, headers },
     'POST /saved-places/sync': { body: { deviceTime: now, deviceId: ANY_ID, changes: [change] } },
     'GET /saved-places/delta': { query: { sinceVersion: 0 } },
     'POST /uploads': { form: { purpose: 'evidence', fileName: 'deed.pdf', content: '%PDF-1.4\n%%EOF\n' } },
@@ -82,7 +83,7 @@ function buildOwnerRequests(server, { applicationBody, photo, evidence }) {
     'PUT /applications/:id': { body: applicationBody },
     'PUT /owner/businesses/:id/accepts-payments': { body: { acceptsPayments: false } },
     'GET /owner/businesses/:id/deals': buildListRequest({ state: 'live' }),
-    'POST /owner/businesses/:id/deals': { body: deal },
+    'POST /owner/businesses/:id/deals': { body: deal, headers: { 'idempotency-key': 'new-key' } },
     'PUT /owner/businesses/:id/deals/:dealId': { body: deal },
     'PATCH /owner/businesses/:id/listing': { body: { ...CONTACT, photos: [photo] } },
     'POST /owner/businesses/:id/listing/changes': [

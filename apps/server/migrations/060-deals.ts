@@ -19,9 +19,11 @@ export async function up(database: Knex): Promise<void> {
       is_taken_down boolean not null default false,
       -- When users who favorited the business were notified.
       announced_at timestamptz(3),
+      idempotency_key text,
       created_at timestamptz(3) not null,
       constraint deal_ends_after_start check (ends_on >= starts_on)
     );
+    create unique index on deals (business_id, idempotency_key) where idempotency_key is not null;
     create index on deals (business_id, created_at, id);
     create index on deals (business_id, ends_on) where is_published;
     create index on deals (ends_on) where is_published and announced_at is null;

@@ -21,8 +21,10 @@ export async function up(database: Knex): Promise<void> {
       decision_note text,
       -- Null until an administrator decides, so also for a duplicate that the server detected.
       decided_at timestamptz(3),
+      idempotency_key text,
       created_at timestamptz(3) not null
     );
+    create unique index on recommendations (user_id, idempotency_key) where idempotency_key is not null;
     create index on recommendations (user_id, created_at, id);
     create index on recommendations (status, created_at, id);
     create index on recommendations (created_at, id);

@@ -12,9 +12,11 @@ export async function up(database: Knex): Promise<void> {
       business_id uuid references businesses on delete set null,
       problem text check (problem in ('closed', 'notHalal', 'wrongDetails')),
       resolved_at timestamptz(3),
+      idempotency_key text,
       created_at timestamptz(3) not null,
       constraint report_is_business_info check (business_id is null or topic = 'businessInfo')
     );
+    create unique index on feedback (user_id, idempotency_key) where idempotency_key is not null;
     create index on feedback (user_id);
     create index on feedback (business_id, created_at, id) where business_id is not null;
     create index on feedback (created_at, id);

@@ -24,6 +24,12 @@ export const lngSchema = degreesSchema.min(-180).max(180);
 /** A number in a query string. Unlike `z.coerce.number()`, it rejects the empty string. */
 export const queryNumberSchema = z.string().trim().min(1).transform(Number).pipe(z.number());
 
+export const idempotencyKeySchema = z.string().regex(/^[ -~]{1,255}$/, 'expected 1 to 255 printable ASCII characters');
+
+export function toIdempotencyHeaders(idempotencyKey: string | undefined): Record<string, string> {
+  return idempotencyKey === undefined ? {} : { 'idempotency-key': idempotencyKey };
+}
+
 export const pageQuerySchema = z.object({ cursor: z.string().max(500).optional() });
 
 export interface Page<Item> {

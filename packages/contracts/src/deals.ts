@@ -6,6 +6,7 @@ import {
   idSchema,
   localDateSchema,
   pageQuerySchema,
+  toIdempotencyHeaders,
   type Page,
   type RequestOptions,
 } from './common.ts';
@@ -74,8 +75,14 @@ export function listDeals(
   return client.request(dealPageSchema, { method: 'GET', path, query: { state, cursor }, signal });
 }
 
-export function createDeal(client: ApiClient, businessId: string, body: DealBody): Promise<Deal> {
-  return client.request(dealSchema, { method: 'POST', path: `/owner/businesses/${businessId}/deals`, body });
+export function createDeal(
+  client: ApiClient,
+  businessId: string,
+  body: DealBody,
+  idempotencyKey?: string,
+): Promise<Deal> {
+  const path = `/owner/businesses/${businessId}/deals`;
+  return client.request(dealSchema, { method: 'POST', path, body, headers: toIdempotencyHeaders(idempotencyKey) });
 }
 
 export function getDeal(client: ApiClient, deal: DealReference): Promise<Deal> {

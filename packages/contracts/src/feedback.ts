@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { ApiClient } from './client.ts';
-import { idSchema } from './common.ts';
+import { idSchema, toIdempotencyHeaders } from './common.ts';
 
 const MIN_FEEDBACK_LENGTH = 10;
 export const MAX_FEEDBACK_LENGTH = 2000;
@@ -32,6 +32,10 @@ export const createFeedbackBodySchema = z
   });
 export type CreateFeedbackBody = z.infer<typeof createFeedbackBodySchema>;
 
-export async function sendFeedback(client: ApiClient, body: CreateFeedbackBody): Promise<void> {
-  await client.send({ method: 'POST', path: '/feedback', body });
+export async function sendFeedback(
+  client: ApiClient,
+  body: CreateFeedbackBody,
+  idempotencyKey?: string,
+): Promise<void> {
+  await client.send({ method: 'POST', path: '/feedback', body, headers: toIdempotencyHeaders(idempotencyKey) });
 }

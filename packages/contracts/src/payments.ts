@@ -1,14 +1,12 @@
 import { z } from 'zod';
 import { amountMinorSchema } from './amounts.ts';
 import type { ApiClient } from './client.ts';
-import { idSchema } from './common.ts';
+import { idSchema, toIdempotencyHeaders } from './common.ts';
 import { merchantCodeTextSchema } from './merchant-codes.ts';
 import { refundSchema, transactionSchema, transactionStatusSchema, type Transaction } from './transactions.ts';
 
 /** Longer than the 30 s for which the server waits for the payment backend. */
 export const PROVIDER_REQUEST_TIMEOUT_MS = 35_000;
-
-export const idempotencyKeySchema = z.string().regex(/^[ -~]{1,255}$/, 'expected 1 to 255 printable ASCII characters');
 
 export const createPaymentBodySchema = z.object({ qrCode: merchantCodeTextSchema, amountMinor: amountMinorSchema });
 export type CreatePaymentBody = z.infer<typeof createPaymentBodySchema>;
@@ -25,7 +23,7 @@ function postCharge(client: ApiClient, path: string, body: object, idempotencyKe
     method: 'POST',
     path,
     body,
-    headers: { 'idempotency-key': idempotencyKey },
+    headers: toIdempotencyHeaders(idempotencyKey),
     timeoutMs: PROVIDER_REQUEST_TIMEOUT_MS,
   });
 }

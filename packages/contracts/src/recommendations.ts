@@ -13,6 +13,7 @@ import {
   latSchema,
   lngSchema,
   timestampSchema,
+  toIdempotencyHeaders,
   type Page,
   type RequestOptions,
 } from './common.ts';
@@ -62,8 +63,13 @@ export const recommendationSchema = z.object({
 export type Recommendation = z.infer<typeof recommendationSchema>;
 const recommendationPageSchema = createPageSchema(recommendationSchema);
 
-export function createRecommendation(client: ApiClient, body: CreateRecommendationBody): Promise<Recommendation> {
-  return client.request(recommendationSchema, { method: 'POST', path: '/recommendations', body });
+export function createRecommendation(
+  client: ApiClient,
+  body: CreateRecommendationBody,
+  idempotencyKey?: string,
+): Promise<Recommendation> {
+  const headers = toIdempotencyHeaders(idempotencyKey);
+  return client.request(recommendationSchema, { method: 'POST', path: '/recommendations', body, headers });
 }
 
 export function listRecommendations(client: ApiClient, { cursor }: RequestOptions = {}): Promise<Page<Recommendation>> {

@@ -16,3 +16,14 @@ export function holdRequests(urlPattern) {
   };
   return requests;
 }
+
+/** Delivers the app's next POST whose URL matches `urlPattern`, and fails it as if its response had been lost. */
+export function dropNextResponse(urlPattern) {
+  const deliverRequest = globalThis.fetch;
+  globalThis.fetch = async (url, init) => {
+    if (init.method !== 'POST' || !urlPattern.test(url)) return deliverRequest(url, init);
+    globalThis.fetch = deliverRequest;
+    await deliverRequest(url, init);
+    throw new TypeError('Network request failed');
+  };
+}

@@ -8,6 +8,7 @@ import { type ReactNode } from 'react';
 import { useForm, useFormContext, useWatch } from 'react-hook-form';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
+import { useIdempotencyKey } from '../../data/use-idempotency-key.ts';
 import { Banner, ErrorBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { QueryPlaceholder } from '../../ui/query-view.tsx';
@@ -86,10 +87,14 @@ function DealForm({ business, deal, template }: DealFormProps): ReactNode {
     resetOptions: { keepDirtyValues: true },
   });
   const isPublished = useWatch({ control: form.control, name: 'isPublished' });
+  const sendWithKey = useIdempotencyKey();
 
   async function saveDeal(body: DealBody): Promise<Deal> {
-    const savedDeal = await (deal ? updateDeal(scope.client, deal, body) : createDeal(scope.client, business.id, body));
-    invalidateDeals(scope);
+    const request = deal
+      ? updateDeal(scope.client, deal, body)
+      : sendWithKey((idempotencyKey) => createDeal(scope.client, business.id, body, idempotencyKey));
+    // After a failure too: the server may have stored a deal whose response was lost.
+    const savedDeal = await request.finally(() => invalidateDeals(scope));
     showToast(scope.services, describeDealState(savedDeal));
     return savedDeal;
   }

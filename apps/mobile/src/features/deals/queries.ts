@@ -8,6 +8,8 @@ import type { UserScope } from '../../data/scope.ts';
 export const DEAL_ERROR_TEXTS: ErrorTexts = {
   deal_ended: 'The last day has passed. Choose today or a later day.',
   deal_taken_down: 'Our team took this deal down. Change its text or photo before you publish it again.',
+  idempotency_key_reused:
+    'This deal was saved before your last edits. Go back to find it, or save again to add a second one.',
   rate_limited: "You've created a lot of deals today. Try again tomorrow.",
 };
 

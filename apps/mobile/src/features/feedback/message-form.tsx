@@ -10,13 +10,18 @@ import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
+import { useIdempotencyKey } from '../../data/use-idempotency-key.ts';
 import { RadioField, type RadioOption } from '../../ui/radio-field.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 
-const ERROR_TEXTS = { rate_limited: "That's a lot of messages at once. Please send this one in an hour." };
+const ERROR_TEXTS = {
+  idempotency_key_reused:
+    'We already have your message, from before your last edits. Send again to add this version too.',
+  rate_limited: "That's a lot of messages at once. Please send this one in an hour.",
+};
 
 export interface SubjectOption<Subject> extends RadioOption<Subject> {
   /** The message field's placeholder while this option is selected. */
@@ -45,10 +50,11 @@ export function MessageForm<Subject extends string>(props: MessageFormProps<Subj
   const { field, fieldState } = useController({ control, name: 'subject' });
   useDiscardGuard(formState.dirtyFields.message === true);
 
+  const sendWithKey = useIdempotencyKey();
   const submit = useAction(
     () =>
       handleSubmit(async ({ subject, message }) => {
-        await sendFeedback(client, buildBody(subject, message));
+        await sendWithKey((idempotencyKey) => sendFeedback(client, buildBody(subject, message), idempotencyKey));
         services.playHaptic('success');
         onSent();
       })(),

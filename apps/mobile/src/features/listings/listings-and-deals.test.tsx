@@ -4,6 +4,7 @@ import { getListing, submitListingChange } from '@halal/contracts/listings';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createBusiness, createDeal, getRelativeDate } from '../../../../../test/factories/businesses.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../../../../../test/harness/phone/launch-app.tsx';
+import { dropNextResponse } from '../../../../../test/harness/phone/requests.ts';
 import { setSwitchValue } from '../../../../../test/harness/phone/switches.ts';
 
 const NAME_CHANGE = { kind: 'name', values: { name: 'Olive Kitchen', category: 'restaurant', cuisines: [] } };
@@ -180,6 +181,20 @@ describe('deals', () => {
     expect(await server.database('deals')).toMatchObject([
       { code: 'IFTAR', photo: expect.stringContaining('/photos/') },
     ]);
+  });
+
+  test('a retry after a lost response creates one deal', async () => {
+    await openOwnerScreen('deals/new');
+    await typeText('Title', 'Free tea');
+    await typeText('Description', 'With any grill.');
+    dropNextResponse(/deals$/);
+    await press('Publish deal');
+    await screen.findByText(/can't reach the server/);
+
+    await press('Publish deal');
+
+    await screen.findByText('Your deal is live.');
+    expect(await server.database('deals')).toHaveLength(1);
   });
 
   test('unpublishing moves a deal to Drafts', async () => {

@@ -8,6 +8,7 @@ import { useController, useForm } from 'react-hook-form';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
+import { useIdempotencyKey } from '../../data/use-idempotency-key.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SubmitFooter } from '../../ui/submit-footer.tsx';
@@ -17,7 +18,10 @@ import { RecommendationFields } from './recommendation-fields.tsx';
 import { recommendationFormSchema } from './recommendation-form.ts';
 import { RecommendationResult } from './recommendation-result.tsx';
 
-const ERROR_TEXTS = { rate_limited: "That's a lot of places at once. Please send this one in an hour." };
+const ERROR_TEXTS = {
+  idempotency_key_reused: 'We already have this, from before your last edits. Send again to add this version too.',
+  rate_limited: "That's a lot of places at once. Please send this one in an hour.",
+};
 
 function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) => void }): ReactNode {
   const scope = useUserScope();
@@ -35,11 +39,13 @@ function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) =>
   });
   useDiscardGuard(Object.keys(formState.dirtyFields).length > 0 || uploads.hasPendingUploads);
 
+  const sendWithKey = useIdempotencyKey();
   const submit = useAction(
     () =>
       handleSubmit(async (body) => {
-        const recommendation = await createRecommendation(scope.client, body);
-        invalidateResources(scope, ['recommendations']);
+        const request = sendWithKey((idempotencyKey) => createRecommendation(scope.client, body, idempotencyKey));
+        // After a failure too: the server may have stored a recommendation whose response was lost.
+        const recommendation = await request.finally(() => invalidateResources(scope, ['recommendations']));
         scope.services.playHaptic('success');
         onSent(recommendation);
       })(),

@@ -41,8 +41,8 @@ beforeEach(async () => {
   business = await createBusiness(server, { owner_id: owner.id, ...SINGAPORE });
 });
 
-function addDeal(fields) {
-  return createDeal(owner.client, business.id, { ...LIVE_DEAL, ...fields });
+function addDeal(fields, idempotencyKey) {
+  return createDeal(owner.client, business.id, { ...LIVE_DEAL, ...fields }, idempotencyKey);
 }
 
 async function listPublicTitles() {
@@ -161,6 +161,20 @@ describe('announcement', () => {
     await announceStartedDeals(server.context);
 
     expect(await listNotifiedUserIds()).toEqual([]);
+  });
+});
+
+describe('Idempotency-Key', () => {
+  test('concurrent requests with one key return the same deal', async () => {
+    const [first, second] = await Promise.all([addDeal({}, 'key'), addDeal({}, 'key')]);
+
+    expect(second).toEqual(first);
+  });
+
+  test('a key that was used with another title is refused', async () => {
+    await addDeal({}, 'key');
+
+    await expect(addDeal({ title: 'Free soup' }, 'key')).rejects.toMatchObject({ code: 'idempotency_key_reused' });
   });
 });
 

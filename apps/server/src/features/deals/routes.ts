@@ -2,6 +2,7 @@ import { dealBodySchema, dealParamsSchema, dealQuerySchema } from '@halal/contra
 import { DAY_MS } from '@halal/domain/time';
 import { Router } from 'express';
 import type { Context } from '../../infrastructure/context.ts';
+import { parseIdempotencyKey } from '../../infrastructure/idempotency.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limits.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateOwner } from '../businesses/owner-access.ts';
@@ -21,8 +22,9 @@ export function createDealsRouter(context: Context): Router {
   router.post('/owner/businesses/:id/deals', async (request, response) => {
     const access = await authenticateOwner(context, request);
     const body = parseInput(dealBodySchema, request.body);
+    const idempotencyKey = parseIdempotencyKey(request);
     await consumeRateLimit(context, DEALS_PER_BUSINESS, access.business.id);
-    response.status(201).json(await createDeal(context, access, body));
+    response.status(201).json(await createDeal(context, access, body, idempotencyKey));
   });
 
   router.get('/owner/businesses/:id/deals/:dealId', async (request, response) => {

@@ -14,6 +14,7 @@ export interface DealRow {
   is_published: boolean;
   is_taken_down: boolean;
   announced_at: Date | null;
+  idempotency_key: string | null;
   created_at: Date;
 }
 

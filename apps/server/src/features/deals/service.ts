@@ -6,6 +6,7 @@ import type { Knex } from 'knex';
 import type { Context } from '../../infrastructure/context.ts';
 import { getOnlyRow, type DatabaseTransaction } from '../../infrastructure/database.ts';
 import { BadRequestError, ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
+import { insertOncePerKey } from '../../infrastructure/idempotency.ts';
 import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { getBusiness } from '../businesses/access.ts';
@@ -94,16 +95,22 @@ export async function getDeal(context: Context, business: BusinessRow, dealId: s
   return toDeal(row, getToday(context, business));
 }
 
-export async function createDeal(context: Context, { userId, business }: OwnerAccess, body: DealBody): Promise<Deal> {
+export async function createDeal(
+  context: Context,
+  { userId, business }: OwnerAccess,
+  body: DealBody,
+  idempotencyKey?: string,
+): Promise<Deal> {
   const today = getToday(context, business);
   assertNotEnded(body.endsOn, today);
   return await context.database.transaction(async (transaction) => {
     await lockOwnedBusiness(transaction, { userId, business });
     await replaceUploads(transaction, userId, [], listPhotoPaths(body));
-    const rows = await transaction<DealRow>('deals')
-      .insert({ ...toDealColumns(body), business_id: business.id, created_at: context.clock.now() })
-      .returning('*');
-    return finishWrite(context, transaction, getOnlyRow(rows), today);
+    const row = await insertOncePerKey<DealRow>(transaction, 'deals', {
+      requestColumns: { ...toDealColumns(body), business_id: business.id, idempotency_key: idempotencyKey ?? null },
+      derivedColumns: { created_at: context.clock.now() },
+    });
+    return finishWrite(context, transaction, row, today);
   });
 }
 

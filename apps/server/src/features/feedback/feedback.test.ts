@@ -32,6 +32,16 @@ test.each([9, 2001])('a message of %d characters is refused', async (length) => 
   await expect(request).rejects.toMatchObject({ status: 400 });
 });
 
+test("an Idempotency-Key stores each user's message once", async () => {
+  const [member, otherMember] = [await server.createMember(), await server.createMember()];
+
+  await Promise.all([member, member, otherMember].map(({ client }) => sendFeedback(client, IDEA, 'key')));
+
+  expect((await server.database('feedback').pluck('user_id')).toSorted()).toEqual(
+    [member.id, otherMember.id].toSorted(),
+  );
+});
+
 test('a report is linked to its listing', async () => {
   const member = await server.createMember();
   const business = await createBusiness(server);

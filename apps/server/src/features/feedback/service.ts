@@ -4,6 +4,7 @@ import type { BusinessProblem, CreateFeedbackBody, FeedbackTopic } from '@halal/
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database } from '../../infrastructure/database.ts';
 import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
+import { insertOncePerKey } from '../../infrastructure/idempotency.ts';
 import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { getListedBusiness } from '../businesses/access.ts';
@@ -16,6 +17,7 @@ interface FeedbackRow {
   business_id: string | null;
   problem: BusinessProblem | null;
   resolved_at: Date | null;
+  idempotency_key: string | null;
   created_at: Date;
 }
 
@@ -29,15 +31,19 @@ export async function createFeedback(
   { database, clock }: Context,
   userId: string,
   { topic, message, report }: CreateFeedbackBody,
+  idempotencyKey?: string,
 ): Promise<void> {
   if (report) await getListedBusiness(database, report.businessId);
-  await database<FeedbackRow>('feedback').insert({
-    user_id: userId,
-    topic,
-    message,
-    business_id: report?.businessId,
-    problem: report?.problem,
-    created_at: clock.now(),
+  await insertOncePerKey<FeedbackRow>(database, 'feedback', {
+    requestColumns: {
+      user_id: userId,
+      idempotency_key: idempotencyKey ?? null,
+      topic,
+      message,
+      business_id: report?.businessId ?? null,
+      problem: report?.problem ?? null,
+    },
+    derivedColumns: { created_at: clock.now() },
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Context } from '../../infrastructure/context.ts';
 import type { Database, DatabaseTransaction } from '../../infrastructure/database.ts';
 import { ConflictError } from '../../infrastructure/http-errors.ts';
+import { IdempotencyKeyReusedError } from '../../infrastructure/idempotency.ts';
 import { assertAmountInRange } from '../../infrastructure/payment-settings.ts';
 import { getCauseRow } from '../causes/service.ts';
 import { getPayableCode, MerchantNotAcceptingError } from '../merchant-codes/merchants.ts';
@@ -85,8 +86,7 @@ export async function prepareTransaction(context: Context, request: ChargeReques
   const existingRow = idempotencyKey && (await findTransactionByKey(context.database, userId, idempotencyKey));
   if (existingRow) {
     if (hasSameParameters(existingRow, request)) return { row: existingRow, isNew: false };
-    const message = `Idempotency-Key ${JSON.stringify(idempotencyKey)} was used with other parameters`;
-    throw new ConflictError('idempotency_key_reused', message);
+    throw new IdempotencyKeyReusedError(idempotencyKey);
   }
 
   const row = await insertPendingTransaction(context, request);

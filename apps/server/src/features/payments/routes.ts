@@ -1,11 +1,12 @@
-import { idParamsSchema, idSchema } from '@halal/contracts/common';
-import { createDonationBodySchema, createPaymentBodySchema, idempotencyKeySchema } from '@halal/contracts/payments';
+import { idempotencyKeySchema, idParamsSchema, idSchema } from '@halal/contracts/common';
+import { createDonationBodySchema, createPaymentBodySchema } from '@halal/contracts/payments';
 import { transactionsQuerySchema, type Transaction } from '@halal/contracts/transactions';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { getOnlyRow } from '../../infrastructure/database.ts';
 import { NotFoundError } from '../../infrastructure/http-errors.ts';
+import { parseIdempotencyKey } from '../../infrastructure/idempotency.ts';
 import { getConfiguredPaymentSettings } from '../../infrastructure/payment-settings.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateUser } from '../auth/authentication.ts';
@@ -17,7 +18,6 @@ import { refundAsOwner } from './refunds.ts';
 import { loadTransactions, toRefund } from './responses.ts';
 import type { TransactionRow } from './rows.ts';
 
-const chargeHeadersSchema = z.object({ 'idempotency-key': idempotencyKeySchema.optional() });
 const keyParamsSchema = z.object({ key: idempotencyKeySchema });
 const refundParamsSchema = idParamsSchema.extend({ transactionId: idSchema });
 
@@ -33,7 +33,7 @@ export function createPaymentsRouter(context: Context): Router {
   router.post('/payments', async (request, response) => {
     const user = await authenticateUser(context, request);
     const body = parseInput(createPaymentBodySchema, request.body);
-    const { 'idempotency-key': idempotencyKey } = parseInput(chargeHeadersSchema, request.headers);
+    const idempotencyKey = parseIdempotencyKey(request);
     const row = await createCharge(context, { ...body, type: 'payment', userId: user.id, idempotencyKey });
     response.json(await loadTransaction(row));
   });
@@ -41,7 +41,7 @@ export function createPaymentsRouter(context: Context): Router {
   router.post('/donations', async (request, response) => {
     const user = await authenticateUser(context, request);
     const body = parseInput(createDonationBodySchema, request.body);
-    const { 'idempotency-key': idempotencyKey } = parseInput(chargeHeadersSchema, request.headers);
+    const idempotencyKey = parseIdempotencyKey(request);
     const row = await createCharge(context, { ...body, type: 'donation', userId: user.id, idempotencyKey });
     response.json(await loadTransaction(row));
   });

@@ -3,6 +3,7 @@ import { createRecommendationBodySchema } from '@halal/contracts/recommendations
 import { HOUR_MS } from '@halal/domain/time';
 import { Router } from 'express';
 import type { Context } from '../../infrastructure/context.ts';
+import { parseIdempotencyKey } from '../../infrastructure/idempotency.ts';
 import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limits.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateUser } from '../auth/authentication.ts';
@@ -16,8 +17,9 @@ export function createRecommendationsRouter(context: Context): Router {
   router.post('/recommendations', async (request, response) => {
     const user = await authenticateUser(context, request);
     const body = parseInput(createRecommendationBodySchema, request.body);
+    const idempotencyKey = parseIdempotencyKey(request);
     await consumeRateLimit(context, RECOMMENDATIONS_PER_USER, user.id);
-    response.status(201).json(await createRecommendation(context, user.id, body));
+    response.status(201).json(await createRecommendation(context, user.id, body, idempotencyKey));
   });
 
   router.get('/recommendations', async (request, response) => {

@@ -19,6 +19,7 @@ export interface RecommendationRow {
   business_id: string | null;
   decision_note: string | null;
   decided_at: Date | null;
+  idempotency_key: string | null;
   created_at: Date;
 }
 

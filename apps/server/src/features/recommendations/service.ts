@@ -2,8 +2,8 @@ import type { Page } from '@halal/contracts/common';
 import type { CreateRecommendationBody, Recommendation } from '@halal/contracts/recommendations';
 import type { Coordinates } from '@halal/domain/distance';
 import type { Context } from '../../infrastructure/context.ts';
-import { getOnlyRow } from '../../infrastructure/database.ts';
 import { BadRequestError } from '../../infrastructure/http-errors.ts';
+import { insertOncePerKey } from '../../infrastructure/idempotency.ts';
 import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { findSimilarBusinesses } from '../businesses/similar-businesses.ts';
@@ -31,6 +31,7 @@ export async function createRecommendation(
   context: Context,
   userId: string,
   body: CreateRecommendationBody,
+  idempotencyKey?: string,
 ): Promise<Recommendation> {
   const { lat, lng } = await resolvePosition(context, body);
   const similarBusinesses = await findSimilarBusinesses(context.database, { name: body.name, lat, lng });
@@ -38,26 +39,29 @@ export async function createRecommendation(
   const existingBusiness = publicBusinesses[0] ?? similarBusinesses[0];
   const now = context.clock.now();
 
-  const rows = await context.database.transaction(async (transaction) => {
+  const row = await context.database.transaction(async (transaction) => {
     if (body.photo) await attachUploads(transaction, userId, [body.photo]);
-    return transaction<RecommendationRow>('recommendations')
-      .insert({
+    return insertOncePerKey<RecommendationRow>(transaction, 'recommendations', {
+      requestColumns: {
         user_id: userId,
-        status: existingBusiness ? 'duplicate' : 'pending',
+        idempotency_key: idempotencyKey ?? null,
         name: body.name,
         category: body.category,
         halal_claim: body.halalClaim,
-        address: body.address,
+        address: body.address ?? null,
         lat,
         lng,
         note: body.note || null,
-        photo: body.photo,
+        photo: body.photo ?? null,
+      },
+      derivedColumns: {
+        status: existingBusiness ? 'duplicate' : 'pending',
         business_id: existingBusiness?.id,
         created_at: now,
-      })
-      .returning('*');
+      },
+    });
   });
-  return toRecommendation(getOnlyRow(rows), publicBusinesses, now);
+  return toRecommendation(row, publicBusinesses, now);
 }
 
 export async function listRecommendations(
