@@ -12,6 +12,7 @@ export const notificationTypeSchema = z.enum([
   'listingChangeDecision', // business id
   'recommendationDecision', // recommendation id
   'deal', // business id
+  'dealTakenDown', // business id and deal id, joined by a slash
   'settlementPaid', // settlement id
   'settlementFailed', // settlement id
   'badgeEarned', // badge key

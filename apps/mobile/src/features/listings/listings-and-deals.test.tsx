@@ -1,3 +1,4 @@
+import { takeDownDeal } from '@halal/contracts/admin-deals';
 import { listListingChanges, rejectListingChange } from '@halal/contracts/admin-listings';
 import { getBusinessDetail } from '@halal/contracts/discover';
 import { getListing, submitListingChange } from '@halal/contracts/listings';
@@ -206,6 +207,17 @@ describe('deals', () => {
     await press('Drafts');
 
     expect(await screen.findByRole('button', { name: 'Publish: Free tea' })).toBeOnTheScreen();
+  });
+
+  test("a takedown's notification opens the deal", async () => {
+    const deal = await createDeal(server, business, { title: 'Free tea' });
+    await takeDownDeal((await server.createAdmin()).client, deal.id);
+    await launchApp({ user: owner, path: '/notifications' });
+
+    await press(/Your deal was taken down/);
+
+    expect(await screen.findByText(/^Our team took this deal down/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Free tea');
   });
 
   test('an edit shows in the list', async () => {

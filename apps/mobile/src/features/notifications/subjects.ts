@@ -54,6 +54,15 @@ export const SUBJECTS: Record<NotificationType, Subject> = {
     getPath: (businessId) => `/businesses/${businessId}`,
     resources: ['business'],
   },
+  dealTakenDown: {
+    icon: TicketPercent,
+    tone: 'danger',
+    getPath(subjectId) {
+      const [businessId, dealId] = subjectId.split('/');
+      return `/owner/${businessId}/deals/${dealId}`;
+    },
+    resources: ['deals', 'deal', 'business'],
+  },
   settlementPaid: {
     icon: Landmark,
     tone: 'brand',

@@ -189,6 +189,16 @@ describe('takedown', () => {
     expect(await server.database('audit_entries')).toMatchObject([{ action: 'deal.unpublish', subject_id: deal.id }]);
   });
 
+  test('the owner is notified', async () => {
+    const deal = await addDeal();
+
+    await takeDownDeal((await server.createAdmin()).client, deal.id);
+
+    expect(await server.database('notifications')).toMatchObject([
+      { user_id: owner.id, type: 'dealTakenDown', body: expect.stringContaining('Free tea') },
+    ]);
+  });
+
   test('the second takedown of a deal is refused', async () => {
     const admin = await server.createAdmin();
     const deal = await addDeal();

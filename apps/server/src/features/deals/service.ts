@@ -12,6 +12,7 @@ import { recordAuditEntry } from '../audit/service.ts';
 import { getBusiness } from '../businesses/access.ts';
 import { lockOwnedBusiness, type OwnerAccess } from '../businesses/owner-access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
+import { createNotification } from '../notifications/service.ts';
 import { detachUploads, replaceUploads } from '../uploads/service.ts';
 import { announceDealsJob } from './jobs.ts';
 import { toDeal, type DealRow } from './rows.ts';
@@ -161,6 +162,22 @@ export async function deleteDeal(context: Context, business: BusinessRow, dealId
   });
 }
 
+async function notifyOwnerOfTakedown(
+  context: Context,
+  transaction: DatabaseTransaction,
+  business: BusinessRow,
+  deal: DealRow,
+): Promise<void> {
+  if (business.owner_id === null) return;
+  await createNotification(context, transaction, {
+    userId: business.owner_id,
+    type: 'dealTakenDown',
+    title: 'Your deal was taken down',
+    body: `Our team unpublished “${deal.title}” at ${business.name}. Change its text or photo to publish it again.`,
+    subjectId: `${business.id}/${deal.id}`,
+  });
+}
+
 export function takeDownDeal(context: Context, adminId: string, dealId: string): Promise<Deal> {
   return context.database.transaction(async (transaction) => {
     const deal = await lockDeal(transaction, { id: dealId });
@@ -173,6 +190,8 @@ export function takeDownDeal(context: Context, adminId: string, dealId: string):
       subjectId: dealId,
       details: { businessId: deal.business_id },
     });
-    return toDeal(row, getToday(context, await getBusiness(transaction, deal.business_id)));
+    const business = await getBusiness(transaction, deal.business_id);
+    await notifyOwnerOfTakedown(context, transaction, business, deal);
+    return toDeal(row, getToday(context, business));
   });
 }
