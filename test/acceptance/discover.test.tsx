@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { createBusiness, createDeal, getPositionAtDistance, getRelativeDate, LONDON } from '../factories/businesses.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 import { markerRenderLabels } from '../harness/phone/test-map.tsx';
@@ -73,6 +74,35 @@ test('a pin opens a preview card that leads to the detail', async () => {
   await press(/Olive Grill.*0\.3 km/);
 
   expect(await screen.findByText('Certified by Example Halal Board')).toBeVisible();
+});
+
+/** Taps the map `offsetPoints` east of London, at a zoom level at which a point is 0.0001 degrees. */
+async function pressMap(offsetPoints) {
+  const lngDelta = Dimensions.get('window').width * 0.0001;
+  await fireEvent(screen.getByTestId('map'), 'regionChange', { ...LONDON, latDelta: lngDelta, lngDelta });
+  await fireEvent(screen.getByTestId('map'), 'mapPress', { ...LONDON, lng: LONDON.lng + offsetPoints * 0.0001 });
+}
+
+test('a tap between two markers selects the nearer one', async () => {
+  await createBusiness(server, { name: 'Olive Grill', ...LONDON });
+  await createBusiness(server, { name: 'Dapur Melati', ...LONDON, lng: LONDON.lng + 0.003 });
+  await launchApp({ isGuest: true });
+  await findPin('Dapur Melati');
+
+  await pressMap(21);
+
+  expect(await screen.findByRole('button', { name: /Dapur Melati.*km/ })).toBeVisible();
+});
+
+test('a tap more than 22 points from every marker clears the selection', async () => {
+  await createBusinessAt('Olive Grill', 0);
+  await launchApp({ isGuest: true });
+  await fireEvent.press(await findPin('Olive Grill'));
+  await screen.findByRole('button', { name: /Olive Grill.*km/ });
+
+  await pressMap(23);
+
+  expect(screen.queryByRole('button', { name: /Olive Grill.*km/ })).toBeNull();
 });
 
 test('each of 52 businesses at one position is listed by their marker', async () => {

@@ -2,11 +2,12 @@ import type { Coordinates } from '@halal/domain/distance';
 import { useIsFocused } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { createRegion, type MapHandle } from '../../../device/map.ts';
 import { useServices } from '../../../device/services.ts';
 import { IconButton } from '../../../ui/button.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
+import { MIN_TOUCH_SIZE } from '../../../ui/theme.ts';
 import { LocationBanner } from '../location-banner.tsx';
 import { locateUser, type Origin } from '../origin.ts';
 import { useViewport } from '../queries.ts';
@@ -14,7 +15,7 @@ import { getDiscoverStore, useDiscoverState } from '../store.ts';
 import { ViewSwitch } from '../view-switch.tsx';
 import { ClusterMarker, PositionMarker, StackMarker, type PinSize } from './markers.tsx';
 import { PreviewCard } from './preview-card.tsx';
-import { findCrowdedStacks, getPinSpacing, stackPins, toBoundingBox } from './regions.ts';
+import { findCrowdedStacks, findNearestStack, getPinSpacing, stackPins, toBoundingBox } from './regions.ts';
 import { ViewportNotice } from './viewport-notice.tsx';
 
 const NEIGHBORHOOD_SPAN_DEGREES = 0.02;
@@ -36,6 +37,7 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
   const position = useDiscoverState((state) => state.position);
   const setMapFailed = useDiscoverState((state) => state.setMapFailed);
   const isFocused = useIsFocused();
+  const { width: mapWidth } = useWindowDimensions();
   const mapRef = useRef<MapHandle>(null);
   const originSpan = origin.cityName ? CITY_SPAN_DEGREES : NEIGHBORHOOD_SPAN_DEGREES;
   const [initialRegion] = useState(() => createRegion(origin, originSpan));
@@ -54,6 +56,13 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
     return crowdedKeys.has(stackKey) ? 'dot' : 'normal';
   }
 
+  // A marker's press does not say where it was touched, so a large frame around a dot would take its neighbors' taps.
+  // A press on the map does, which gives each dot a full-size touch target in which the nearest one wins.
+  function selectNearestStack(pressPosition: Coordinates): void {
+    const degreesPerPoint = region.lngDelta / mapWidth;
+    setSelectedKey(findNearestStack(stacks, pressPosition, (MIN_TOUCH_SIZE / 2) * degreesPerPoint));
+  }
+
   function moveTo(center: Coordinates, spanDegrees: number): void {
     mapRef.current?.moveToRegion(createRegion(center, Math.min(spanDegrees, MAX_SPAN_DEGREES)));
   }
@@ -69,7 +78,7 @@ export function DiscoverMap({ origin, nearest, isShown }: DiscoverMapProps): Rea
         ref={mapRef}
         initialRegion={initialRegion}
         onRegionChange={setRegion}
-        onPress={() => setSelectedKey(null)}
+        onPress={selectNearestStack}
         onLoadFailure={isShown && isFocused ? () => setMapFailed(true) : undefined}
       >
         {[...stacks].map(([key, [{ name, category, lat, lng }, ...otherPins]]) => (

@@ -52,15 +52,13 @@ function StackShape({ category, pinCount, size }: Pick<StackMarkerProps, 'catego
   const { onHero } = useColors();
   if (size === 'dot') {
     return (
-      <View style={[styles.centered, styles.dotFrame]}>
-        <View
-          style={[
-            styles.circle,
-            styles.pinDot,
-            { backgroundColor: CATEGORY_STYLES[category].color, borderColor: onHero },
-          ]}
-        />
-      </View>
+      <View
+        style={[
+          styles.circle,
+          styles.pinDot,
+          { backgroundColor: CATEGORY_STYLES[category].color, borderColor: onHero },
+        ]}
+      />
     );
   }
   return pinCount > 1 ? (
@@ -129,8 +127,7 @@ export function PositionMarker({ position }: { position: Coordinates }): ReactNo
 const styles = StyleSheet.create({
   centered: { alignItems: 'center', justifyContent: 'center' },
   circle: { borderRadius: RADIUS.pill, borderWidth: 2 },
-  dotFrame: { width: 28, height: 28 },
-  pinDot: { width: 13, height: 13 },
+  pinDot: { width: 14, height: 14 },
   halo: { width: 36, height: 36, borderRadius: RADIUS.pill, backgroundColor: `${POSITION_COLOR}38` },
   positionDot: { width: 18, height: 18, borderWidth: 3, backgroundColor: POSITION_COLOR },
 });

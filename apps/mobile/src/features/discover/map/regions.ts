@@ -40,16 +40,30 @@ export function getPinSpacing({ lngDelta }: MapRegion): number {
   return 2 ** (Math.round(2 * Math.log2(lngDelta / PINS_PER_VIEW_WIDTH)) / 2);
 }
 
+/** Returns the distance on the map, in degrees of longitude. The projection stretches latitudes away from the equator. */
+function getMapDistance(from: Coordinates, to: Coordinates): number {
+  return Math.hypot((to.lat - from.lat) / Math.cos(toRadians(from.lat)), wrapLongitude(to.lng - from.lng));
+}
+
+/** Returns the key of the stack nearest to `position`, or null if none is within `radiusDegrees` of longitude. */
+export function findNearestStack(
+  stacks: Map<string, [Pin, ...Pin[]]>,
+  position: Coordinates,
+  radiusDegrees: number,
+): string | null {
+  const [nearest] = [...stacks]
+    .map(([key, [pin]]) => ({ key, distance: getMapDistance(position, pin) }))
+    .sort((first, second) => first.distance - second.distance);
+  return nearest && nearest.distance <= radiusDegrees ? nearest.key : null;
+}
+
 /** Returns the keys of the stacks that would overlap an earlier one, and are therefore drawn as dots. */
 export function findCrowdedStacks(stacks: Map<string, [Pin, ...Pin[]]>, spacingDegrees: number): Set<string> {
   const crowdedKeys = new Set<string>();
   const fullSizePins: Pin[] = [];
   // Ordering by id keeps the same pins at full size while the map pans.
   for (const [key, [pin]] of [...stacks].sort(([, [first]], [, [second]]) => (first.id < second.id ? -1 : 1))) {
-    const latStretch = 1 / Math.cos(toRadians(pin.lat));
-    const isCrowded = fullSizePins.some(
-      ({ lat, lng }) => Math.hypot((lat - pin.lat) * latStretch, lng - pin.lng) < spacingDegrees,
-    );
+    const isCrowded = fullSizePins.some((other) => getMapDistance(pin, other) < spacingDegrees);
     if (isCrowded) crowdedKeys.add(key);
     else fullSizePins.push(pin);
   }
