@@ -3,32 +3,43 @@ import { getDistanceMeters, type Coordinates } from '@halal/domain/distance';
 import { normalizeName } from '@halal/domain/names';
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 import { PAGE_SIZE } from '../../infrastructure/paging.ts';
-import { loadGazetteer, splitAddress, type Locality } from './gazetteer.ts';
+import { loadGazetteer, splitAddress, type Gazetteer, type Locality } from './gazetteer.ts';
 
 const BUSINESS_SAMPLE_SIZE = 3000;
 const CELL_SIZE_DEGREES = 0.5;
 const CITY_RADIUS_METERS = 20_000;
+/** A large city has dozens of alternate names, so a shorter prefix would match many unrelated cities. */
+const MIN_ALTERNATE_PREFIX_LENGTH = 5;
 
 function toCity(locality: Locality): City {
   const { name, qualifiers } = splitAddress(locality);
   return { id: locality.id, name, region: qualifiers.join(', '), lat: locality.lat, lng: locality.lng };
 }
 
-/** Cities whose name starts with `query` come first, then those with a later word that does, such as the country. */
-function findCities(localities: Locality[], query: string): City[] {
+function matchesAlternateName({ alternateSearchNames }: Locality, text: string): boolean {
+  const isPrefixAllowed = text.length >= MIN_ALTERNATE_PREFIX_LENGTH;
+  return alternateSearchNames?.some((name) => (isPrefixAllowed ? name.startsWith(text) : name === text)) ?? false;
+}
+
+function findCities({ localities, localitiesByName }: Gazetteer, query: string): City[] {
   const text = normalizeName(query);
   if (text === '') return [];
 
-  const prefixMatches = localities.filter(({ searchText }) => searchText.startsWith(text));
-  const wordMatches = localities.filter(({ searchText }) => searchText.includes(` ${text}`));
-  return [...new Set([...prefixMatches, ...wordMatches])].slice(0, PAGE_SIZE).map(toCity);
+  const rankedMatches = [
+    ...(localitiesByName.get(text) ?? []),
+    // These rank together, by population, so that "Wien" finds Vienna before Wiener Neustadt.
+    ...localities.filter((city) => city.searchText.startsWith(text) || matchesAlternateName(city, text)),
+    // A later word of the name, or the country.
+    ...localities.filter((city) => city.searchText.includes(` ${text}`)),
+  ];
+  return [...new Set(rankedMatches)].slice(0, PAGE_SIZE).map(toCity);
 }
 
 export async function searchCities(query: string): Promise<City[]> {
-  const { localities } = await loadGazetteer();
-  const cities = findCities(localities, query);
+  const gazetteer = await loadGazetteer();
+  const cities = findCities(gazetteer, query);
   // The text after a comma may be a region that the gazetteer names differently, as in "London, UK".
-  return cities.length > 0 ? cities : findCities(localities, query.split(',')[0] ?? '');
+  return cities.length > 0 ? cities : findCities(gazetteer, query.split(',')[0] ?? '');
 }
 
 /** Returns the cities that have the most listings, or the most populous ones while the directory is empty. */

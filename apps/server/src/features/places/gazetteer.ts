@@ -24,12 +24,16 @@ const placeRecordSchema = z.object({
   lng: z.number(),
   /** Only a locality has one. */
   population: z.number().optional(),
+  /** A locality's names in other languages and its former names. */
+  alternateNames: z.array(z.string()).optional(),
 });
 export type PlaceRecord = z.infer<typeof placeRecordSchema>;
 
-export interface Locality extends PlaceRecord {
+export interface Locality extends Omit<PlaceRecord, 'alternateNames'> {
   /** The normalized `formattedAddress`. */
   searchText: string;
+  /** The normalized `alternateNames`. */
+  alternateSearchNames?: string[];
 }
 
 export interface Gazetteer {
@@ -61,7 +65,11 @@ export function buildGazetteer(records: PlaceRecord[]): Gazetteer {
   const addresses = records.filter((record) => record.population === undefined);
   const localities = records
     .filter((record) => record.population !== undefined)
-    .map((record) => ({ searchText: normalizeName(record.formattedAddress), ...record }));
+    .map(({ alternateNames, ...record }) => ({
+      searchText: normalizeName(record.formattedAddress),
+      alternateSearchNames: alternateNames?.map(normalizeName),
+      ...record,
+    }));
   return {
     localities,
     localitiesByName: Map.groupBy(localities, getName),

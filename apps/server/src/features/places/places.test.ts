@@ -20,6 +20,32 @@ describe('city search', () => {
     expect(items[0]).toMatchObject({ name, region });
   });
 
+  test.each([
+    ['Makkah', 'Mecca'],
+    ['Madinah', 'Medina'],
+    ['Bombay', 'Mumbai'],
+    ['München', 'Munich'],
+    ['Cologne', 'Köln'],
+    ['Wien', 'Vienna'],
+    ['القاهرة', 'Cairo'],
+  ])('the alternate name %s finds %s first', async (query, name) => {
+    const { items } = await searchCities(server.guestClient, query);
+
+    expect(items[0]).toMatchObject({ name });
+  });
+
+  test('the start of an alternate name finds its city', async () => {
+    const { items } = await searchCities(server.guestClient, 'Münch');
+
+    expect(items[0]).toMatchObject({ name: 'Munich' });
+  });
+
+  test("a city's own name ranks above a larger city's alternate name", async () => {
+    const { items } = await searchCities(server.guestClient, 'Victoria');
+
+    expect(items[0]).toMatchObject({ name: 'Victoria' });
+  });
+
   test('a query of punctuation finds nothing', async () => {
     expect((await searchCities(server.guestClient, '%')).items).toEqual([]);
   });
