@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { businessBodySchema } from './admin-businesses.ts';
 import {
   addressSchema,
   businessNameSchema,
@@ -8,16 +9,7 @@ import {
   halalStatusSchema,
 } from './businesses.ts';
 import type { ApiClient } from './client.ts';
-import {
-  createPageSchema,
-  idSchema,
-  latSchema,
-  lngSchema,
-  localDateSchema,
-  pageQuerySchema,
-  timestampSchema,
-  type Page,
-} from './common.ts';
+import { createPageSchema, idSchema, localDateSchema, pageQuerySchema, timestampSchema, type Page } from './common.ts';
 import { recommendationNoteSchema, recommendationSchema, recommendationStatusSchema } from './recommendations.ts';
 
 const adminRecommendationSchema = recommendationSchema.extend({
@@ -44,8 +36,8 @@ export const acceptRecommendationBodySchema = z
     category: categorySchema,
     cuisines: cuisinesSchema,
     address: addressSchema.nullable(),
-    lat: latSchema,
-    lng: lngSchema,
+    lat: businessBodySchema.shape.lat,
+    lng: businessBodySchema.shape.lng,
     halalStatus: halalStatusSchema,
     isMuslimOwned: z.boolean(),
     certifier: z.string().trim().max(120, 'Use at most 120 characters.').nullish(),

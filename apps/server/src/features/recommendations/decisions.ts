@@ -20,6 +20,7 @@ export interface DecisionTarget {
 
 interface Decision {
   auditAction: string;
+  auditDetails?: object;
   changes: Pick<RecommendationRow, 'status' | 'business_id'> & Partial<RecommendationRow>;
   notification: { title: string; body: string };
 }
@@ -44,7 +45,7 @@ async function decideRecommendation(
 ): Promise<void> {
   await context.database.transaction(async (transaction) => {
     const row = await lockUndecidedRecommendation(transaction, recommendationId);
-    const { auditAction, changes, notification } = await makeDecision(transaction, row);
+    const { auditAction, auditDetails, changes, notification } = await makeDecision(transaction, row);
     await transaction<RecommendationRow>('recommendations')
       .where({ id: row.id })
       .update({ ...changes, decided_at: context.clock.now() });
@@ -52,7 +53,7 @@ async function decideRecommendation(
       adminId,
       action: auditAction,
       subjectId: row.id,
-      details: { businessId: changes.business_id },
+      details: { businessId: changes.business_id, ...auditDetails },
     });
     await createNotification(context, transaction, {
       ...notification,
@@ -106,6 +107,7 @@ export function acceptRecommendation(
     await recordBadgeEvent(context, transaction, { ...reference, badgeKey: 'scout' });
     return {
       auditAction: 'recommendation.accept',
+      auditDetails: { halalStatus: business.halal_status, certifier: business.certifier },
       // From here on the photo is the listing's, whose editors may remove it.
       changes: { status: 'accepted', business_id: business.id, photo: null },
       notification: {

@@ -7,22 +7,13 @@ import {
 } from '@halal/contracts/admin-recommendations';
 import { getCurrentUser } from '@halal/contracts/auth';
 import { listRecommendations } from '@halal/contracts/recommendations';
-import { uploadFile } from '@halal/contracts/uploads';
-import sharp from 'sharp';
 import { describe, expect, test } from 'vitest';
-import { fakeGeocoder } from '../../../../../dev/fake-geocoder.ts';
+import { createPhoto } from '../../../../../test/factories/applications.ts';
 import { createBusiness, getPositionAtDistance } from '../../../../../test/factories/businesses.ts';
 import { buildAcceptance, recommendBusiness } from '../../../../../test/factories/recommendations.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 
-const server = await setUpTestServer({ overrides: { geocoder: fakeGeocoder } });
-
-async function uploadPhoto(user) {
-  const image = await sharp({ create: { width: 4, height: 4, channels: 3, background: 'green' } })
-    .jpeg()
-    .toBuffer();
-  return (await uploadFile(user.client, new Blob([image]), 'photo')).path;
-}
+const server = await setUpTestServer();
 
 async function getLatestRecommendation(member) {
   return (await listRecommendations(member.client)).items[0];
@@ -52,7 +43,7 @@ describe('recommending', () => {
   });
 
   test("another user's photo is refused", async () => {
-    const photo = await uploadPhoto(await server.createMember());
+    const photo = await createPhoto(await server.createMember());
 
     await expect(recommendBusiness(await server.createMember(), { photo })).rejects.toMatchObject({
       code: 'upload_not_found',
@@ -87,7 +78,7 @@ describe('deciding', () => {
 
   test('acceptance lists the edited business with the photo, as community-reported', async () => {
     const member = await server.createMember();
-    const photo = await uploadPhoto(member);
+    const photo = await createPhoto(member);
     const { id } = await recommendBusiness(member, { photo });
 
     await acceptRecommendation((await server.createAdmin()).client, id, buildAcceptance({ name: 'Cedar Café' }));
@@ -180,4 +171,15 @@ describe('deciding', () => {
       { name: 'Olive Grill', isSimilar: false },
     ]);
   });
+});
+
+test("an acceptance's audit entry names the certifier", async () => {
+  const { id } = await recommendBusiness(await server.createMember());
+  const certification = { halalStatus: 'certified', certifier: 'Sample Halal Board' };
+
+  await acceptRecommendation((await server.createAdmin()).client, id, buildAcceptance(certification));
+
+  expect(await server.database('audit_entries')).toMatchObject([
+    { action: 'recommendation.accept', details: certification },
+  ]);
 });
