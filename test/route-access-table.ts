@@ -57,6 +57,7 @@ export const MEMBER_ROUTES = [
 export const PRIVATE_ROUTES = [
   'GET /applications/:id',
   'PUT /applications/:id',
+  'POST /applications/:id/withdraw',
   'POST /notifications/:id/read',
   'PUT /owner/businesses/:id/accepts-payments',
   'GET /owner/businesses/:id/dashboard',

@@ -1,6 +1,6 @@
 import { createApiRouters } from '@halal/server/routes';
 import { expect, test } from 'vitest';
-import { buildApplicationBody } from './factories/applications.ts';
+import { buildApplicationBody, createApplication } from './factories/applications.ts';
 import { getRelativeDate } from './factories/businesses.ts';
 import { createMerchant } from './factories/payments.ts';
 import { setUpTestServer } from './harness/vitest-server.ts';
@@ -84,6 +84,8 @@ test("no member route shows another user's resources", async () => {
 
 test.each(PRIVATE_ROUTES)("%s serves only the resource's owner", async (route) => {
   const { owner, ids } = await createOwnerWithResources(server);
+  // The other application routes need a rejected application, and this one needs an open one.
+  if (route === 'POST /applications/:id/withdraw') ids.applications = (await createApplication(owner)).id;
   const options = { ids, body: await buildBody(route, owner) };
 
   expect({

@@ -197,6 +197,32 @@ test('a listing that has an owner cannot be claimed', async () => {
   expect(await screen.findByText('Someone already manages Olive Grill.')).toBeOnTheScreen();
 });
 
+test('a withdrawn application shows as withdrawn, and needs documents to be sent again', async () => {
+  const applicant = await server.createMember();
+  await createApplication(applicant);
+  await launchApp({ user: applicant, path: '/apply' });
+
+  await press('Withdraw application: Saffron House');
+  await screen.findByText('Withdrawn by you');
+  await press('Edit and send again');
+  await press('Continue');
+
+  expect(await screen.findByText('Add your documents')).toBeOnTheScreen();
+});
+
+test('an application is not withdrawn when the confirmation is declined', async () => {
+  const applicant = await server.createMember();
+  await createApplication(applicant);
+  const phone = await launchApp({ user: applicant, path: '/apply', device: { isConfirmationAccepted: false } });
+
+  await press('Withdraw application: Saffron House');
+
+  await waitFor(() =>
+    expect(phone.device.getState().confirmations).toMatchObject([{ title: 'Withdraw this application?' }]),
+  );
+  expect(phone.requestedUrls.filter((url) => url.endsWith('/withdraw'))).toEqual([]);
+});
+
 test('a rejected application shows the note, and is sent again with new payout details', async () => {
   const [applicant, admin] = [await server.createMember(), await server.createAdmin()];
   const { id } = await createApplication(applicant);

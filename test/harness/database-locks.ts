@@ -13,3 +13,19 @@ async function countBlockedQueries(server) {
 export function waitForBlockedQueries(server, queryCount) {
   return expect.poll(() => countBlockedQueries(server), { timeout: LOCK_TIMEOUT_MS }).toBe(queryCount);
 }
+
+/** Starts each of `requests` once the previous one waits for a lock, then releases the row. Returns their results. */
+export async function runWhileRowIsLocked(server, tableName, key, requests) {
+  const blocker = await server.database.transaction();
+  await blocker(tableName).where(key).forUpdate();
+  const results = [];
+  try {
+    for (const sendRequest of requests) {
+      results.push(sendRequest().catch((error) => error));
+      await waitForBlockedQueries(server, results.length);
+    }
+  } finally {
+    await blocker.rollback();
+  }
+  return Promise.all(results);
+}

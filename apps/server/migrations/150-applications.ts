@@ -11,6 +11,8 @@ export async function up(database: Knex): Promise<void> {
       business_id uuid not null references businesses on delete cascade,
       is_claim boolean not null,
       status text not null check (status in ('submitted', 'inReview', 'approved', 'rejected')),
+      -- The applicant closed it, not an administrator.
+      is_withdrawn boolean not null default false,
       details jsonb not null,
       ownership_evidence text[] not null,
       halal_evidence text[] not null,
@@ -20,6 +22,7 @@ export async function up(database: Knex): Promise<void> {
       created_at timestamptz(3) not null,
       review_started_at timestamptz(3),
       decided_at timestamptz(3),
+      constraint withdrawn_is_rejected check (status = 'rejected' or not is_withdrawn),
       constraint payout_details_only_while_open
         check ((encrypted_payout_details is not null) = (status in ('submitted', 'inReview')))
     );

@@ -4,7 +4,7 @@ import {
   rejectApplication,
   startApplicationReview,
 } from '@halal/server/features/applications/decisions';
-import { submitApplication } from '@halal/server/features/applications/service';
+import { submitApplication, withdrawApplication } from '@halal/server/features/applications/service';
 import type { Page } from 'playwright-core';
 import { DEMO_EMAILS } from '../../demo/accounts.ts';
 import {
@@ -30,7 +30,7 @@ const DRAFTED_STEPS = ['name', 'location', 'hours', 'contact', 'halal', 'evidenc
 /** Far from the demo position, so that an approved scene's business shows in no other screenshot. */
 const REMOTE_DETAILS = { ...NOODLE_BAR_DETAILS, address: '5 Sample Market, Leeds LS1', lat: 53.797, lng: -1.54 };
 
-function prepareApplication(status: ReviewStatus): Preparation {
+function prepareApplication(status: ReviewStatus | 'withdrawn'): Preparation {
   return async ({ stack: { context }, userId }) => {
     if (!userId) throw new Error('An application scene needs a signed-in account');
     const admin = await context.database('users').where({ email: DEMO_EMAILS.admin }).first<{ id: string }>('id');
@@ -40,6 +40,7 @@ function prepareApplication(status: ReviewStatus): Preparation {
       await createDemoApplicationBody(context, userId, REMOTE_DETAILS),
     );
     if (status !== 'submitted') await startApplicationReview(context, admin.id, id);
+    if (status === 'withdrawn') await withdrawApplication(context, userId, id);
     if (status === 'approved') await approveApplication(context, admin.id, id, DECLARED_DECISION);
     if (status === 'rejected')
       await rejectApplication(
@@ -102,6 +103,7 @@ export const scenes: PhoneScene[] = [
   { ...status, name: 'apply-draft', prepare: prepareDraft(3) },
   { ...status, name: 'apply-submitted', prepare: prepareApplication('submitted') },
   { ...status, name: 'apply-in-review', prepare: prepareApplication('inReview') },
+  { ...status, name: 'apply-withdrawn', prepare: prepareApplication('withdrawn') },
   { ...status, name: 'apply-approved', prepare: prepareApplication('approved') },
   { ...status, name: 'apply-rejected', prepare: prepareApplication('rejected'), isMain: true },
   {

@@ -40,6 +40,8 @@ export const applicationSchema = z.object({
   businessId: idSchema,
   isClaim: z.boolean(),
   status: reviewStatusSchema,
+  /** The status is `rejected` because the applicant withdrew it. It has no note and no evidence. */
+  isWithdrawn: z.boolean(),
   details: applicationDetailsSchema,
   ownershipEvidence: z.array(z.string()),
   halalEvidence: z.array(z.string()),
@@ -83,4 +85,9 @@ export function submitApplication(client: ApiClient, body: ApplicationBody): Pro
 
 export function resubmitApplication(client: ApiClient, id: string, body: ResubmissionBody): Promise<Application> {
   return client.request(applicationSchema, { method: 'PUT', path: `/applications/${id}`, body });
+}
+
+/** Safe to repeat. Error: 409 `already_decided`. */
+export function withdrawApplication(client: ApiClient, id: string): Promise<Application> {
+  return client.request(applicationSchema, { method: 'POST', path: `/applications/${id}/withdraw` });
 }

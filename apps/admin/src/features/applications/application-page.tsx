@@ -19,7 +19,7 @@ import { BusinessFacts, MapLink } from '../businesses/business-facts.tsx';
 import { ComparisonTable } from '../reviews/comparison-table.tsx';
 import { EvidenceViewer, labelDocuments } from '../reviews/evidence-viewer.tsx';
 import { DecisionAlert, HalalDecisionForm, ReviewActions } from '../reviews/review-actions.tsx';
-import { REVIEW_STATUS_STYLES } from '../reviews/review-queue.tsx';
+import { getReviewStatusStyle } from '../reviews/review-queue.tsx';
 import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
 
 function openApprovalDialog({ id, details, applicant, claimedListing, submittedAt }: ApplicationReview): void {
@@ -68,7 +68,7 @@ function ApplicationView({ application }: { application: ApplicationReview }): R
       title={details.name}
       description={`${application.isClaim ? 'Claim' : 'Application'} by ${applicant.displayName ?? 'a member'} (${applicant.email}), sent ${formatDateTime(application.submittedAt)}`}
       parent={{ label: 'Applications', to: '/applications' }}
-      badge={<StatusBadge {...REVIEW_STATUS_STYLES[status]} />}
+      badge={<StatusBadge {...getReviewStatusStyle(application)} />}
       actions={
         <ReviewActions
           item={application}

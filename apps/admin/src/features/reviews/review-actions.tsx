@@ -17,7 +17,7 @@ import { TextField } from '../../ui/form/fields.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import type { BusinessValues } from '../businesses/business-values.ts';
 import { HalalStatusFields } from '../businesses/field-groups.tsx';
-import { REVIEW_STATUS_STYLES, type ReviewItem } from './review-queue.tsx';
+import { getReviewStatusStyle, type ReviewItem } from './review-queue.tsx';
 
 interface HalalDecisionFormProps {
   claim: BusinessValues;
@@ -124,7 +124,7 @@ export function ReviewActions(props: ReviewActionsProps): ReactNode {
 
 export function DecisionAlert({ item }: { item: ReviewItem }): ReactNode {
   if (isAwaitingDecision(item.status)) return null;
-  const { label, tone } = REVIEW_STATUS_STYLES[item.status];
+  const { label, tone } = getReviewStatusStyle(item);
   return (
     <Alert
       role="note"

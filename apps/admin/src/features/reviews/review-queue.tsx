@@ -17,7 +17,10 @@ import { StatusBadge, type StatusStyle } from '../../ui/status-badge.tsx';
 export type ReviewItem = Pick<
   ListingChange,
   'id' | 'businessId' | 'status' | 'submittedAt' | 'decidedAt' | 'reviewerNote'
->;
+> & {
+  /** Set on an application that is `rejected` because its applicant withdrew it. */
+  isWithdrawn?: boolean;
+};
 
 export const REVIEW_STATUS_STYLES: Record<ReviewItem['status'], StatusStyle> = {
   submitted: { label: 'New', tone: 'accent' },
@@ -26,6 +29,10 @@ export const REVIEW_STATUS_STYLES: Record<ReviewItem['status'], StatusStyle> = {
   rejected: { label: 'Rejected', tone: 'danger' },
   withdrawn: { label: 'Withdrawn', tone: 'neutral' },
 };
+
+export function getReviewStatusStyle({ status, isWithdrawn }: ReviewItem): StatusStyle {
+  return REVIEW_STATUS_STYLES[isWithdrawn ? 'withdrawn' : status];
+}
 
 const FILTER_LABELS = { open: 'To review', approved: 'Approved', rejected: 'Rejected' };
 const filtersSchema = z.object({ status: z.enum(['open', 'approved', 'rejected']).default('open') });
@@ -37,7 +44,7 @@ const STATUS_COLUMNS: Column<ReviewItem>[] = [
     render: ({ status, submittedAt }) =>
       isAwaitingDecision(status) ? `${formatAge(submittedAt)} ago` : formatDateTime(submittedAt),
   },
-  { header: 'Status', render: ({ status }) => <StatusBadge {...REVIEW_STATUS_STYLES[status]} /> },
+  { header: 'Status', render: (item) => <StatusBadge {...getReviewStatusStyle(item)} /> },
 ];
 
 export function SubmitterCell({ displayName, email }: Submitter): ReactNode {

@@ -13,6 +13,7 @@ import { BusinessCover } from '../businesses/business-cover.tsx';
 import { selectBusiness } from '../dashboard/owned-businesses.ts';
 import { createResubmissionDraft, getDraftStore, replaceDraft } from './draft-store.ts';
 import { Timeline } from './timeline.tsx';
+import { WithdrawButton } from './withdraw-button.tsx';
 
 export function ApplicationCard({ application }: { application: Application }): ReactNode {
   const scope = useUserScope();
@@ -53,6 +54,7 @@ export function ApplicationCard({ application }: { application: Application }): 
       <Divider />
       <Timeline application={application} />
       {reviewerNote !== null && <Banner tone="danger" icon={MessageSquareText} message={reviewerNote} />}
+      <WithdrawButton application={application} />
       {status === 'rejected' && <Button label="Edit and send again" isCompact onPress={openResubmission} />}
       {status === 'approved' && isOwner && <Button label="Open your dashboard" isCompact onPress={openDashboard} />}
     </Card>

@@ -27,7 +27,7 @@ function ApplicationList({ applications, hasDraft }: { applications: Application
   if (!latestApplication) return <Introduction />;
   return (
     <>
-      {!hasDraft && <StatusHeading status={latestApplication.status} />}
+      {!hasDraft && <StatusHeading application={latestApplication} />}
       {applications.map((application) => (
         <ApplicationCard key={application.id} application={application} />
       ))}

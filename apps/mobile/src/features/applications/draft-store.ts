@@ -100,7 +100,7 @@ export function createClaimDraft(business: BusinessProfile): ApplicationDraft {
   return { claimedBusinessId: business.id, rejectedApplication: null, values, confirmedSteps: [] };
 }
 
-/** The server erases payout details when it rejects an application, so only that step is left to do. */
+/** The server has erased the payout details, and after a withdrawal the evidence, so only those steps are left. */
 export function createResubmissionDraft(application: Application): ApplicationDraft {
   const { id, reviewerNote, details, ownershipEvidence, halalEvidence } = application;
   return {

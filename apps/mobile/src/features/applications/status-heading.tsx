@@ -1,8 +1,10 @@
+import type { Application } from '@halal/contracts/applications';
 import type { ReviewStatus } from '@halal/contracts/reviews';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import FileSearch from 'lucide-react-native/icons/file-search';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Send from 'lucide-react-native/icons/send';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type IconSource } from '../../ui/icon.tsx';
@@ -11,7 +13,7 @@ import { Star } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
 import { TONE_COLORS, useColors, type Tone } from '../../ui/theme.ts';
 
-const HEADINGS: Record<ReviewStatus, { icon: IconSource; tone: Tone; title: string; message: string }> = {
+const HEADINGS: Record<ReviewStatus | 'withdrawn', { icon: IconSource; tone: Tone; title: string; message: string }> = {
   submitted: {
     icon: Send,
     tone: 'brand',
@@ -36,10 +38,16 @@ const HEADINGS: Record<ReviewStatus, { icon: IconSource; tone: Tone; title: stri
     title: 'Not approved yet',
     message: 'Read our note, then send it again.',
   },
+  withdrawn: {
+    icon: Undo2,
+    tone: 'neutral',
+    title: 'Application withdrawn',
+    message: "We've erased its documents and bank details.",
+  },
 };
 
-export function StatusHeading({ status }: { status: ReviewStatus }): ReactNode {
-  const { icon, tone, title, message } = HEADINGS[status];
+export function StatusHeading({ application }: { application: Application }): ReactNode {
+  const { icon, tone, title, message } = HEADINGS[application.isWithdrawn ? 'withdrawn' : application.status];
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <Column gap={6} style={styles.heading}>

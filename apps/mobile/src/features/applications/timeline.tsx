@@ -1,6 +1,7 @@
 import type { Application } from '@halal/contracts/applications';
 import Check from 'lucide-react-native/icons/check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
+import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -16,6 +17,7 @@ const MARKERS = {
   done: { source: Check, tone: 'brand' },
   current: { source: Hourglass, tone: 'accent' },
   failed: { source: X, tone: 'danger' },
+  withdrawn: { source: Undo2, tone: 'neutral' },
 } as const;
 
 interface Stage {
@@ -39,6 +41,15 @@ function getDecisionStage({ status, decidedAt }: Application): Stage {
   return status === 'approved'
     ? { title: 'Approved', detail, state: 'done' }
     : { title: 'Not approved', detail, state: 'failed' };
+}
+
+function listStages(application: Application): Stage[] {
+  const { isWithdrawn, submittedAt, decidedAt } = application;
+  const submission: Stage = { title: 'Submitted', detail: formatDate(submittedAt), state: 'done' };
+  if (isWithdrawn && decidedAt !== null) {
+    return [submission, { title: 'Withdrawn by you', detail: formatDate(decidedAt), state: 'withdrawn' }];
+  }
+  return [submission, getReviewStage(application), getDecisionStage(application)];
 }
 
 function StageRow({ stage: { title, detail, state }, isLast }: { stage: Stage; isLast: boolean }): ReactNode {
@@ -68,11 +79,7 @@ function StageRow({ stage: { title, detail, state }, isLast }: { stage: Stage; i
 }
 
 export function Timeline({ application }: { application: Application }): ReactNode {
-  const stages: Stage[] = [
-    { title: 'Submitted', detail: formatDate(application.submittedAt), state: 'done' },
-    getReviewStage(application),
-    getDecisionStage(application),
-  ];
+  const stages = listStages(application);
   return (
     <Column>
       {stages.map((stage, index) => (

@@ -15,7 +15,7 @@ import {
 } from '../../../../../test/factories/applications.ts';
 import { createBusiness } from '../../../../../test/factories/businesses.ts';
 import { createMerchant, payMerchant } from '../../../../../test/factories/payments.ts';
-import { waitForBlockedQueries } from '../../../../../test/harness/database-locks.ts';
+import { runWhileRowIsLocked } from '../../../../../test/harness/database-locks.ts';
 import { setUpPaymentsServer } from '../../../../../test/harness/payments-server.ts';
 
 const server = await setUpPaymentsServer();
@@ -23,22 +23,6 @@ const server = await setUpPaymentsServer();
 async function deleteUser(user) {
   await requestSignInCode(user.client, { email: user.email });
   await deleteAccount(user.client, { code: server.getSignInCode(user.email) });
-}
-
-/** Starts each of `requests` once the previous one waits for a lock, then releases the row. Returns their results. */
-async function runWhileRowIsLocked(tableName, key, requests) {
-  const blocker = await server.database.transaction();
-  await blocker(tableName).where(key).forUpdate();
-  const results = [];
-  try {
-    for (const sendRequest of requests) {
-      results.push(sendRequest().catch((error) => error));
-      await waitForBlockedQueries(server, results.length);
-    }
-  } finally {
-    await blocker.rollback();
-  }
-  return Promise.all(results);
 }
 
 /** Deletion detaches the user's uploads just before it deletes the user, so a lock on one pauses it there. */
@@ -52,7 +36,7 @@ test("a payment during its payer's deletion is refused", async () => {
   const merchant = await createMerchant(server);
   const payer = await server.createMember();
 
-  const [, paymentResult] = await runWhileRowIsLocked('uploads', await insertUpload(payer), [
+  const [, paymentResult] = await runWhileRowIsLocked(server, 'uploads', await insertUpload(payer), [
     () => deleteUser(payer),
     () => payMerchant(payer, merchant),
   ]);
@@ -64,7 +48,7 @@ test("a payment that started before its payer's deletion succeeds anonymously", 
   const merchant = await createMerchant(server);
   const payer = await server.createMember();
 
-  await runWhileRowIsLocked('businesses', { id: merchant.business.id }, [
+  await runWhileRowIsLocked(server, 'businesses', { id: merchant.business.id }, [
     () => payMerchant(payer, merchant),
     () => deleteUser(payer),
   ]);
@@ -79,7 +63,7 @@ test("a payment during its payee's deletion is refused", async () => {
   const payer = await server.createMember();
   await payMerchant(payer, merchant);
 
-  const [, paymentResult] = await runWhileRowIsLocked('uploads', await insertUpload(merchant.owner), [
+  const [, paymentResult] = await runWhileRowIsLocked(server, 'uploads', await insertUpload(merchant.owner), [
     () => deleteUser(merchant.owner),
     () => payMerchant(payer, merchant),
   ]);
@@ -92,7 +76,7 @@ test("a deal created during its owner's deletion is not left for the next owner"
   const dates = { startsOn: '2099-01-01', endsOn: '2099-01-02' };
   const deal = { ...dates, title: 'Tea', description: 'Free tea.', code: null, photo: null, isPublished: true };
 
-  await runWhileRowIsLocked('uploads', await insertUpload(owner), [
+  await runWhileRowIsLocked(server, 'uploads', await insertUpload(owner), [
     () => deleteUser(owner),
     () => createDeal(owner.client, business.id, deal),
   ]);
@@ -104,7 +88,7 @@ test("the approval of a payout change does not deadlock with its owner's deletio
   const { owner, admin, businessId } = await createApprovedOwner(server);
   const { changes } = await submitListingChange(owner.client, businessId, { kind: 'payout', values: PAYOUT_DETAILS });
 
-  const results = await runWhileRowIsLocked('listing_changes', { id: changes[0].id }, [
+  const results = await runWhileRowIsLocked(server, 'listing_changes', { id: changes[0].id }, [
     () => approveListingChange(admin.client, changes[0].id),
     () => deleteUser(owner),
   ]);
@@ -116,7 +100,7 @@ test("a claim approved just before its applicant's deletion leaves a listing wit
   const [applicant, admin] = [await server.createMember(), await server.createAdmin()];
   const { id } = await createApplication(applicant, { claimedBusinessId: (await createBusiness(server)).id });
 
-  await runWhileRowIsLocked('applications', { id }, [
+  await runWhileRowIsLocked(server, 'applications', { id }, [
     () => approveApplication(admin.client, id, DECLARED_DECISION),
     () => deleteUser(applicant),
   ]);
@@ -129,7 +113,7 @@ test("the approval of a claim during its applicant's deletion finds no applicati
   const [applicant, admin] = [await server.createMember(), await server.createAdmin()];
   const { id } = await createApplication(applicant, { claimedBusinessId: (await createBusiness(server)).id });
 
-  const results = await runWhileRowIsLocked('applications', { id }, [
+  const results = await runWhileRowIsLocked(server, 'applications', { id }, [
     () => deleteUser(applicant),
     () => approveApplication(admin.client, id, DECLARED_DECISION),
   ]);
@@ -143,7 +127,7 @@ test("the approval of a claim does not deadlock with a competing applicant's del
   const { id } = await createApplication(await server.createMember(), claim);
   const competingClaim = await createApplication(competitor, claim);
 
-  const results = await runWhileRowIsLocked('applications', { id: competingClaim.id }, [
+  const results = await runWhileRowIsLocked(server, 'applications', { id: competingClaim.id }, [
     () => approveApplication(admin.client, id, DECLARED_DECISION),
     () => deleteUser(competitor),
   ]);
@@ -155,7 +139,7 @@ test("an application sent just before its applicant's deletion leaves no pending
   const applicant = await server.createMember();
   const body = await buildApplicationBody(applicant);
 
-  await runWhileRowIsLocked('uploads', { path: body.ownershipEvidence[0] }, [
+  await runWhileRowIsLocked(server, 'uploads', { path: body.ownershipEvidence[0] }, [
     () => submitApplication(applicant.client, body),
     () => deleteUser(applicant),
   ]);

@@ -82,7 +82,8 @@ export const EXPORT_SECTIONS: ExportSection[] = [
   {
     name: 'applications',
     tableName: 'applications',
-    sql: `select business_id, is_claim, status, details, ownership_evidence, halal_evidence, reviewer_note, created_at
+    sql: `select business_id, is_claim, status, is_withdrawn, details, ownership_evidence, halal_evidence, reviewer_note,
+            created_at
           from applications where user_id = :userId order by created_at`,
   },
   {

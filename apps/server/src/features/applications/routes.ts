@@ -7,7 +7,7 @@ import { consumeRateLimit, type RateLimit } from '../../infrastructure/rate-limi
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateUser } from '../auth/authentication.ts';
 import { getApplicationRow, toApplication } from './rows.ts';
-import { listUserApplications, resubmitApplication, submitApplication } from './service.ts';
+import { listUserApplications, resubmitApplication, submitApplication, withdrawApplication } from './service.ts';
 
 const SUBMISSIONS_PER_USER: RateLimit = { name: 'applications-per-user', maxCount: 20, windowMs: DAY_MS };
 
@@ -39,6 +39,12 @@ export function createApplicationsRouter(context: Context): Router {
     const body = parseInput(resubmissionBodySchema, request.body);
     await consumeRateLimit(context, SUBMISSIONS_PER_USER, user.id);
     response.json(await resubmitApplication(context, user.id, id, body));
+  });
+
+  router.post('/applications/:id/withdraw', async (request, response) => {
+    const user = await authenticateUser(context, request);
+    const { id } = parseInput(idParamsSchema, request.params);
+    response.json(await withdrawApplication(context, user.id, id));
   });
 
   return router;

@@ -14,6 +14,7 @@ export interface ApplicationRow {
   business_id: string;
   is_claim: boolean;
   status: ReviewStatus;
+  is_withdrawn: boolean;
   details: ApplicationDetails;
   ownership_evidence: string[];
   halal_evidence: string[];
@@ -42,6 +43,7 @@ export function toApplication(context: Context, row: ApplicationRow): Applicatio
     businessId: row.business_id,
     isClaim: row.is_claim,
     status: row.status,
+    isWithdrawn: row.is_withdrawn,
     details: row.details,
     ownershipEvidence: row.ownership_evidence,
     halalEvidence: row.halal_evidence,

@@ -8,7 +8,9 @@ import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
 import { lockBusiness } from '../businesses/access.ts';
 import type { BusinessRow } from '../businesses/rows.ts';
 import { editBusiness, insertBusiness, type NewBusiness } from '../businesses/writes.ts';
+import { assertAwaitingDecision } from '../listings/reviews.ts';
 import { encryptPayoutDetails } from '../settlements/payout-details.ts';
+import { eraseUploads } from '../uploads/jobs.ts';
 import { attachUploads, replaceUploads } from '../uploads/service.ts';
 import {
   assertClaimable,
@@ -29,6 +31,7 @@ function toPendingBusiness(context: Context, details: ApplicationDetails): NewBu
 function toSubmissionColumns(context: Context, body: ResubmissionBody): Partial<ApplicationRow> {
   return {
     status: 'submitted',
+    is_withdrawn: false,
     details: body.details,
     ownership_evidence: body.ownershipEvidence,
     halal_evidence: body.halalEvidence,
@@ -127,6 +130,30 @@ export function resubmitApplication(
     const rows = await transaction<ApplicationRow>('applications')
       .where({ id })
       .update({ ...toSubmissionColumns(context, body), is_claim: isClaim })
+      .returning('*');
+    return toApplication(context, getOnlyRow(rows));
+  });
+}
+
+/** The row stays as `rejected`, so that a later decision answers 409 and the applicant can send it again. */
+export function withdrawApplication(context: Context, userId: string, id: string): Promise<Application> {
+  return context.database.transaction(async (transaction) => {
+    const { application, business } = await lockApplication(transaction, { id, user_id: userId });
+    if (application.is_withdrawn) return toApplication(context, application);
+    assertAwaitingDecision(application);
+
+    if (business.status === 'pending') await editBusiness(transaction, business, { status: 'rejected' });
+    await eraseUploads(context, transaction, [...application.ownership_evidence, ...application.halal_evidence]);
+    const rows = await transaction<ApplicationRow>('applications')
+      .where({ id })
+      .update({
+        status: 'rejected',
+        is_withdrawn: true,
+        ownership_evidence: [],
+        halal_evidence: [],
+        encrypted_payout_details: null,
+        decided_at: context.clock.now(),
+      })
       .returning('*');
     return toApplication(context, getOnlyRow(rows));
   });

@@ -24,13 +24,14 @@ async function findReferencedPaths(database: Database, paths: string[]): Promise
   return rows.map((row) => row.path);
 }
 
-export async function purgeUnattachedUploads(context: Context): Promise<void> {
+/** `erasedPaths` do not wait for `UNATTACHED_LIFETIME_MS`. */
+export async function purgeUnattachedUploads(context: Context, erasedPaths: string[] = []): Promise<void> {
   const cutoffTime = new Date(context.clock.now().getTime() - UNATTACHED_LIFETIME_MS);
   await context.database.transaction(async (transaction) => {
     // The row locks keep `attachUploads` from attaching a file that is being deleted.
     const detachedPaths = await transaction<UploadRow>('uploads')
       .where({ is_attached: false })
-      .whereRaw('(created_at < ? or user_id is null)', [cutoffTime])
+      .whereRaw('(created_at < ? or user_id is null or path = any(?))', [cutoffTime, erasedPaths])
       .forUpdate()
       .skipLocked()
       .pluck('path');
