@@ -1,7 +1,7 @@
 import { DAY_MS, type Clock } from '@halal/domain/time';
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 import { getStaleCutoffTime } from '../payments/rows.ts';
-import { findSettlementMismatches } from '../settlements/verification.ts';
+import { SETTLEMENT_INVARIANT_QUERIES } from '../settlements/verification.ts';
 
 /** Bounds the memory that one systematic fault can take. */
 const MAX_MISMATCH_COUNT_PER_INVARIANT = 1000;
@@ -46,6 +46,7 @@ const INVARIANT_QUERIES = {
   noStaleRefund: `
     select format('Transaction %s has had an unconfirmed refund since %s', id, refund_requested_at)
     from transactions where refund_requested_at < :refundCutoffTime and refunded_at is null`,
+  ...SETTLEMENT_INVARIANT_QUERIES,
 };
 
 /** Returns a description of each violated money or points invariant. One snapshot makes it safe beside traffic. */
@@ -64,7 +65,7 @@ export function verifyLedger({ database, clock }: { database: Database; clock: C
         const rows = await queryRows<{ mismatch: string }>(snapshot, sql, bindings);
         mismatches.push(...rows.map((row) => row.mismatch));
       }
-      return [...mismatches, ...(await findSettlementMismatches(snapshot))];
+      return mismatches;
     },
     { isolationLevel: 'repeatable read', readOnly: true },
   );
