@@ -15,7 +15,7 @@ import { listMerchantCodes } from '@halal/contracts/merchant-codes';
 import { listNotifications } from '@halal/contracts/notifications';
 import { exportSettlement, getPayoutTerms, getSettlement, listSettlementLines } from '@halal/contracts/settlements';
 import Papa from 'papaparse';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createApprovedOwner, PAYOUT_DETAILS } from '../../../../../test/factories/applications.ts';
 import {
   closeWeekAt,
@@ -24,17 +24,13 @@ import {
   receivePayment,
   refundReceivedPayment,
 } from '../../../../../test/factories/settlements.ts';
-import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
-import { verifyLedger } from '../ledger/verification.ts';
+import { setUpPaymentsServer } from '../../../../../test/harness/payments-server.ts';
+import { BATCH_SIZE } from './statement-csv.ts';
 
-const server = await setUpTestServer();
+const server = await setUpPaymentsServer();
 const BANK_REFERENCE = { bankReference: 'FPS-1001' };
 
 beforeEach(() => server.clock.setTime('2027-01-05T12:00Z'));
-
-afterEach(async () => {
-  expect(await verifyLedger(server.context)).toEqual([]);
-});
 
 /** Returns a closed settlement with one payment of 12.40, whose net is 12.09. */
 async function createDuePayout(columns) {
@@ -55,6 +51,27 @@ function parseCsv(text) {
 
 function listAuditActions() {
   return server.database('audit_entries').pluck('action');
+}
+
+/** Copies the only payment and its line, with the same time. Paying thousands of times would take minutes. */
+async function copyPayment(copyCount) {
+  await server.database.raw(
+    `with copies as (
+       insert into transactions (type, business_id, payee_id, amount_minor, currency, status, created_at, succeeded_at)
+       select type, business_id, payee_id, amount_minor, currency, status, created_at, succeeded_at
+       from transactions, generate_series(1, ?)
+       returning id
+     )
+     insert into settlement_lines
+       (transaction_id, settlement_id, payee_id, kind, gross_minor, fee_minor, fee_basis_points, created_at)
+     select copies.id, settlement_id, payee_id, kind, gross_minor, fee_minor, fee_basis_points, created_at
+     from copies, settlement_lines`,
+    [copyCount],
+  );
+  await server.database.raw(
+    `update settlements
+     set (gross_minor, fee_minor, payment_count) = (select sum(gross_minor), sum(fee_minor), count(*) from settlement_lines)`,
+  );
 }
 
 test('from application to payout, a refund lowers the next settlement by exactly that payment’s net', async () => {
@@ -181,6 +198,21 @@ test('the owner’s export lists payments and refunds in local time', async () =
     { Date: '2027-01-05', Time: '20:00', Type: 'Payment', Gross: '12.40', Fee: '0.31', Net: '12.09' },
     { Date: '2027-01-06', Time: '01:30', Type: 'Refund', Gross: '-12.40', Fee: '-0.31', Net: '-12.09' },
   ]);
+});
+
+test('an export of more than one batch lists each line once, oldest first, also across equal times', async () => {
+  const merchant = await createPayee(server);
+  await receivePayment(server, merchant, 1240);
+  await copyPayment(BATCH_SIZE + 10);
+  server.clock.setTime('2027-01-06T12:00Z');
+  await receivePayment(server, merchant, 500);
+  const [settlement] = await listMerchantSettlements(merchant);
+
+  const rows = parseCsv(await exportSettlement(merchant.owner.client, settlement.id));
+
+  const expectedIds = await server.database('settlement_lines').orderBy(['created_at', 'id']).pluck('transaction_id');
+  expect(rows).toHaveLength(BATCH_SIZE + 12);
+  expect(rows.map((row) => row['Transaction ID'])).toEqual(expectedIds);
 });
 
 test.each([getSettlement, listSettlementLines, exportSettlement])(

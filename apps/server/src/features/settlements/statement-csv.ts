@@ -4,7 +4,7 @@ import type { CsvRow } from '../../infrastructure/csv.ts';
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 import type { SettlementDetailRow, SettlementLineDetailRow } from './rows.ts';
 
-const BATCH_SIZE = 2000;
+export const BATCH_SIZE = 2000;
 
 const HEADER = [
   'Business',
