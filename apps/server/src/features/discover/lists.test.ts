@@ -6,7 +6,7 @@ import {
   listLimitedTimeDeals,
   listTrending,
 } from '@halal/contracts/discover';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import {
   createBusiness,
   createDeal,
@@ -25,6 +25,8 @@ import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { recomputeTrendScores } from '../trending/scores.ts';
 
 const server = await setUpTestServer();
+
+beforeEach(() => server.clock.setTime('2027-01-13T12:00Z'));
 
 const REQUEST = { origin: LONDON, filters: {} };
 const PARIS = { lat: 48.857, lng: 2.352 };

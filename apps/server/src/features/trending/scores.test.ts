@@ -1,11 +1,13 @@
 import { DAY_MS } from '@halal/domain/time';
-import { expect, test } from 'vitest';
+import { beforeEach, expect, test } from 'vitest';
 import { createBusiness } from '../../../../../test/factories/businesses.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 import { recordTrendEvent, withdrawTrendEvent } from './events.ts';
 import { recomputeTrendScores } from './scores.ts';
 
 const server = await setUpTestServer();
+
+beforeEach(() => server.clock.setTime('2027-01-13T12:00Z'));
 
 async function createEvent(kind) {
   const business = await createBusiness(server);
