@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createBusiness } from '../factories/businesses.ts';
 import { createMerchant } from '../factories/payments.ts';
-import { createBusinesses, sendVisit } from '../factories/saved-places.ts';
+import { createNumberedBusinesses, sendVisit } from '../factories/saved-places.ts';
 import { launchApp, press, server } from '../harness/phone/launch-app.tsx';
 
 const WEDNESDAY_NOON = '2027-01-13T12:00:00Z';
@@ -14,7 +14,8 @@ beforeEach(async () => {
 });
 
 async function visitRestaurants(restaurantCount) {
-  for (const business of await createBusinesses(server, restaurantCount)) await sendVisit(server, member, business);
+  for (const business of await createNumberedBusinesses(server, restaurantCount))
+    await sendVisit(server, member, business);
 }
 
 test('Profile shows the progress of a badge', async () => {

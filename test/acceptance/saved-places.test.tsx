@@ -2,7 +2,7 @@ import { listSavedPlaces } from '@halal/contracts/saved-places';
 import { DAY_MS } from '@halal/domain/time';
 import { screen, waitFor } from '@testing-library/react-native';
 import { createBusiness } from '../factories/businesses.ts';
-import { createBusinesses, sendChanges, sendVisit } from '../factories/saved-places.ts';
+import { createNumberedBusinesses, sendChanges, sendVisit } from '../factories/saved-places.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 
 const ADD_FAVORITE = 'Add Olive Grill to favorites';
@@ -120,7 +120,7 @@ test('a saved place and its details open after a cold start without a connection
 });
 
 test('only the details of the 50 latest places are stored', async () => {
-  const changes = (await createBusinesses(server, 50)).map(({ id }) => ({ businessId: id, favorite: true }));
+  const changes = (await createNumberedBusinesses(server, 50)).map(({ id }) => ({ businessId: id, favorite: true }));
   await addServerFavorite();
   const phone = await launchApp({ user: member, path: '/profile' });
   const listDetailKeys = () => phone.storage.listKeys().filter((key) => key.includes('/detail/'));

@@ -12,7 +12,7 @@ export function sendVisit(server, member, business, visitedAt = server.clock.now
   return sendChanges(server, member, [{ businessId: business.id, visitedAt }]);
 }
 
-export function createBusinesses(server, businessCount, columns = {}) {
+export function createNumberedBusinesses(server, businessCount, columns = {}) {
   return Promise.all(
     Array.from({ length: businessCount }, (_, index) => createBusiness(server, { name: `Cafe ${index}`, ...columns })),
   );

@@ -7,12 +7,12 @@ import {
   idSchema,
   latSchema,
   lngSchema,
-  localDateSchema,
   pageQuerySchema,
   queryNumberSchema,
   type Page,
   type RequestOptions,
 } from './common.ts';
+import { dealSchema } from './deals.ts';
 
 export const MIN_RADIUS_KM = 1;
 export const DEFAULT_RADIUS_KM = 10;
@@ -81,14 +81,14 @@ const nearbyBusinessSchema = businessSummarySchema.extend({ distanceMeters: z.nu
 export type NearbyBusiness = z.infer<typeof nearbyBusinessSchema>;
 const nearbyPageSchema = createPageSchema(nearbyBusinessSchema);
 
-const liveDealSchema = z.object({
-  id: idSchema,
-  title: z.string(),
-  description: z.string(),
-  startsOn: localDateSchema,
-  endsOn: localDateSchema,
-  code: z.string().nullable(),
-  photo: z.string().nullable(),
+const liveDealSchema = dealSchema.pick({
+  id: true,
+  title: true,
+  description: true,
+  startsOn: true,
+  endsOn: true,
+  code: true,
+  photo: true,
 });
 export type LiveDeal = z.infer<typeof liveDealSchema>;
 

@@ -1,9 +1,9 @@
 import { parseMerchantCode } from '@halal/domain/merchant-codes';
 import { z } from 'zod';
 import { amountMinorSchema } from './amounts.ts';
-import { categorySchema } from './businesses.ts';
+import { businessSummarySchema } from './businesses.ts';
 import type { ApiClient } from './client.ts';
-import { idSchema, timestampSchema } from './common.ts';
+import { timestampSchema } from './common.ts';
 
 export const MAX_FIXED_CODE_COUNT = 50;
 
@@ -15,15 +15,14 @@ export const merchantCodeTextSchema = z
   .pipe(z.string('Enter the 8 letters and digits under the QR code.'));
 
 /** What payment screens show of a business. It has no coordinates, so no transaction is linked to a position. */
-export const merchantSchema = z.object({
-  id: idSchema,
-  name: z.string(),
-  address: z.string().nullable(),
-  category: categorySchema,
-  cuisines: z.array(z.string()),
-  coverPhoto: z.string().nullable(),
-  /** False for a suspended business. */
-  isAvailable: z.boolean(),
+export const merchantSchema = businessSummarySchema.pick({
+  id: true,
+  name: true,
+  address: true,
+  category: true,
+  cuisines: true,
+  coverPhoto: true,
+  isAvailable: true,
 });
 export type Merchant = z.infer<typeof merchantSchema>;
 

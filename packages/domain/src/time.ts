@@ -18,7 +18,10 @@ export interface LocalTime {
   minuteOfDay: number;
 }
 
-/** An old phone may not know a renamed zone, such as Europe/Kyiv. Undefined selects its own zone, the best estimate. */
+/**
+ * Returns the canonical name of `timeZone`, or undefined if `Intl` does not know it. An old phone may not know a renamed
+ * zone, such as Europe/Kyiv, and undefined then selects its own zone, the best estimate.
+ */
 export function toSupportedTimeZone(timeZone: string | undefined): string | undefined {
   try {
     return new Intl.DateTimeFormat('en-US', { timeZone }).resolvedOptions().timeZone;

@@ -1,4 +1,5 @@
 import { emailSchema } from '@halal/contracts/auth';
+import { systemClock } from '@halal/domain/time';
 import { grantAdminRole } from '../features/auth/users.ts';
 import { StartupError } from '../infrastructure/startup-error.ts';
 import { runCommand } from './run-command.ts';
@@ -8,6 +9,6 @@ await runCommand(async (database) => {
   const email = emailSchema.safeParse(argument).data;
   if (!email) throw new StartupError(`EMAIL=${argument} is not an e-mail address. Usage: npm run admin:grant -- EMAIL`);
 
-  await grantAdminRole(database, email, new Date());
+  await grantAdminRole(database, email, systemClock.now());
   console.log(`${email} has the admin role.`);
 });

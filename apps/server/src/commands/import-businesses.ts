@@ -5,6 +5,7 @@ import { parseArgs } from 'node:util';
 import { importOptionsSchema, MAX_IMPORT_BYTES, type ImportOptions } from '@halal/contracts/admin-imports';
 import { CATEGORIES } from '@halal/contracts/businesses';
 import { HALAL_STATUSES } from '@halal/domain/halal-status';
+import { systemClock } from '@halal/domain/time';
 import { importFile, type ImportReport } from '../features/imports/import-file.ts';
 import { ImportFileError } from '../features/imports/reading/source-file.ts';
 import { REPORT_HEADER, toReportRow } from '../features/imports/report.ts';
@@ -124,7 +125,7 @@ await runCommand(async (database) => {
     content,
     options,
     isDryRun,
-    now: new Date(),
+    now: systemClock.now(),
     onProgress: createProgressPrinter(),
   }).catch((error: unknown) => {
     throw error instanceof ImportFileError ? new StartupError(`Cannot import ${filePath}: ${error.message}`) : error;

@@ -3,7 +3,7 @@ import { areNamesSimilar, DUPLICATE_RADIUS_METERS } from '@halal/domain/name-sim
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 import type { BusinessRow } from './rows.ts';
 
-export interface NearbyBusiness {
+export interface BusinessWithDistance {
   business: BusinessRow;
   distanceMeters: number;
 }
@@ -13,7 +13,7 @@ export async function findBusinessesAround(
   database: Database,
   center: Coordinates,
   radiusMeters: number,
-): Promise<NearbyBusiness[]> {
+): Promise<BusinessWithDistance[]> {
   // Each half of the union reads one partial index.
   const rows = await queryRows<BusinessRow>(
     database,

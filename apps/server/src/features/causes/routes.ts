@@ -1,4 +1,5 @@
 import { idParamsSchema, pageQuerySchema } from '@halal/contracts/common';
+import { toSupportedTimeZone } from '@halal/domain/time';
 import { Router } from 'express';
 import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
@@ -7,17 +8,9 @@ import { authenticateUser } from '../auth/authentication.ts';
 import { summarizeContributions } from './contributions.ts';
 import { getCauseRow, listCausePage, toCause } from './service.ts';
 
-/** Formatters are cached per name, so every spelling of a time zone is reduced to one. */
-function findCanonicalTimeZone(timeZone: string): string | null {
-  try {
-    return new Intl.DateTimeFormat('en', { timeZone }).resolvedOptions().timeZone;
-  } catch {
-    return null;
-  }
-}
-
 const contributionsQuerySchema = z.object({
-  timeZone: z.string().default('UTC').transform(findCanonicalTimeZone).pipe(z.string('expected an IANA time zone')),
+  // Formatters are cached per name, so every spelling of a time zone is reduced to one.
+  timeZone: z.string().default('UTC').transform(toSupportedTimeZone).pipe(z.string('expected an IANA time zone')),
 });
 
 export function createCausesRouter(context: Context): Router {

@@ -5,12 +5,12 @@ import { z } from 'zod';
 import type { Context } from '../../infrastructure/context.ts';
 import { sendCsv } from '../../infrastructure/csv.ts';
 import { receiveFile } from '../../infrastructure/multipart.ts';
-import { fetchNewestFirst, mapPage } from '../../infrastructure/paging.ts';
+import { mapPage } from '../../infrastructure/paging.ts';
 import { parseInput } from '../../infrastructure/validation.ts';
 import { authenticateAdmin } from '../auth/authentication.ts';
 import { listResults, readReportBatches } from './results.ts';
-import { toBusinessImport, type ImportRow } from './rows.ts';
-import { confirmImport, createImport, getImport } from './service.ts';
+import { toBusinessImport } from './rows.ts';
+import { confirmImport, createImport, getImport, listImports } from './service.ts';
 
 const fileNameSchema = z.object({ fileName: z.string().min(1).max(255) });
 
@@ -29,8 +29,7 @@ export function createImportsAdminRouter(context: Context): Router {
   router.get('/admin/api/imports', async (request, response) => {
     await authenticateAdmin(context, request);
     const { cursor } = parseInput(pageQuerySchema, request.query);
-    const page = await fetchNewestFirst<ImportRow>(context.database('imports'), 'imports', cursor);
-    response.json(mapPage(page, toBusinessImport));
+    response.json(mapPage(await listImports(context.database, cursor), toBusinessImport));
   });
 
   router.get('/admin/api/imports/:id', async (request, response) => {

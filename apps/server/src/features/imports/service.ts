@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { ImportOptions } from '@halal/contracts/admin-imports';
+import type { Page } from '@halal/contracts/common';
 import type { Context } from '../../infrastructure/context.ts';
 import { getOnlyRow, type Database } from '../../infrastructure/database.ts';
 import { ConflictError, NotFoundError } from '../../infrastructure/http-errors.ts';
+import { fetchNewestFirst } from '../../infrastructure/paging.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { runImportJob } from './jobs.ts';
 import { getStorageKey, type ImportRow } from './rows.ts';
@@ -17,6 +19,10 @@ export async function getImport(database: Database, id: string): Promise<ImportR
   const row = await database<ImportRow>('imports').where({ id }).first();
   if (!row) throw new NotFoundError('Import', id);
   return row;
+}
+
+export function listImports(database: Database, cursor: string | undefined): Promise<Page<ImportRow>> {
+  return fetchNewestFirst(database('imports'), 'imports', cursor);
 }
 
 /** Stores the file and queues its dry run. */

@@ -3,7 +3,7 @@ import { getSavedPlacesDelta, listSavedPlaces, syncSavedPlaces } from '@halal/co
 import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@halal/domain/time';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createBusiness } from '../../../../../test/factories/businesses.ts';
-import { createBusinesses, sendChanges } from '../../../../../test/factories/saved-places.ts';
+import { createNumberedBusinesses, sendChanges } from '../../../../../test/factories/saved-places.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 
 const NOW = '2027-01-13T12:00:00.000Z';
@@ -195,7 +195,7 @@ describe('trending', () => {
 
 describe('reads', () => {
   async function createFavorites(favoriteCount) {
-    const businesses = await createBusinesses(server, favoriteCount);
+    const businesses = await createNumberedBusinesses(server, favoriteCount);
     const changes = businesses.map(({ id }) => ({ businessId: id, favorite: true }));
     await sendChanges(server, member, changes);
   }

@@ -3,7 +3,7 @@ import { getRewards, listPointsEntries } from '@halal/contracts/rewards';
 import { DAY_MS, HOUR_MS } from '@halal/domain/time';
 import { beforeEach, expect, test } from 'vitest';
 import { createBusiness } from '../../../../../test/factories/businesses.ts';
-import { createBusinesses, sendVisit } from '../../../../../test/factories/saved-places.ts';
+import { createNumberedBusinesses, sendVisit } from '../../../../../test/factories/saved-places.ts';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
 
 const WEDNESDAY_NOON = '2027-01-13T12:00:00.000Z';
@@ -31,7 +31,7 @@ test('a visit writes a ledger entry of 5 points that names the business', async 
 });
 
 test('twenty concurrent visits to different businesses award exactly 15 points', async () => {
-  const businesses = await createBusinesses(server, 20);
+  const businesses = await createNumberedBusinesses(server, 20);
 
   await Promise.all(businesses.map((business) => sendVisit(server, member, business)));
 
@@ -89,7 +89,7 @@ test.each([
 });
 
 test("the daily points limit restarts at midnight in the business's time zone", async () => {
-  const [lastBusiness, ...businesses] = await createBusinesses(server, 4, SINGAPORE);
+  const [lastBusiness, ...businesses] = await createNumberedBusinesses(server, 4, SINGAPORE);
   await Promise.all(businesses.map((business) => sendVisit(server, member, business)));
   server.clock.setTime('2027-01-13T16:00:00Z');
 

@@ -7,7 +7,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@halal/domain/time';
 import { toBusinessSummary } from '@halal/server/features/businesses/rows';
 import * as fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createBusinesses } from '../../../../../../test/factories/saved-places.ts';
+import { createNumberedBusinesses } from '../../../../../../test/factories/saved-places.ts';
 import { setUpTestServer } from '../../../../../../test/harness/vitest-server.ts';
 import { SyncEngine } from './sync-engine.ts';
 
@@ -17,7 +17,7 @@ const PROPERTY_TIMEOUT_MS = 3 * MINUTE_MS;
 const server = await setUpTestServer();
 
 async function createSummaries(businessCount) {
-  return (await createBusinesses(server, businessCount)).map((row) => toBusinessSummary(row, row.created_at));
+  return (await createNumberedBusinesses(server, businessCount)).map((row) => toBusinessSummary(row, row.created_at));
 }
 
 function createMemoryStorage() {

@@ -7,7 +7,7 @@ const REQUIRED_FIELDS: FieldName[] = ['name', 'lat', 'lng'];
 const MAX_HEADER_ROW_NUMBER = 50;
 const MAX_LINES_PER_ROW = 20;
 
-interface CsvRow {
+interface CellRow {
   rowNumber: number;
   cells: string[];
   hasInvalidQuotes: boolean;
@@ -32,7 +32,7 @@ function parseRow(
 }
 
 /** Parses one row at a time: in a single pass, a stray quote would swallow every row after it. */
-function* parseRows(lines: string[], delimiter: string): Generator<CsvRow> {
+function* parseRows(lines: string[], delimiter: string): Generator<CellRow> {
   for (let lineIndex = 0, rowNumber = 1; lineIndex < lines.length; rowNumber++) {
     const row = parseRow(lines, lineIndex, delimiter);
     yield { rowNumber, cells: row?.cells ?? lines[lineIndex]?.split(delimiter) ?? [], hasInvalidQuotes: !row };
@@ -40,13 +40,13 @@ function* parseRows(lines: string[], delimiter: string): Generator<CsvRow> {
   }
 }
 
-function listMissingFields({ cells }: CsvRow): FieldName[] {
+function listMissingFields({ cells }: CellRow): FieldName[] {
   const mapping = mapColumns(cells);
   return REQUIRED_FIELDS.filter((requiredField) => !mapping.some(({ field }) => field === requiredField));
 }
 
 /** The header is the first row that names the required columns, which also settles the delimiter. */
-function findHeader(lines: string[]): { header: CsvRow; delimiter: string } {
+function findHeader(lines: string[]): { header: CellRow; delimiter: string } {
   let fewestMissingFields = REQUIRED_FIELDS;
   for (const delimiter of DELIMITERS) {
     for (const row of parseRows(lines, delimiter).take(MAX_HEADER_ROW_NUMBER)) {
@@ -61,7 +61,7 @@ function findHeader(lines: string[]): { header: CsvRow; delimiter: string } {
   );
 }
 
-function findSyntaxError(row: CsvRow, header: CsvRow): string | undefined {
+function findSyntaxError(row: CellRow, header: CellRow): string | undefined {
   if (row.hasInvalidQuotes) return 'a quotation mark is misplaced or never closed';
   if (row.cells.slice(header.cells.length).some((cell) => cell.trim() !== '')) {
     return `${row.cells.length} cells under ${header.cells.length} columns; quote values that contain the delimiter`;
