@@ -2,15 +2,12 @@
 import { readFile, writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { getDistanceMeters } from '@halal/domain/distance';
-import { PLACES_FILE_URL, type PlaceRecord } from '@halal/server/features/places/gazetteer';
+import { LARGE_CITY_POPULATION, PLACES_FILE_URL, type PlaceRecord } from '@halal/server/features/places/gazetteer';
 import { z } from 'zod';
 import { loadAlternateNames, selectAlternateNames } from './alternate-names.ts';
 import { parseOpenAddresses } from './open-addresses.ts';
 
 const MIN_POPULATION = 10_000;
-const MIN_LANDMARK_POPULATION = 100_000;
-/** Alternate names for every locality would make the file half as large again. */
-const MIN_ALTERNATE_NAME_POPULATION = 100_000;
 /** GeoNames feature codes of abandoned, destroyed and historical places. */
 const EXCLUDED_FEATURE_CODES = new Set(['PPLQ', 'PPLW', 'PPLH', 'PPLCH']);
 /** Cities that addresses name differently from GeoNames. */
@@ -40,7 +37,7 @@ function formatRegion({ country, adminCode }: City): string {
 function findLandmark(city: City, cities: City[]): City | undefined {
   return cities
     .filter((other) => other.country === city.country && other.name !== city.name)
-    .filter((other) => other.population >= MIN_LANDMARK_POPULATION)
+    .filter((other) => other.population >= LARGE_CITY_POPULATION)
     .toSorted((first, second) => getDistanceMeters(city, first) - getDistanceMeters(city, second))[0];
 }
 
@@ -57,7 +54,7 @@ function generateLocalities(alternateNamesById: Map<number, string[]>): PlaceRec
     const label = `${city.name}, ${formatRegion(city)}`;
     const landmark = usedLabels.has(label) ? findLandmark(city, cities) : undefined;
     usedLabels.add(label);
-    const names = city.population >= MIN_ALTERNATE_NAME_POPULATION ? alternateNamesById.get(city.cityId) : undefined;
+    const names = city.population >= LARGE_CITY_POPULATION ? alternateNamesById.get(city.cityId) : undefined;
     return {
       id: String(city.cityId),
       formattedAddress: landmark ? `${city.name}, near ${landmark.name}, ${formatRegion(city)}` : label,

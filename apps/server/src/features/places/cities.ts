@@ -3,32 +3,33 @@ import { getDistanceMeters, type Coordinates } from '@halal/domain/distance';
 import { normalizeName } from '@halal/domain/names';
 import { queryRows, type Database } from '../../infrastructure/database.ts';
 import { PAGE_SIZE } from '../../infrastructure/paging.ts';
-import { loadGazetteer, splitAddress, type Gazetteer, type Locality } from './gazetteer.ts';
+import { LARGE_CITY_POPULATION, loadGazetteer, splitAddress, type Gazetteer, type Locality } from './gazetteer.ts';
 
 const BUSINESS_SAMPLE_SIZE = 3000;
 const CELL_SIZE_DEGREES = 0.5;
 const CITY_RADIUS_METERS = 20_000;
 /** A large city has dozens of alternate names, so a shorter prefix would match many unrelated cities. */
-const MIN_ALTERNATE_PREFIX_LENGTH = 5;
+const MIN_ALTERNATE_PREFIX_LENGTH = 4;
 
 function toCity(locality: Locality): City {
   const { name, qualifiers } = splitAddress(locality);
   return { id: locality.id, name, region: qualifiers.join(', '), lat: locality.lat, lng: locality.lng };
 }
 
-function matchesAlternateName({ alternateSearchNames }: Locality, text: string): boolean {
-  const isPrefixAllowed = text.length >= MIN_ALTERNATE_PREFIX_LENGTH;
-  return alternateSearchNames?.some((name) => (isPrefixAllowed ? name.startsWith(text) : name === text)) ?? false;
-}
-
 function findCities({ localities, localitiesByName }: Gazetteer, query: string): City[] {
   const text = normalizeName(query);
   if (text === '') return [];
 
+  const startsWithText = (name: string): boolean => name.startsWith(text);
+  const largeCities = localities.filter(({ population = 0 }) => population >= LARGE_CITY_POPULATION);
+  // A large city's alternate name ranks above a town's name: "Münch" finds Munich before Münchberg.
   const rankedMatches = [
     ...(localitiesByName.get(text) ?? []),
-    // These rank together, by population, so that "Wien" finds Vienna before Wiener Neustadt.
-    ...localities.filter((city) => city.searchText.startsWith(text) || matchesAlternateName(city, text)),
+    ...largeCities.filter((city) => startsWithText(city.searchText) || city.alternateSearchNames?.includes(text)),
+    ...(text.length >= MIN_ALTERNATE_PREFIX_LENGTH
+      ? largeCities.filter((city) => city.alternateSearchNames?.some(startsWithText))
+      : []),
+    ...localities.filter((city) => startsWithText(city.searchText)),
     // A later word of the name, or the country.
     ...localities.filter((city) => city.searchText.includes(` ${text}`)),
   ];

@@ -4,6 +4,9 @@ import { z } from 'zod';
 
 export const PLACES_FILE_URL = new URL('../../../../../data/places.json', import.meta.url);
 
+/** Only a large city has alternate names: those of every locality would make the file half as large again. */
+export const LARGE_CITY_POPULATION = 100_000;
+
 const STREET_ABBREVIATIONS = new Map([
   ['rd', 'road'],
   ['st', 'street'],
