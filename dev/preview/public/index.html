@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores `thumbColor` while a switch is on, and uses this teal. */
+      [style*='background-color: rgb(0, 150, 136)'] {
+        background-color: white !important;
+      }
       * {
         scrollbar-width: none;
       }

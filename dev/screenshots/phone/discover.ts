@@ -28,7 +28,6 @@ async function searchFor({ page }: SceneContext, text: string): Promise<void> {
   await fillField(page, 'Search by name', text);
 }
 
-/** Opens a business from search, so that the screen has a distance to show. */
 /** Selects the restaurant nearest to a point that neither the header nor the preview card covers. */
 async function selectCentralPin({ page }: SceneContext): Promise<void> {
   const pins = page.getByRole('button', { name: /, Restaurant$/ });
@@ -39,6 +38,7 @@ async function selectCentralPin({ page }: SceneContext): Promise<void> {
   await pins.nth(distances.indexOf(Math.min(...distances))).dispatchEvent('click');
 }
 
+/** Opens a business from search, so that the screen has a distance to show. */
 async function openBusiness(context: SceneContext, name: string): Promise<void> {
   await searchFor(context, name);
   await context.page.getByText(name, { exact: true }).first().click();
@@ -73,9 +73,21 @@ export const scenes: PhoneScene[] = [
       await pressButton(page, /^London.*United Kingdom/);
     },
   },
+  {
+    ...discover,
+    name: 'discover-city-search',
+    path: '/city',
+    act: ({ page }) => fillField(page, 'Search for a city', 'Madinah'),
+  },
+  {
+    ...discover,
+    name: 'discover-city-empty',
+    path: '/city',
+    act: ({ page }) => fillField(page, 'Search for a city', 'Qqq'),
+  },
   { ...discover, name: 'discover-filters', isMain: true, act: ({ page }) => pressButton(page, 'Filters') },
   { ...discover, name: 'discover-lists', isMain: true, act: openList },
-  { ...discover, name: 'discover-lists-whole', height: 1500, act: openList },
+  { ...discover, name: 'discover-lists-whole', isMain: true, height: 1500, act: openList },
   {
     ...discover,
     name: 'discover-lists-loading',
@@ -90,7 +102,12 @@ export const scenes: PhoneScene[] = [
   },
   { ...discover, name: 'discover-lists-empty', device: { position: OPEN_SEA }, act: openList },
   { ...discover, name: 'discover-lists-offline', act: ({ page }) => setDeviceState(page, { isOnline: false }) },
-  { ...discover, name: 'discover-trending', act: (context) => openList(context, 'See all: Trending this week') },
+  {
+    ...discover,
+    name: 'discover-trending',
+    isMain: true,
+    act: (context) => openList(context, 'See all: Trending this week'),
+  },
   { ...discover, name: 'discover-limited-time', act: (context) => openList(context, 'See all: Limited time') },
   {
     ...discover,
@@ -121,7 +138,7 @@ export const scenes: PhoneScene[] = [
     isMain: true,
     act: (context) => openBusiness(context, DEMO_BUSINESS_NAMES.oliveGrill),
   },
-  { ...oliveGrill, name: 'business-whole', height: 1560 },
+  { ...oliveGrill, name: 'business-whole', isMain: true, height: 1560 },
   {
     ...discover,
     name: 'business-long-name',

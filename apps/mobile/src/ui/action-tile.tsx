@@ -5,6 +5,7 @@ import { Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { RADIUS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 /** From this window width, four tiles of equal width fit their labels on one line. */
 const EQUAL_TILES_WINDOW_WIDTH = 375;
@@ -20,6 +21,7 @@ interface ActionTileProps {
 export function ActionTile({ label, icon, onPress, isSelected, isIconFilled }: ActionTileProps): ReactNode {
   const colors = useColors();
   const minWidth = useWindowDimensions().width >= EQUAL_TILES_WINDOW_WIDTH ? '23%' : '18%';
+  const isLargeText = useIsLargeText();
   const selectionStyle = isSelected
     ? { backgroundColor: colors.brandSoft, borderColor: colors.brandSoft }
     : { backgroundColor: colors.surface, borderColor: colors.border };
@@ -28,7 +30,7 @@ export function ActionTile({ label, icon, onPress, isSelected, isIconFilled }: A
       aria-label={label}
       aria-selected={isSelected}
       onPress={() => onPress()}
-      style={[styles.tile, selectionStyle, { minWidth }]}
+      style={[styles.tile, selectionStyle, isLargeText ? styles.halfWidth : { minWidth }]}
     >
       <Icon source={icon} color="brand" isFilled={isIconFilled} />
       <Text variant="captionStrong" isCentered style={styles.label}>
@@ -60,5 +62,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  halfWidth: { minWidth: '48%' },
   label: { fontSize: 12 },
 });

@@ -45,7 +45,7 @@ export function EmptyState({
         </Text>
       </Column>
       <Column gap={4}>
-        {action && <Button {...action} />}
+        {action && <Button {...action} style={styles.button} />}
         {secondaryAction && <Button variant="plain" {...secondaryAction} />}
       </Column>
     </Column>
@@ -94,4 +94,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: 16,
   },
   text: { maxWidth: 320 },
+  button: { minWidth: 160 },
 });

@@ -6,6 +6,7 @@ import { Column, Row } from './layout.tsx';
 import { Text } from './text.tsx';
 import { useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface ListRowProps {
   title: string;
@@ -20,9 +21,11 @@ interface ListRowProps {
 }
 
 export function ListRow({ title, subtitle, icon, leading, trailing, isDestructive, onPress }: ListRowProps): ReactNode {
+  // Between a thumbnail and an amount, large text would have room for one word a line.
+  const isLeadingHidden = useIsLargeText() && trailing !== undefined;
   const content = (
     <Row gap={12} style={styles.row}>
-      {leading ?? (icon && <Icon source={icon} color={isDestructive ? 'danger' : 'brand'} />)}
+      {!isLeadingHidden && (leading ?? (icon && <Icon source={icon} color={isDestructive ? 'danger' : 'brand'} />))}
       <Column gap={2} isFlexible>
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -73,14 +73,20 @@ interface ScreenBodyProps {
 
 /** Scrolling content that keeps the focused field and `footer` above the keyboard. Children are 16 points apart. */
 export function ScreenBody({ footer, onRefresh, children }: ScreenBodyProps): ReactNode {
-  const { background } = useColors();
+  const { background, border } = useColors();
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
+  // The footer has an edge only when content scrolls beneath it.
+  const borderColor = Math.round(contentHeight - viewportHeight) > 0 ? border : background;
   return (
     <>
       <KeyboardAwareScrollView
         bottomOffset={footerHeight - bottomInset + FOCUSED_FIELD_MARGIN}
         keyboardShouldPersistTaps="handled"
+        onLayout={(event) => setViewportHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_width, height) => setContentHeight(height)}
         refreshControl={useRefreshControl(onRefresh)}
         contentContainerStyle={[styles.content, { paddingBottom: SCREEN_PADDING + (footer ? 0 : bottomInset) }]}
       >
@@ -90,7 +96,7 @@ export function ScreenBody({ footer, onRefresh, children }: ScreenBodyProps): Re
         <KeyboardStickyView offset={{ opened: bottomInset }}>
           <View
             onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-            style={[styles.footer, { backgroundColor: background, paddingBottom: bottomInset + 12 }]}
+            style={[styles.footer, { backgroundColor: background, borderColor, paddingBottom: bottomInset + 12 }]}
           >
             {footer}
           </View>
@@ -115,5 +121,5 @@ const styles = StyleSheet.create({
   frame: { flex: 1 },
   header: { minHeight: 60, paddingHorizontal: SCREEN_PADDING, paddingVertical: 8 },
   content: { flexGrow: 1, gap: 16, paddingHorizontal: SCREEN_PADDING, paddingTop: 4 },
-  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+  footer: { gap: 8, paddingHorizontal: SCREEN_PADDING, paddingTop: 12, borderTopWidth: 1 },
 });

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Choice } from './choice-field.tsx';
 import { Row } from './layout.tsx';
-import { Text } from './text.tsx';
-import { RADIUS, useColors, useIsDark } from './theme.ts';
+import { COMPACT_MAX_FONT_SCALE, Text } from './text.tsx';
+import { MIN_TOUCH_SIZE, RADIUS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
 
 interface SegmentedControlProps<Value> {
@@ -14,7 +14,6 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ choices, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
-  const selectedStyle = { backgroundColor: useIsDark() ? colors.background : colors.surface };
   return (
     <Row gap={0} role="tablist" isWrapping style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {choices.map((choice) => {
@@ -26,9 +25,15 @@ export function SegmentedControl<Value>({ choices, value, onChange }: SegmentedC
             aria-selected={isSelected}
             hitSlop={3}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && selectedStyle]}
+            style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised }]}
           >
-            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} isCentered style={styles.label}>
+            <Text
+              variant="bodyStrong"
+              color={isSelected ? 'text' : 'textMuted'}
+              isCentered
+              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              style={styles.label}
+            >
               {choice.label}
             </Text>
           </Touchable>
@@ -42,6 +47,7 @@ const styles = StyleSheet.create({
   track: { borderRadius: RADIUS.input, padding: 3 },
   segment: {
     flexGrow: 1,
+    minWidth: MIN_TOUCH_SIZE,
     minHeight: 38,
     paddingHorizontal: 8,
     borderRadius: RADIUS.input - 3,

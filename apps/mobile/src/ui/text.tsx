@@ -18,6 +18,9 @@ const variants = StyleSheet.create({
 
 export type TextVariant = keyof typeof variants;
 
+/** For a label that must stay on one line, such as that of a tag or a segment. */
+export const COMPACT_MAX_FONT_SCALE = 1.4;
+
 /** Text that is already large grows less with the system's text size. */
 const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   amountLarge: 1,
@@ -25,6 +28,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.5,
   section: 1.5,
+  tag: COMPACT_MAX_FONT_SCALE,
 };
 
 export interface TextProps extends NativeTextProps {

@@ -1,13 +1,12 @@
 import { updateProfile, updateProfileBodySchema } from '@halal/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
 import { ErrorBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { FormTextField } from '../../ui/text-field.tsx';
+import { DisplayNameField } from './display-name-field.tsx';
 import { SIGN_IN_ERROR_TEXTS } from './error-texts.ts';
 import { setSessionUser, signOut } from './session.ts';
 import { StepHeading } from './sign-in-layout.tsx';
@@ -23,17 +22,7 @@ export function NameStep(): ReactNode {
   return (
     <>
       <StepHeading title="Welcome" message="What should we call you? Businesses never see your name when you pay." />
-      <FormTextField
-        control={form.control}
-        name="displayName"
-        label="Your name"
-        icon={UserRound}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        autoFocus
-        onSubmitEditing={() => submit.run()}
-      />
+      <DisplayNameField control={form.control} label="Your name" onSubmitEditing={() => submit.run()} />
       <ErrorBanner message={submit.errorText} />
       <Button label="Start exploring" isBusy={submit.isRunning} onPress={submit.run} />
       <Button label="Use another e-mail" variant="plain" onPress={() => signOut(scope)} />

@@ -12,6 +12,7 @@ import { goBack } from '../../ui/screen.tsx';
 import { StarPattern } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 
 /** Keeps the error and the submit button under the focused field above the keyboard. */
 const SUBMIT_AREA_HEIGHT = 150;
@@ -19,6 +20,7 @@ const SUBMIT_AREA_HEIGHT = 150;
 export function SignInLayout({ isDismissible, children }: { isDismissible: boolean; children: ReactNode }): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
+  const isLargeText = useIsLargeText();
   return (
     <KeyboardAwareScrollView
       bottomOffset={SUBMIT_AREA_HEIGHT}
@@ -41,9 +43,12 @@ export function SignInLayout({ isDismissible, children }: { isDismissible: boole
         <Text variant="display" color="onHero" role="heading">
           {'Halal places,\nclose to you.'}
         </Text>
-        <Text color="onHeroMuted" style={styles.tagline}>
-          Find, pay and support halal and Muslim-owned businesses.
-        </Text>
+        {/* At a large text size the tagline would push the submit button off the screen. */}
+        {!isLargeText && (
+          <Text color="onHeroMuted" style={styles.tagline}>
+            Find, pay and support halal and Muslim-owned businesses.
+          </Text>
+        )}
       </View>
       <Column
         gap={14}

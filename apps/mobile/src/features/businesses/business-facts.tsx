@@ -25,12 +25,12 @@ interface BusinessFactsProps {
   distanceMeters?: number | null;
   /** Replaces the cuisine or category. */
   kind?: string;
-  /** Adds the closing or opening time. */
+  /** Adds the closing or opening time, and puts the hours on a line of their own. */
   isDetailed?: boolean;
   isLarge?: boolean;
 }
 
-/** One line such as "Turkish · 2.0 km · Open". Unknown hours show as neither open nor closed. */
+/** A line such as "Turkish · 2.0 km · Open". Unknown hours show as neither open nor closed. */
 export function BusinessFacts({
   business,
   distanceMeters,
@@ -45,11 +45,11 @@ export function BusinessFacts({
       {typeof distanceMeters === 'number' ? `${kind} · ${formatDistance(distanceMeters)}` : kind}
       {state.status !== 'unknown' && (
         <>
-          {' · '}
+          {isDetailed ? '\n' : ' · '}
           <Text variant={isLarge ? 'bodyStrong' : 'captionStrong'} color={isOpen ? 'brand' : 'danger'}>
             {isOpen ? 'Open' : 'Closed'}
           </Text>
-          {isDetailed && formatNextChange(isOpen, state.nextChange).replaceAll(' ', '\u00A0')}
+          {isDetailed && formatNextChange(isOpen, state.nextChange)}
         </>
       )}
     </Text>

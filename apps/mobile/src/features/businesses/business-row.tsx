@@ -1,9 +1,11 @@
 import type { BusinessSummary } from '@halal/contracts/businesses';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Column, Row } from '../../ui/layout.tsx';
+import { StyleSheet, View } from 'react-native';
+import { Column } from '../../ui/layout.tsx';
+import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
+import { MIN_TOUCH_SIZE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { BusinessCover } from './business-cover.tsx';
 import { BusinessFacts } from './business-facts.tsx';
@@ -20,7 +22,9 @@ interface BusinessRowProps {
   distanceMeters?: number | null;
   /** An extra line, such as the address or the date of a visit. */
   note?: string;
-  /** A control at the end of the row. */
+  /** The position in a ranked list, shown on the cover. */
+  rank?: number;
+  /** An icon button beside the name. */
   accessory?: ReactNode;
   /** Defaults to opening the business. */
   onPress?: () => void;
@@ -30,15 +34,23 @@ export function BusinessRow({
   business,
   distanceMeters,
   note,
+  rank,
   accessory,
   onPress = () => openBusiness(business.id),
 }: BusinessRowProps): ReactNode {
   return (
-    <Row gap={0}>
+    <View>
       <Touchable onPress={onPress} style={styles.main}>
-        <BusinessCover business={business} height={BUSINESS_ROW_COVER_SIZE} />
-        <Column gap={3} isFlexible>
-          <Text variant="rowTitle" numberOfLines={2}>
+        <View>
+          <BusinessCover business={business} height={BUSINESS_ROW_COVER_SIZE} />
+          {rank !== undefined && (
+            <View style={styles.rank}>
+              <Tag label={`No. ${rank}`} tone="accent" />
+            </View>
+          )}
+        </View>
+        <Column gap={3} isFlexible style={styles.text}>
+          <Text variant="rowTitle" numberOfLines={2} style={accessory ? styles.nameBesideAccessory : undefined}>
             {business.name}
           </Text>
           <BusinessFacts business={business} distanceMeters={distanceMeters} />
@@ -50,11 +62,16 @@ export function BusinessRow({
           <HalalTags business={business} />
         </Column>
       </Touchable>
-      {accessory}
-    </Row>
+      {accessory && <View style={styles.accessory}>{accessory}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 },
+  main: { flexDirection: 'row', alignItems: 'flex-start', gap: 12, paddingVertical: 8 },
+  rank: { position: 'absolute', top: 4, start: 4 },
+  text: { alignSelf: 'center' },
+  nameBesideAccessory: { marginEnd: MIN_TOUCH_SIZE },
+  // It lies over the row, so that the lines under the name have the whole width.
+  accessory: { position: 'absolute', top: 0, end: 0 },
 });

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button.tsx';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { Text } from '../../ui/text.tsx';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../../ui/text.tsx';
 import { FLOATING_SHADOW, RADIUS, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { FilterChipBar } from './filter-chips.tsx';
@@ -51,7 +51,12 @@ export function DiscoverHeader({ cuisines, cityName }: { cuisines: string[]; cit
           style={[styles.search, { backgroundColor: surface }]}
         >
           <Icon source={Search} />
-          <Text color="textMuted" numberOfLines={1} style={styles.searchText}>
+          <Text
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            style={styles.searchText}
+          >
             {cityName ? `Search around ${cityName}` : 'Search halal places'}
           </Text>
         </Touchable>

@@ -1,16 +1,19 @@
 import type { User } from '@halal/contracts/auth';
-import type { Badge } from '@halal/contracts/rewards';
+import type { Badge, Rewards } from '@halal/contracts/rewards';
 import { BADGES } from '@halal/domain/badges';
 import { router, useFocusEffect } from 'expo-router';
 import Award from 'lucide-react-native/icons/award';
 import Settings from 'lucide-react-native/icons/settings';
 import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { getErrorText } from '../../data/error-text.ts';
 import { invalidateResources } from '../../data/invalidation.ts';
+import type { Query } from '../../data/queries.ts';
 import { useUserScope } from '../../data/scope.ts';
+import { ErrorBanner } from '../../ui/banner.tsx';
 import { Button, IconButton } from '../../ui/button.tsx';
 import { Row } from '../../ui/layout.tsx';
-import { QueryPlaceholder, StaleNotice } from '../../ui/query-view.tsx';
+import { StaleNotice } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
 import { Tag } from '../../ui/tag.tsx';
@@ -35,6 +38,13 @@ function EarnedLabels({ badges }: { badges: Badge[] }): ReactNode {
   );
 }
 
+/** An error here is a banner, so that the links beneath it stay in view. */
+function Badges({ rewards }: { rewards: Query<Rewards> }): ReactNode {
+  if (rewards.data) return <BadgeGrid badges={rewards.data.badges} />;
+  if (!rewards.error) return <BadgeGridSkeleton />;
+  return <ErrorBanner message={getErrorText(rewards.error)} actions={[{ label: 'Retry', onPress: rewards.refresh }]} />;
+}
+
 function MemberProfile({ user }: { user: User }): ReactNode {
   const scope = useUserScope();
   const rewards = useRewards();
@@ -57,11 +67,7 @@ function MemberProfile({ user }: { user: User }): ReactNode {
         onPress={() => router.push('/points')}
       />
       <SectionHeader title="Badges" />
-      {rewards.data ? (
-        <BadgeGrid badges={rewards.data.badges} />
-      ) : (
-        <QueryPlaceholder query={rewards} skeleton={<BadgeGridSkeleton />} />
-      )}
+      <Badges rewards={rewards} />
       <ProfileLinks />
     </Screen>
   );

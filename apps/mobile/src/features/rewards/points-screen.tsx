@@ -36,7 +36,7 @@ export function PointsScreen(): ReactNode {
             icon={Sparkles}
             tone="accent"
             title="No points yet"
-            message="Visit, pay at or recommend a local business, or give to a cause, and your points appear here."
+            message="Earn them when you visit, pay, recommend a business or give to a cause."
             action={{ label: 'Discover places', onPress: () => router.dismissTo('/') }}
           />
         }

@@ -22,7 +22,7 @@ import { DroppedChangesNotice, SyncStatusNotice } from './sync-notices.tsx';
 
 const EMPTY_STATES: Record<ListName, { icon: IconSource; message: string }> = {
   favorites: { icon: Bookmark, message: 'Save the places you love and find them on all your devices.' },
-  visited: { icon: CircleCheck, message: 'Mark a place visited to remember it and earn points.' },
+  visited: { icon: CircleCheck, message: 'Mark the places you have been to, and earn points for your visits.' },
   reacted: { icon: Heart, message: "Tap the heart on a place you'd like to go to again." },
 };
 

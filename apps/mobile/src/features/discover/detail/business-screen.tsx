@@ -10,8 +10,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Query } from '../../../data/queries.ts';
 import { useServices } from '../../../device/services.ts';
 import { Button, IconButton } from '../../../ui/button.tsx';
+import { ErrorState } from '../../../ui/empty-state.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
-import { QueryPlaceholder, StaleNotice } from '../../../ui/query-view.tsx';
+import { StaleNotice } from '../../../ui/query-view.tsx';
 import { goBack, Screen } from '../../../ui/screen.tsx';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton.tsx';
 import { Text } from '../../../ui/text.tsx';
@@ -66,7 +67,7 @@ function DetailHeader({ business, isSolid }: { business: BusinessDetail; isSolid
 }
 
 function LoadedBusiness({ business, query }: { business: BusinessDetail; query: Query<BusinessDetail> }): ReactNode {
-  const { background } = useColors();
+  const { background, border } = useColors();
   const { top, bottom } = useSafeAreaInsets();
   const runAsMember = useMemberGate();
   const [isGalleryHidden, setIsGalleryHidden] = useState(false);
@@ -95,7 +96,7 @@ function LoadedBusiness({ business, query }: { business: BusinessDetail; query: 
         </Column>
       </ScrollView>
       {merchantCode && (
-        <View style={[styles.footer, { paddingBottom: bottom + 12 }]}>
+        <View style={[styles.footer, { borderColor: border, paddingBottom: bottom + 12 }]}>
           <Button
             label="Pay here"
             icon={ScanLine}
@@ -108,14 +109,23 @@ function LoadedBusiness({ business, query }: { business: BusinessDetail; query: 
 }
 
 function DetailSkeleton(): ReactNode {
+  const { background, surfaceMuted } = useColors();
+  const { top } = useSafeAreaInsets();
   return (
-    <Skeleton>
-      <SkeletonBlock height={160} radius={RADIUS.hero} />
-      <SkeletonBlock width="60%" height={28} />
-      <SkeletonBlock width="80%" height={16} />
-      <SkeletonBlock height={66} radius={RADIUS.input} />
-      <SkeletonBlock height={160} radius={RADIUS.card} />
-    </Skeleton>
+    <Column isFlexible style={{ backgroundColor: background }}>
+      <Row style={[styles.header, { paddingTop: top, minHeight: top + HEADER_HEIGHT }]}>
+        <IconButton icon={ChevronLeft} variant="floating" accessibilityLabel="Back" onPress={goBack} />
+      </Row>
+      <View style={{ height: GALLERY_HEIGHT, backgroundColor: surfaceMuted }} />
+      <View style={[styles.sheet, { backgroundColor: background }]}>
+        <Skeleton>
+          <SkeletonBlock width="60%" height={28} />
+          <SkeletonBlock width="80%" height={16} />
+          <SkeletonBlock height={66} radius={RADIUS.input} />
+          <SkeletonBlock height={160} radius={RADIUS.card} />
+        </Skeleton>
+      </View>
+    </Column>
   );
 }
 
@@ -125,9 +135,10 @@ export function BusinessScreen(): ReactNode {
   const offlineDetail = useOfflineDetail(id);
   const query = { ...onlineQuery, data: onlineQuery.data ?? offlineDetail };
   if (query.data) return <LoadedBusiness business={query.data} query={query} />;
+  if (!query.error) return <DetailSkeleton />;
   return (
     <Screen>
-      <QueryPlaceholder query={query} skeleton={<DetailSkeleton />} />
+      <ErrorState error={query.error} onRetry={query.refresh} />
     </Screen>
   );
 }
@@ -151,5 +162,5 @@ const styles = StyleSheet.create({
     borderTopStartRadius: RADIUS.hero,
     borderTopEndRadius: RADIUS.hero,
   },
-  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12, borderTopWidth: 1 },
 });

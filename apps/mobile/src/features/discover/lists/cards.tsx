@@ -2,14 +2,14 @@ import type { CuratedListPreview, LimitedTimeDeal, NearbyBusiness } from '@halal
 import { router } from 'expo-router';
 import Flame from 'lucide-react-native/icons/flame';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useCurrentMinute } from '../../../device/hooks.ts';
 import { Card, HeroCard } from '../../../ui/card.tsx';
 import { formatDistance } from '../../../ui/format.ts';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Tag } from '../../../ui/tag.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { RADIUS } from '../../../ui/theme.ts';
+import { RADIUS, SCREEN_PADDING } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
 import { BusinessCover } from '../../businesses/business-cover.tsx';
 import { BusinessFacts } from '../../businesses/business-facts.tsx';
@@ -20,14 +20,23 @@ import { formatDealEnd } from '../format-deal-end.ts';
 import { useDistanceMeters } from '../origin.ts';
 
 export const TRENDING_COVER_SIZE = { width: 228, height: 142 };
+const CURATED_CARD_WIDTH = 196;
+const NEXT_CARD_CLEARANCE = 32;
+
+/** A carousel's card widens with the text size, and still leaves the edge of the next card in view. */
+export function useCardWidth(normalWidth: number): number {
+  const { width: windowWidth, fontScale } = useWindowDimensions();
+  return Math.min(normalWidth * Math.max(1, fontScale), windowWidth - SCREEN_PADDING - NEXT_CARD_CLEARANCE);
+}
 
 export function TrendingCard({ business, rank }: { business: NearbyBusiness; rank: number }): ReactNode {
   const distanceMeters = useDistanceMeters(business);
+  const width = useCardWidth(TRENDING_COVER_SIZE.width);
   return (
-    <View style={{ width: TRENDING_COVER_SIZE.width }}>
+    <View style={{ width }}>
       <Touchable onPress={() => openBusiness(business.id)}>
         <View>
-          <BusinessCover business={business} {...TRENDING_COVER_SIZE} radius={RADIUS.card} />
+          <BusinessCover business={business} width={width} height={TRENDING_COVER_SIZE.height} radius={RADIUS.card} />
           <Column style={styles.coverTags}>
             <Tag label={`No. ${rank}`} icon={Flame} tone="accent" />
             <Tag {...getHalalTag(business)} />
@@ -77,8 +86,9 @@ export function DealCard({ deal, width }: { deal: LimitedTimeDeal; width?: numbe
 }
 
 export function CuratedListCard({ list }: { list: CuratedListPreview }): ReactNode {
+  const width = useCardWidth(CURATED_CARD_WIDTH);
   return (
-    <Touchable onPress={() => router.push(`/lists/${list.id}`)}>
+    <Touchable onPress={() => router.push(`/lists/${list.id}`)} style={{ width }}>
       <HeroCard style={styles.curated}>
         <Row gap={6}>
           {list.businesses.slice(0, 3).map((business) => (
@@ -101,5 +111,5 @@ const styles = StyleSheet.create({
   dealTitle: { fontSize: 15, lineHeight: 20 },
   dealBusiness: { flexShrink: 1 },
   dealDistance: { flexShrink: 0 },
-  curated: { flexGrow: 1, width: 196, padding: 14, gap: 10, borderRadius: RADIUS.card },
+  curated: { flexGrow: 1, padding: 14, gap: 10, borderRadius: RADIUS.card },
 });

@@ -8,11 +8,17 @@ import { useDistanceMeters } from '../origin.ts';
 interface DirectoryRowProps {
   business: NearbyBusiness;
   note?: string;
+  rank?: number;
   onOpen?: () => void;
 }
 
 /** Memoized, so that loading a page renders only that page's rows. */
-export const DirectoryRow = memo(function DirectoryRowView({ business, note, onOpen }: DirectoryRowProps): ReactNode {
+export const DirectoryRow = memo(function DirectoryRowView({
+  business,
+  note,
+  rank,
+  onOpen,
+}: DirectoryRowProps): ReactNode {
   function handlePress(): void {
     onOpen?.();
     openBusiness(business.id);
@@ -22,6 +28,7 @@ export const DirectoryRow = memo(function DirectoryRowView({ business, note, onO
       business={business}
       distanceMeters={useDistanceMeters(business)}
       note={note}
+      rank={rank}
       accessory={<FavoriteButton business={business} variant="plain" />}
       onPress={handlePress}
     />

@@ -7,7 +7,7 @@ import { Column, Row } from '../../../ui/layout.tsx';
 import { SectionHeader } from '../../../ui/section-header.tsx';
 import { Skeleton, SkeletonBlock } from '../../../ui/skeleton.tsx';
 import { RADIUS, SCREEN_PADDING } from '../../../ui/theme.ts';
-import { CuratedListCard, DealCard, TRENDING_COVER_SIZE, TrendingCard } from './cards.tsx';
+import { CuratedListCard, DealCard, TRENDING_COVER_SIZE, TrendingCard, useCardWidth } from './cards.tsx';
 
 const DEAL_CARD_WIDTH = 296;
 
@@ -38,6 +38,7 @@ function Carousel({ title, listId, children }: { title: string; listId?: string;
 }
 
 export const FeedSections = memo(function FeedSectionsView({ feed }: { feed: Feed }): ReactNode {
+  const dealCardWidth = useCardWidth(DEAL_CARD_WIDTH);
   return (
     <>
       <Carousel title="Trending this week" listId="trending">
@@ -47,7 +48,7 @@ export const FeedSections = memo(function FeedSectionsView({ feed }: { feed: Fee
       </Carousel>
       <Carousel title="Limited time" listId="limited-time">
         {feed.limitedTime.map((deal) => (
-          <DealCard key={deal.id} deal={deal} width={DEAL_CARD_WIDTH} />
+          <DealCard key={deal.id} deal={deal} width={dealCardWidth} />
         ))}
       </Carousel>
       <Carousel title="Our picks">

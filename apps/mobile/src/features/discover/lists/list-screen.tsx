@@ -17,7 +17,7 @@ function TrendingList({ origin }: { origin: Origin }): ReactNode {
       <PagedList
         query={useDirectoryList('trending', origin, listTrending)}
         getKey={(business) => business.id}
-        renderItem={(business, index) => <DirectoryRow business={business} note={`No. ${index + 1} this week`} />}
+        renderItem={(business, index) => <DirectoryRow business={business} rank={index + 1} />}
         skeleton={<DirectorySkeleton />}
         empty={<NoResults title="Nothing is trending yet" />}
       />

@@ -4,8 +4,9 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useServices } from '../../../device/services.ts';
 import { formatCount, formatQuantity } from '../../../ui/format.ts';
+import { MarkerCircle } from '../../../ui/marker-circle.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { MIN_TOUCH_SIZE, RADIUS, useColors } from '../../../ui/theme.ts';
+import { RADIUS, useColors } from '../../../ui/theme.ts';
 import { CATEGORY_STYLES } from '../../businesses/categories.ts';
 import { CategoryPin } from '../../businesses/category-pin.tsx';
 
@@ -21,23 +22,12 @@ function formatMarkerCount(count: number): string {
 }
 
 function CountBubble({ count }: { count: number }): ReactNode {
-  const colors = useColors();
-  const size = 28 + 6 * Math.min(String(count).length, 4);
-  const frameSize = Math.max(MIN_TOUCH_SIZE, size);
   return (
-    <View style={[styles.centered, { width: frameSize, height: frameSize }]}>
-      <View
-        style={[
-          styles.centered,
-          styles.circle,
-          { width: size, height: size, backgroundColor: colors.hero, borderColor: colors.onHero },
-        ]}
-      >
-        <Text variant="tag" color="onHero" maxFontSizeMultiplier={1}>
-          {formatMarkerCount(count)}
-        </Text>
-      </View>
-    </View>
+    <MarkerCircle size={28 + 6 * Math.min(String(count).length, 4)} color={useColors().hero}>
+      <Text variant="tag" color="onHero" maxFontSizeMultiplier={1}>
+        {formatMarkerCount(count)}
+      </Text>
+    </MarkerCircle>
   );
 }
 

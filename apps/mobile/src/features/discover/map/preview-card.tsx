@@ -19,7 +19,7 @@ import { useBusinessDetail } from '../../businesses/queries.ts';
 import { FavoriteButton } from '../../saved-places/favorite-button.tsx';
 import { useDistanceMeters } from '../origin.ts';
 
-const COVER_SIZE = 100;
+const COVER_SIZE = 96;
 
 function BusinessPreview({ business }: { business: BusinessSummary }): ReactNode {
   const distanceMeters = useDistanceMeters(business);
@@ -27,7 +27,7 @@ function BusinessPreview({ business }: { business: BusinessSummary }): ReactNode
     <>
       <Touchable onPress={() => openBusiness(business.id)} style={styles.preview}>
         <BusinessCover business={business} height={COVER_SIZE} />
-        <Column gap={6} isFlexible>
+        <Column gap={4} isFlexible style={styles.text}>
           <Text variant="rowTitle" numberOfLines={2} style={styles.name}>
             {business.name}
           </Text>
@@ -89,7 +89,8 @@ export function PreviewCard({ pins }: { pins: [Pin, ...Pin[]] }): ReactNode {
 
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.hero, padding: 12, boxShadow: FLOATING_SHADOW },
-  preview: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  preview: { flexDirection: 'row', alignItems: 'flex-start', gap: 12 },
+  text: { alignSelf: 'center' },
   name: { fontSize: 17, marginEnd: 32 },
   favorite: { position: 'absolute', top: 6, end: 4 },
   stackTitle: { padding: 4 },
