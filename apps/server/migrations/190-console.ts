@@ -11,6 +11,7 @@ export async function up(database: Knex): Promise<void> {
       where status = 'approved' and halal_status = 'certified' and certificate_expires_on is not null;
 
     create index on audit_entries (subject_id, created_at, id);
+    create index on audit_entries ((details ->> 'businessId'));
 
     create index on transactions (succeeded_at) include (type, amount_minor) where succeeded_at is not null;
 

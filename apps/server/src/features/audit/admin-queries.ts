@@ -47,7 +47,7 @@ export async function searchAuditEntries(
     // Given the id itself, the planner reads that administrator's entries from the index on admin_id.
     query.whereIn('admin_id', await database('users').where({ email: search }).pluck<string[]>('id'));
   } else if (search) {
-    query.where({ subject_id: search });
+    query.whereRaw(`(subject_id = :search or details ->> 'businessId' = :search)`, { search });
   }
 
   const page = await fetchNewestFirst<AuditEntryRow>(query, 'audit_entries', cursor);

@@ -6,7 +6,10 @@ export interface NewAuditEntry {
   /** `subject.verb`, such as `application.approve`. */
   action: string;
   subjectId: string;
-  /** Never personal data or payout details: the log outlives a deleted account. */
+  /**
+   * Never personal data or payout details: the log outlives a deleted account.
+   * With `businessId`, a search for that business also finds the entry.
+   */
   details?: Record<string, unknown>;
 }
 
