@@ -8,10 +8,13 @@ import { createMerchant } from '../factories/payments.ts';
 import {
   clickButton,
   fillField,
+  holdRequests,
+  openDialog,
   readDownload,
   readLatestMail,
   setUpConsole,
   submitDialog,
+  submitPageForm,
   waitForText,
 } from './harness.ts';
 
@@ -23,24 +26,48 @@ async function listNearbyNames() {
   return (await listNearby(server.guestClient, AROUND_LONDON)).items.map((business) => business.name);
 }
 
+async function choosePhoto(page) {
+  const buffer = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
+    .jpeg()
+    .toBuffer();
+  await page.locator('input[type=file]').setInputFiles({ name: 'front.jpg', mimeType: 'image/jpeg', buffer });
+}
+
 describe('businesses', () => {
   test('an added business is public at once, with its photo', async () => {
-    const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'teal' } })
-      .jpeg()
-      .toBuffer();
     const page = await openConsole('businesses/new');
 
     await fillField(page, 'Name', 'Cedar Bakery');
     await fillField(page, 'Latitude', '51.5102');
     await page.getByLabel('Longitude').pressSequentially('-0.0705');
-    await page.locator('input[type=file]').setInputFiles({ name: 'front.jpg', mimeType: 'image/jpeg', buffer: photo });
+    await choosePhoto(page);
     await page.getByAltText('Photo 1').waitFor();
-    await clickButton(page, 'Add business');
-    await waitForText(page, 'Business added.');
+    await submitPageForm(page, 'Add business');
 
     expect((await listNearby(server.guestClient, AROUND_LONDON)).items).toMatchObject([
       { name: 'Cedar Bakery', lat: 51.5102, lng: -0.0705, coverPhoto: expect.stringContaining('/uploads/photos/') },
     ]);
+  });
+
+  test('a form cannot be saved while its photo is uploading', async () => {
+    const page = await openConsole('businesses/new');
+    const releaseUpload = await holdRequests(page, /\/uploads$/);
+
+    await Promise.all([page.waitForRequest(/\/uploads$/), choosePhoto(page)]);
+    const wasDisabled = await page.getByRole('button', { name: 'Add business' }).isDisabled();
+    releaseUpload();
+    await page.getByRole('button', { name: 'Add business', disabled: false }).waitFor();
+
+    expect(wasDisabled).toBe(true);
+  });
+
+  test('saving an unchanged form adds nothing to the audit log', async () => {
+    const { id } = await createBusiness(server);
+    const page = await openConsole(`businesses/${id}/edit`);
+
+    await submitPageForm(page, 'Save changes');
+
+    expect(await server.database('audit_entries').pluck('action')).toEqual([]);
   });
 
   test('an edit keeps a field that the owner changed while the form was open', async () => {
@@ -49,8 +76,7 @@ describe('businesses', () => {
     await server.database('businesses').where({ id }).update({ phone: '+44 20 7946 0999' });
 
     await fillField(page, 'Name', 'Olive Grill House');
-    await clickButton(page, 'Save changes');
-    await waitForText(page, 'Changes saved.');
+    await submitPageForm(page, 'Save changes');
 
     expect(await getBusinessDetail(server.guestClient, id)).toMatchObject({
       name: 'Olive Grill House',
@@ -64,8 +90,7 @@ describe('businesses', () => {
 
     await page.getByLabel('The opening hours are known').check();
     await fillField(page.getByRole('group', { name: 'Friday' }), 'Closes', '02:00');
-    await clickButton(page, 'Save changes');
-    await waitForText(page, 'Changes saved.');
+    await submitPageForm(page, 'Save changes');
 
     const { hours } = await getBusinessDetail(server.guestClient, id);
     expect(hours.weekly.slice(3, 5)).toEqual([[{ opensAt: 540, closesAt: 1020 }], [{ opensAt: 540, closesAt: 1560 }]]);
@@ -85,7 +110,7 @@ describe('businesses', () => {
     const { owner, business } = await createMerchant(server);
     const page = await openConsole(`businesses/${business.id}`);
 
-    await clickButton(page, 'Suspend');
+    await openDialog(page, 'Suspend');
     await fillField(page, 'Reason', 'The certificate was withdrawn.');
     await submitDialog(page, 'Suspend');
 
@@ -108,7 +133,7 @@ describe('businesses', () => {
     const page = await openConsole(`businesses/${business.id}`);
 
     await clickButton(page, 'Clear flag');
-    await waitForText(page, 'Flag cleared.');
+    await page.getByText('An import flagged this listing').waitFor({ state: 'detached' });
 
     expect(await server.database('businesses').pluck('review_reason')).toEqual([null]);
   });
@@ -128,9 +153,10 @@ describe('businesses', () => {
     await createBusiness(server, { name: 'Grill Original', created_at: new Date('2020-01-01') });
     await createBusiness(server, { name: 'Cedar Cafe', created_at: new Date('2019-01-01') });
     for (let index = 0; index < 20; index++) await createBusiness(server, { name: `Grill ${index}` });
+    await createBusiness(server, { name: 'Noor Fabrics', created_at: new Date('2099-01-01') });
     const page = await openConsole('businesses');
     await page.getByRole('searchbox').fill('grill');
-    await page.waitForURL(/search=grill/);
+    await page.getByText('Noor Fabrics').waitFor({ state: 'detached' });
     await clickButton(page, 'Next');
     await page.waitForURL(/cursor=/);
 
@@ -154,7 +180,7 @@ test('a report opens its listing, where it can be resolved', async () => {
 
   await page.getByRole('link', { name: 'Olive Grill' }).click();
   await clickButton(page.getByRole('region', { name: 'Open reports' }), 'Mark resolved');
-  await waitForText(page, 'Marked as resolved.');
+  await page.getByRole('region', { name: 'Open reports' }).waitFor({ state: 'detached' });
 
   expect((await listFeedback((await server.createAdmin()).client, { status: 'open' })).items).toEqual([]);
 });
@@ -163,7 +189,7 @@ describe('imports', () => {
   async function checkFile(rows) {
     const page = await openConsole('imports');
     const buffer = Buffer.from(['name,category,lat,lng', ...rows].join('\n'));
-    await clickButton(page, 'Upload a file');
+    await openDialog(page, 'Upload a file');
     await page.locator('input[type=file]').setInputFiles({ name: 'listings.csv', mimeType: 'text/csv', buffer });
     await page.getByLabel('Halal status').selectOption('declared');
     await submitDialog(page, 'Check file');

@@ -18,9 +18,9 @@ export async function setUpConsole() {
   const [server, browser] = await Promise.all([setUpTestServer(), launchChromium()]);
   // The file's tests share one page, because a new renderer process doubles the cost of loading the console.
   const page = await createConsolePage(browser, server);
-  const problems = [];
-  page.on('pageerror', (error) => problems.push(error.message));
-  await page.exposeFunction('reportViolation', (text) => problems.push(text));
+  const pageErrors = [];
+  page.on('pageerror', (error) => pageErrors.push(error.message));
+  await page.exposeFunction('reportViolation', (text) => pageErrors.push(text));
   await page.addInitScript(`addEventListener('securitypolicyviolation', (event) =>
     reportViolation(event.violatedDirective + ' blocked ' + event.blockedURI))`);
   await resetConsolePage(page);
@@ -29,7 +29,7 @@ export async function setUpConsole() {
     await page.unrouteAll();
     await page.emulateMedia({ colorScheme: 'light' });
     await resetConsolePage(page);
-    expect(problems.splice(0)).toEqual([]);
+    expect(pageErrors.splice(0)).toEqual([]);
   });
   afterAll(() => browser.close());
 
@@ -52,6 +52,7 @@ export function fillField(scope, label, text) {
   return scope.getByLabel(label, { exact: true }).fill(text);
 }
 
+/** Do not wait for a notification's text: it closes after a few seconds, which a loaded machine can miss. */
 export function waitForText(scope, text) {
   return scope.getByText(text).first().waitFor();
 }
@@ -59,6 +60,25 @@ export function waitForText(scope, text) {
 /** Returns the open modal dialog. A drawer has the same role, so the role cannot select it. */
 export function getDialog(page) {
   return page.locator('.mantine-Modal-content');
+}
+
+/** Presses `buttonName`, and waits for its dialog's initial focus, which would otherwise interrupt typing. */
+export async function openDialog(page, buttonName) {
+  await clickButton(page, buttonName);
+  await getDialog(page).locator(':focus').waitFor();
+}
+
+/** Presses the page form's `buttonName`, and waits until the action has succeeded. */
+export async function submitPageForm(page, buttonName) {
+  await clickButton(page, buttonName);
+  await page.locator('main form').waitFor({ state: 'detached' });
+}
+
+/** Holds the requests that match `pattern` until the returned function is called. */
+export async function holdRequests(page, pattern) {
+  const { promise, resolve } = Promise.withResolvers();
+  await page.route(pattern, (route) => promise.then(() => route.continue()));
+  return resolve;
 }
 
 /** Presses the open dialog's `buttonName`, and waits until the action has succeeded. */

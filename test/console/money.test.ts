@@ -12,7 +12,9 @@ import { listMerchantSettlements, refundReceivedPayment } from '../factories/set
 import {
   clickButton,
   fillField,
+  getDialog,
   listNotificationTypes,
+  openDialog,
   readDownload,
   readLatestMail,
   setUpConsole,
@@ -58,7 +60,7 @@ describe('causes', () => {
   test('a new cause takes donations toward its goal', async () => {
     const page = await openConsole('causes');
 
-    await clickButton(page, 'New cause');
+    await openDialog(page, 'New cause');
     await fillField(page, 'Title', 'Repair the roof');
     await fillField(page, 'Description', 'Before the winter.');
     await fillField(page, 'Goal (GBP)', '25000');
@@ -69,11 +71,19 @@ describe('causes', () => {
     ]);
   });
 
+  test('the form of a new cause opens with the focus on its title', async () => {
+    const page = await openConsole('causes');
+
+    await clickButton(page, 'New cause');
+
+    expect(await getDialog(page).locator('input:focus').getAttribute('name')).toBe('title');
+  });
+
   test('members see an edited goal', async () => {
     await createActiveCause(server);
     const page = await openConsole('causes');
 
-    await clickButton(page, 'Edit');
+    await openDialog(page, 'Edit');
     await fillField(page, 'Goal (GBP)', '12000,50');
     await submitDialog(page, 'Save changes');
 
@@ -106,7 +116,7 @@ describe('settlements', () => {
     const merchant = await createPayoutDue(server);
     const page = await openConsole('settlements');
 
-    await clickButton(page, 'Mark paid');
+    await openDialog(page, 'Mark paid');
     await fillField(page, 'Bank reference', 'FPS-20417');
     await submitDialog(page, 'Mark paid');
 
@@ -119,7 +129,7 @@ describe('settlements', () => {
     const merchant = await createPayoutDue(server);
     const page = await openConsole('settlements');
 
-    await clickButton(page, 'Mark failed');
+    await openDialog(page, 'Mark failed');
     await fillField(page, 'Reason', 'The account is closed.');
     await submitDialog(page, 'Mark failed');
 
@@ -178,7 +188,7 @@ describe('settlements', () => {
     const { owner, business } = await createMerchant(server);
     const page = await openConsole('fee');
 
-    await clickButton(page, 'Change fee');
+    await openDialog(page, 'Change fee');
     await fillField(page, 'New fee (%)', '1.15');
     await submitDialog(page, 'Change fee');
 

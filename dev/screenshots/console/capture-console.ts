@@ -17,6 +17,7 @@ import { moneyScenes } from './money-scenes.ts';
 import { reviewScenes } from './review-scenes.ts';
 import { serviceScenes } from './service-scenes.ts';
 
+const LAPTOP_SIZE = { width: 1100, height: 760 };
 const NARROW_SIZE = { width: 390, height: 844 };
 
 /** Lets images decode and charts measure their container, which no event reports. */
@@ -64,6 +65,8 @@ async function captureScene(
   await saveScreenshot(page, getFilePath('dark'));
   if (scene.isMain) {
     await page.emulateMedia({ colorScheme: 'light' });
+    await fitWindowToPage(page, LAPTOP_SIZE);
+    await saveScreenshot(page, getFilePath('laptop'));
     await page.setViewportSize(NARROW_SIZE);
     await saveScreenshot(page, getFilePath('narrow'));
   }

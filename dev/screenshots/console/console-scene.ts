@@ -11,7 +11,7 @@ export interface ConsoleScene {
   isSignedOut?: boolean;
   /** The page stays in its loading state, so the capture does not wait for that to end. */
   isLoading?: boolean;
-  /** Also captured at a phone's width. */
+  /** Also captured at a small laptop's width and a phone's. */
   isMain?: boolean;
   /** Runs before the page loads: insert rows, or intercept requests. */
   prepare?: (context: SceneContext) => Promise<unknown>;

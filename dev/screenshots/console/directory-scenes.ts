@@ -16,6 +16,7 @@ async function uploadImportFile({ page }: SceneContext, content: string): Promis
   await page
     .locator('input[type=file]')
     .setInputFiles({ name: 'north-london.csv', mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await page.getByLabel('Category').selectOption('restaurant');
   await pressButton(page, 'Check file');
   await page.getByRole('heading', { name: 'Checking the file' }).waitFor();
   await page.getByRole('button', { name: 'Dismiss' }).click();

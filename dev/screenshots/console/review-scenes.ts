@@ -26,6 +26,7 @@ export const reviewScenes: ConsoleScene[] = [
       await page.getByLabel('Halal status').selectOption('certified');
     },
   },
+  { name: 'application-evidence', path: newApplicationPath, act: ({ page }) => pressButton(page, 'Enlarge') },
   {
     name: 'application-rejection',
     path: newApplicationPath,
@@ -64,6 +65,16 @@ export const reviewScenes: ConsoleScene[] = [
     createRowPath('listing-changes/:id', 'listing_changes', { kind: 'halal' }),
     /\/admin\/api\/listing-changes\//,
   ),
+  {
+    name: 'listing-change-certified',
+    path: createRowPath('listing-changes/:id', 'listing_changes', { kind: 'name' }),
+    prepare: ({ stack: { context } }) =>
+      context
+        .database('businesses')
+        .whereIn('id', context.database('listing_changes').where({ kind: 'name' }).select('business_id'))
+        .update({ halal_status: 'certified', certifier: 'Thames Halal Council' }),
+    act: ({ page }) => page.getByRole('note').waitFor(),
+  },
   ...createListScenes('recommendations'),
   ...createPageScenes(
     'recommendation',

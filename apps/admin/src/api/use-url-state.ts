@@ -4,11 +4,10 @@ import type { z } from 'zod';
 /** Parameters that refer to rows of the current result, which a changed filter makes meaningless. */
 const RESULT_PARAMETERS = ['cursor', 'open'];
 
-type FilterChanges<Filters> = { [Name in keyof Filters]?: Filters[Name] | null };
-
 interface UrlFilters<Filters> {
   filters: Filters;
-  setFilters: (changes: FilterChanges<Filters>) => void;
+  /** An undefined or empty value removes its filter. */
+  setFilters: (changes: Partial<Filters>) => void;
   clearFilters: () => void;
 }
 
@@ -16,7 +15,7 @@ interface UrlFilters<Filters> {
 export function useUrlFilters<Filters extends object>(schema: z.ZodType<Filters>): UrlFilters<Filters> {
   const [searchParams, setSearchParams] = useSearchParams();
 
-  function setFilters(changes: FilterChanges<Filters>): void {
+  function setFilters(changes: Partial<Filters>): void {
     // Read from the location, because a debounced call may come from an earlier render.
     const nextParams = new URLSearchParams(window.location.search);
     for (const name of RESULT_PARAMETERS) nextParams.delete(name);

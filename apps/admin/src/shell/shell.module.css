@@ -29,7 +29,7 @@
   width: 100%;
   max-width: 1280px;
   margin-inline: auto;
-  padding: 32px clamp(16px, 3vw, 40px) 48px;
+  padding: clamp(20px, 3vw, 32px) clamp(16px, 3vw, 40px) 48px;
   outline: none;
 }
 

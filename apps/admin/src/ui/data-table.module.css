@@ -29,6 +29,11 @@
 
 .row {
   position: relative;
+  height: 56px;
+
+  &[data-dense] {
+    height: 42px;
+  }
 
   &:has(.rowLink):hover {
     background: var(--color-background);
@@ -65,4 +70,64 @@
   font-variant-numeric: tabular-nums;
   text-align: end;
   white-space: nowrap;
+}
+
+/* A phone has no room for columns, so each row becomes a block: its first cell, and the others with their labels. */
+@media (max-width: 40em) {
+  .toolbar > * {
+    flex-grow: 1;
+    max-width: 100%;
+  }
+
+  .table {
+    &,
+    tbody {
+      display: block;
+    }
+
+    thead {
+      display: none;
+    }
+
+    .row {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: flex-start;
+      gap: 8px 20px;
+      height: auto;
+      padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
+      border-top: 1px solid var(--color-border);
+      border-bottom: 0;
+    }
+
+    section > div:first-child > .scrollArea:first-child & .row:first-child {
+      border-top: 0;
+    }
+
+    .row td {
+      max-width: 100%;
+      padding: 0;
+      text-align: start;
+
+      &:empty {
+        display: none;
+      }
+
+      &:first-child {
+        width: 100%;
+      }
+
+      &:not([data-label]) {
+        align-self: flex-end;
+        margin-inline-start: auto;
+      }
+
+      &[data-label]:not(:first-child)::before {
+        content: attr(data-label);
+        display: block;
+        color: var(--color-neutral);
+        font-size: var(--mantine-font-size-xs);
+      }
+    }
+  }
 }

@@ -5,7 +5,7 @@ import type { PagedQuery } from '../api/use-paged-query.ts';
 import classes from './data-table.module.css';
 import { Card } from './page.tsx';
 import { Pager } from './pager.tsx';
-import { QueryView } from './states.tsx';
+import { NoMatches, QueryView } from './states.tsx';
 
 const SKELETON_ROW_IDS = ['1', '2', '3', '4', '5', '6', '7', '8'];
 
@@ -62,9 +62,13 @@ export function DataTable<Row extends { id: Key }>({
         </Table.Thead>
         <Table.Tbody>
           {rows.map((row) => (
-            <Table.Tr key={row.id} className={classes.row} h={isDense ? 42 : 56}>
+            <Table.Tr key={row.id} className={classes.row} data-dense={isDense}>
               {columns.map((column) => (
-                <Table.Td key={column.header} className={column.kind && CELL_CLASSES[column.kind]}>
+                <Table.Td
+                  key={column.header}
+                  className={column.kind && CELL_CLASSES[column.kind]}
+                  data-label={column.kind === 'actions' ? undefined : column.header}
+                >
                   {renderCell(row, column)}
                 </Table.Td>
               ))}
@@ -76,17 +80,26 @@ export function DataTable<Row extends { id: Key }>({
   );
 }
 
-function TableSkeleton<Row>({ label, columns }: Pick<DataTableProps<Row>, 'label' | 'columns'>): ReactNode {
+function TableSkeleton<Row>({ label, columns, isDense }: Omit<DataTableProps<Row>, 'rows'>): ReactNode {
   const skeletonColumns = columns.map((column, index) => ({
     ...column,
     render: () => <Skeleton h={12} w={index === 0 ? 220 : 80} display="inline-block" />,
   }));
-  return <DataTable label={label} columns={skeletonColumns} rows={SKELETON_ROW_IDS.map((id) => ({ id }))} />;
+  return (
+    <DataTable
+      label={label}
+      columns={skeletonColumns}
+      rows={SKELETON_ROW_IDS.map((id) => ({ id }))}
+      isDense={isDense}
+    />
+  );
 }
 
 interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
   list: PagedQuery<Row>;
   emptyState: ReactNode;
+  /** Set while a filter is active. An empty result then offers to clear it, instead of showing `emptyState`. */
+  onClearFilters?: () => void;
   title?: string;
   toolbar?: ReactNode;
 }
@@ -95,19 +108,21 @@ interface PagedTableProps<Row> extends Omit<DataTableProps<Row>, 'rows'> {
 export function PagedTable<Row extends { id: Key }>({
   list,
   emptyState,
+  onClearFilters,
   title,
   toolbar,
   ...tableProps
 }: PagedTableProps<Row>): ReactNode {
+  const emptyResult = onClearFilters ? <NoMatches onClear={onClearFilters} /> : emptyState;
   return (
     <Card title={title} isFlush>
       {toolbar && (
-        <Group px="lg" py="sm" gap="sm">
+        <Group className={classes.toolbar} px="lg" py="sm" gap="sm">
           {toolbar}
         </Group>
       )}
       <QueryView query={list.query} skeleton={<TableSkeleton {...tableProps} />}>
-        {({ items }) => (items.length > 0 ? <DataTable rows={items} {...tableProps} /> : emptyState)}
+        {({ items }) => (items.length > 0 ? <DataTable rows={items} {...tableProps} /> : emptyResult)}
       </QueryView>
       <Pager list={list} />
     </Card>

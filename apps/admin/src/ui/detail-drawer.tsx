@@ -11,13 +11,14 @@ interface DetailDrawerProps {
 /** Shows the row that the query string's `open` names beside its table. */
 export function DetailDrawer({ title, children }: DetailDrawerProps): ReactNode {
   const { openId, closeDrawer } = useDrawerState();
+  const hasOpenDialog = useModals().modals.length > 0;
   // Deferred, because the key press that closes a dialog would otherwise go on to close the drawer beneath it.
-  const hasOpenDialog = useDeferredValue(useModals().modals.length > 0);
+  const hadOpenDialog = useDeferredValue(hasOpenDialog);
   return (
     <Drawer
       opened={openId !== null}
       onClose={closeDrawer}
-      closeOnEscape={!hasOpenDialog}
+      closeOnEscape={!hasOpenDialog && !hadOpenDialog}
       title={title}
       size={560}
       zIndex={150}

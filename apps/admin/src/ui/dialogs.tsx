@@ -1,10 +1,11 @@
 import type { ApiClient } from '@halal/contracts/client';
 import { Button, Group, Stack, Text } from '@mantine/core';
 import { useWindowEvent } from '@mantine/hooks';
-import { modals } from '@mantine/modals';
+import { modals, useModals } from '@mantine/modals';
 import type { ReactNode } from 'react';
 import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { useAction, type ActionRunner } from '../api/use-action.ts';
+import { SubmitButton } from './form/submit-button.tsx';
 import { ErrorAlert } from './states.tsx';
 
 interface DialogButtonProps {
@@ -18,21 +19,28 @@ interface ConfirmationProps extends DialogButtonProps {
   action: (client: ApiClient) => Promise<unknown>;
 }
 
+/** Returns a function that closes this dialog only: by the time its request ends, another one may be open. */
+function useCloseDialog(): () => void {
+  const dialogId = useModals().modals.at(-1)?.id;
+  return () => dialogId && modals.close(dialogId);
+}
+
 function DialogFooter({
   confirmLabel,
   isDestructive,
   runner,
 }: DialogButtonProps & { runner: ActionRunner }): ReactNode {
+  const closeDialog = useCloseDialog();
   return (
     <>
       {runner.errorMessage && <ErrorAlert>{runner.errorMessage}</ErrorAlert>}
       <Group justify="flex-end" gap="xs" mt={4}>
-        <Button variant="default" onClick={() => modals.closeAll()}>
+        <Button variant="default" onClick={closeDialog}>
           Cancel
         </Button>
-        <Button type="submit" color={isDestructive ? 'danger' : 'brand'} loading={runner.isRunning}>
+        <SubmitButton color={isDestructive ? 'danger' : 'brand'} loading={runner.isRunning}>
           {confirmLabel}
-        </Button>
+        </SubmitButton>
       </Group>
     </>
   );
@@ -40,11 +48,12 @@ function DialogFooter({
 
 function Confirmation({ message, successMessage, action, ...buttonProps }: ConfirmationProps): ReactNode {
   const runner = useAction('inline');
+  const closeDialog = useCloseDialog();
   return (
     <form
       onSubmit={async (event) => {
         event.preventDefault();
-        if (await runner.run(action, successMessage)) modals.closeAll();
+        if (await runner.run(action, successMessage)) closeDialog();
       }}
     >
       <Stack>
@@ -82,13 +91,14 @@ export function DialogForm<Input extends FieldValues, Output>({
   ...buttonProps
 }: DialogFormProps<Input, Output>): ReactNode {
   const runner = useAction('inline');
+  const closeDialog = useCloseDialog();
   const { isDirty } = form.formState;
   useWindowEvent('keydown', ({ key }) => {
-    if (key === 'Escape' && !isDirty) modals.closeAll();
+    if (key === 'Escape' && !isDirty) closeDialog();
   });
 
   const submitForm = form.handleSubmit(async (values) => {
-    if (await runner.run((client) => action(client, values), successMessage)) modals.closeAll();
+    if (await runner.run((client) => action(client, values), successMessage)) closeDialog();
   });
   return (
     <form noValidate onSubmit={submitForm}>

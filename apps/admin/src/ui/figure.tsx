@@ -1,5 +1,8 @@
-import { Text } from '@mantine/core';
+import { Flex, Skeleton, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
+import { StarPattern } from './star.tsx';
+
+const ROW_RADIUS = 22;
 
 interface FigureProps {
   label: string;
@@ -22,4 +25,19 @@ export function Figure({ label, value, caption }: FigureProps): ReactNode {
       )}
     </div>
   );
+}
+
+/** A page's headline numbers, on the star pattern. */
+export function FigureRow({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <StarPattern p="lg" bdrs={ROW_RADIUS}>
+      <Flex wrap="wrap" rowGap="md" columnGap={{ base: 32, xs: 64 }}>
+        {children}
+      </Flex>
+    </StarPattern>
+  );
+}
+
+export function FigureRowSkeleton(): ReactNode {
+  return <Skeleton h={114} radius={ROW_RADIUS} />;
 }

@@ -47,38 +47,34 @@ export function SearchFilter({ label, value = '', onChange }: SearchFilterProps)
   );
 }
 
-interface SegmentFilterProps<Value extends string> {
+interface OptionFilterProps<Value extends string> {
   label: string;
+  /** Adds a first option that removes the filter, such as "Any status". Its value is undefined. */
+  anyLabel?: string;
   options: Options<Value>;
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value | undefined) => void;
 }
 
 export function SegmentFilter<Value extends string>({
   label,
+  anyLabel,
   options,
   value,
   onChange,
-}: SegmentFilterProps<Value>): ReactNode {
+}: OptionFilterProps<Value>): ReactNode {
   return (
     <SegmentedControl
       aria-label={label}
-      radius="xl"
-      maw="100%"
+      radius={20}
       me="auto"
-      style={{ overflowX: 'auto' }}
+      styles={{ root: { flexWrap: 'wrap' }, control: { flex: '1 0 auto' } }}
       withItemsBorders={false}
-      data={toSelectData(options)}
-      value={value}
+      data={toSelectData(options, anyLabel)}
+      value={value ?? ''}
       onChange={(selected) => onChange(findOptionValue(options, selected))}
     />
   );
-}
-
-interface SelectFilterProps<Value extends string> extends Omit<SegmentFilterProps<Value>, 'value'> {
-  /** The option that removes the filter, such as "Any status". */
-  anyLabel: string;
-  value: Value | undefined;
 }
 
 export function SelectFilter<Value extends string>({
@@ -87,12 +83,12 @@ export function SelectFilter<Value extends string>({
   options,
   value,
   onChange,
-}: SelectFilterProps<Value>): ReactNode {
+}: OptionFilterProps<Value>): ReactNode {
   return (
     <NativeSelect
       aria-label={label}
       radius="xl"
-      data={[{ value: '', label: anyLabel }, ...toSelectData(options)]}
+      data={toSelectData(options, anyLabel)}
       value={value ?? ''}
       onChange={(event) => onChange(findOptionValue(options, event.currentTarget.value))}
     />

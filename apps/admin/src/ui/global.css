@@ -52,3 +52,8 @@ textarea {
 .mantine-Skeleton-root::after {
   background-color: var(--color-neutral-soft);
 }
+
+.mantine-Button-root[data-variant='default']:disabled:not([data-loading]) {
+  border-color: var(--color-border);
+  background: transparent;
+}

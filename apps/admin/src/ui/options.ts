@@ -1,8 +1,9 @@
 /** The choices of a control, by value, in display order. A table of status styles has this shape too. */
 export type Options<Value extends string> = Record<Value, string | { label: string }>;
 
-export function toSelectData(options: Options<string>): { value: string; label: string }[] {
-  return Object.entries(options).map(([value, option]) => ({
+/** With `emptyLabel`, the first option has that label and the value `''`. */
+export function toSelectData(options: Options<string>, emptyLabel?: string): { value: string; label: string }[] {
+  return Object.entries(emptyLabel ? { '': emptyLabel, ...options } : options).map(([value, option]) => ({
     value,
     label: typeof option === 'string' ? option : option.label,
   }));

@@ -12,7 +12,7 @@
   align-items: start;
   grid-template-columns: minmax(0, 1fr);
 
-  @media (min-width: 68em) {
+  @media (min-width: 75em) {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
 
     &[data-even] {

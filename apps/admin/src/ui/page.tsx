@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import classes from './page.module.css';
 
-interface PageProps {
+export interface PageProps {
   title: string;
   description?: ReactNode;
   badge?: ReactNode;
@@ -26,7 +26,7 @@ export function Page({ title, description, badge, parent, actions, children }: P
         )}
         <Group justify="space-between" align="flex-start">
           <Box flex="1 1 320px" miw={0}>
-            <Group gap="sm">
+            <Group gap="2px 12px">
               <Title miw={0} dir="auto">
                 {title}
               </Title>
@@ -59,8 +59,8 @@ export function Card({ title, description, actions, isFlush = false, children }:
   return (
     <section className={classes.card} aria-label={title}>
       {title && (
-        <Group justify="space-between" wrap="nowrap" px="lg" pt="md" pb={isFlush ? 'sm' : 0} mih={44}>
-          <Box flex={1} miw={0}>
+        <Group justify="space-between" align="flex-start" gap="xs" px="lg" pt={14} pb={isFlush ? 'sm' : 0}>
+          <Box flex="1 1 140px" miw={0} py={4}>
             <Title order={2}>{title}</Title>
             {description && <Text c="dimmed">{description}</Text>}
           </Box>

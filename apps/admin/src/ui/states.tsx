@@ -4,7 +4,7 @@ import { CircleAlert, CloudOff, SearchX, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../api/error-messages.ts';
 import type { Query } from '../api/use-query.ts';
-import { Card, Columns } from './page.tsx';
+import { Card, Columns, Page, type PageProps } from './page.tsx';
 import { StarIcon } from './star.tsx';
 import type { Tone } from './theme.ts';
 
@@ -154,5 +154,18 @@ export function QueryView<Data>({
         action={retryButton}
       />
     </div>
+  );
+}
+
+type RecordViewProps<Data> = Pick<QueryViewProps<Data>, 'query' | 'children'> & Pick<PageProps, 'title' | 'parent'>;
+
+/** A `QueryView` for a whole page. `title` and `parent` head the page when its record cannot be loaded. */
+export function RecordView<Data>({ query, title, parent, children }: RecordViewProps<Data>): ReactNode {
+  const view = <QueryView query={query}>{children}</QueryView>;
+  if (query.data !== undefined || query.error === undefined) return <Stack gap="lg">{view}</Stack>;
+  return (
+    <Page title={title} parent={parent}>
+      <Card>{view}</Card>
+    </Page>
   );
 }

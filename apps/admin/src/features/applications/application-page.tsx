@@ -13,7 +13,7 @@ import { useRouteRecord } from '../../api/use-query.ts';
 import { openFormDialog } from '../../ui/dialogs.tsx';
 import { formatCount, formatDateTime } from '../../ui/format.ts';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { BusinessFacts, MapLink } from '../businesses/business-facts.tsx';
 import { ComparisonTable } from '../reviews/comparison-table.tsx';
@@ -21,6 +21,8 @@ import { EvidenceViewer, labelDocuments } from '../reviews/evidence-viewer.tsx';
 import { DecisionAlert, HalalDecisionForm, ReviewActions } from '../reviews/review-actions.tsx';
 import { getReviewStatusStyle } from '../reviews/review-queue.tsx';
 import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
+
+const PARENT_PAGE = { label: 'Applications', to: '/applications' };
 
 function openApprovalDialog({ id, details, applicant, claimedListing, submittedAt }: ApplicationReview): void {
   openFormDialog(
@@ -67,7 +69,7 @@ function ApplicationView({ application }: { application: ApplicationReview }): R
     <Page
       title={details.name}
       description={`${application.isClaim ? 'Claim' : 'Application'} by ${applicant.displayName ?? 'a member'} (${applicant.email}), sent ${formatDateTime(application.submittedAt)}`}
-      parent={{ label: 'Applications', to: '/applications' }}
+      parent={PARENT_PAGE}
       badge={<StatusBadge {...getReviewStatusStyle(application)} />}
       actions={
         <ReviewActions
@@ -107,8 +109,8 @@ function ApplicationView({ application }: { application: ApplicationReview }): R
 export function ApplicationPage(): ReactNode {
   const query = useRouteRecord('application', getApplicationReview);
   return (
-    <QueryView query={query}>
+    <RecordView query={query} title="Application" parent={PARENT_PAGE}>
       {(application) => <ApplicationView key={application.id} application={application} />}
-    </QueryView>
+    </RecordView>
   );
 }

@@ -1,6 +1,8 @@
 import type { AuditEntry } from '@halal/contracts/admin-audit';
 import { formatMoney } from '@halal/domain/money';
 import { formatFeeRate } from '@halal/domain/settlements';
+import { HALAL_STATUS_LABELS } from '../businesses/labels.ts';
+import { CHANGE_KIND_LABELS } from '../listings/labels.ts';
 
 export const ACTION_LABELS: Record<string, string> = {
   'application.startReview': 'Application: review started',
@@ -61,11 +63,22 @@ export function getSubjectPath({ action, subjectId, subjectName }: AuditEntry): 
   return prefix && subjectName ? prefix + subjectId : undefined;
 }
 
+/** Returns `previous title` for `previousTitle`. */
+function splitCamelCase(name: string): string {
+  return name.replace(/(?!^)[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+}
+
+const VALUE_LABELS_BY_NAME: Record<string, Record<string, string>> = {
+  halalStatus: HALAL_STATUS_LABELS,
+  kind: CHANGE_KIND_LABELS,
+};
+
 function formatDetailValue(name: string, value: unknown, currency: string): string {
   if (typeof value === 'number' && /minor$/i.test(name)) return formatMoney(value, currency);
   if (typeof value === 'number' && /basisPoints$/i.test(name)) return formatFeeRate(value);
-  if (Array.isArray(value)) return value.join(', ');
-  return typeof value === 'string' ? value : JSON.stringify(value);
+  if (typeof value === 'boolean') return value ? 'Yes' : 'No';
+  if (Array.isArray(value)) return value.map(splitCamelCase).join(', ');
+  return typeof value === 'string' ? (VALUE_LABELS_BY_NAME[name]?.[value] ?? value) : JSON.stringify(value);
 }
 
 /** Returns `Net: £12.00 · Previous title: Lunch` for `{ netMinor: 1200, previousTitle: 'Lunch' }`. Ids are left out. */
@@ -73,10 +86,12 @@ export function describeDetails(details: AuditEntry['details'], currency: string
   return Object.entries(details)
     .filter(([name, value]) => value !== null && !/(Ids?|currency|photo)$/.test(name))
     .map(([name, value]) => {
-      const words = name
-        .replace(/Minor$/, '')
-        .replace(/basisPoints$/i, 'Fee')
-        .replace(/(?!^)[A-Z]/g, (letter) => ` ${letter.toLowerCase()}`);
+      const words = splitCamelCase(
+        name
+          .replace(/Minor$/, '')
+          .replace(/basisPoints$/i, 'Fee')
+          .replace(/^is(?=[A-Z])/, ''),
+      );
       return `${words.charAt(0).toUpperCase()}${words.slice(1)}: ${formatDetailValue(name, value, currency)}`;
     })
     .join(' · ');

@@ -11,7 +11,7 @@ import { PagedTable, TitleCell, type Column } from '../../ui/data-table.tsx';
 import { SearchFilter, SelectFilter } from '../../ui/filters.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
-import { EmptyState, NoMatches } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { ACTION_LABELS, describeDetails, getSubjectPath } from './actions.ts';
 
 function renderSubject(entry: AuditEntry): ReactNode {
@@ -55,16 +55,13 @@ export function AuditPage(): ReactNode {
         list={list}
         columns={columns}
         isDense
+        onClearFilters={filters.action || filters.search ? clearFilters : undefined}
         emptyState={
-          filters.action || filters.search ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon={ScrollText}
-              title="Nothing recorded yet"
-              description="Decisions and edits appear here as the team makes them."
-            />
-          )
+          <EmptyState
+            icon={ScrollText}
+            title="Nothing recorded yet"
+            description="Decisions and edits appear here as the team makes them."
+          />
         }
         toolbar={
           <>

@@ -17,10 +17,12 @@ import { CheckboxField, SelectField, TextField, YesNoField } from '../../ui/form
 import { PageForm } from '../../ui/form/page-form.tsx';
 import { PhotosField } from '../../ui/form/photos-field.tsx';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { FieldRow, HalalStatusFields, IdentityFields } from './field-groups.tsx';
 import { HoursFields } from './hours-fields.tsx';
 import { MENU_SCOPE_LABELS } from './labels.ts';
+
+const PARENT_PAGE = { label: 'Businesses', to: '/businesses' };
 
 const BLANK_VALUES: DefaultValues<BusinessBody> = {
   name: '',
@@ -43,7 +45,7 @@ const BLANK_VALUES: DefaultValues<BusinessBody> = {
   photos: [],
 };
 
-function BusinessFields(): ReactNode {
+function BusinessFields({ isCertificateExpired }: { isCertificateExpired?: boolean }): ReactNode {
   const { control } = useFormContext<BusinessBody>();
   return (
     <Columns
@@ -59,7 +61,14 @@ function BusinessFields(): ReactNode {
               </FieldRow>
             </Stack>
           </Card>
-          <Card title="Halal">
+          <Card
+            title="Halal"
+            description={
+              isCertificateExpired
+                ? 'The certificate has expired. Moving or removing its date shows the listing as certified again.'
+                : undefined
+            }
+          >
             <Stack>
               <HalalStatusFields />
               <FieldRow>
@@ -106,7 +115,7 @@ export function NewBusinessPage(): ReactNode {
     <Page
       title="Add a business"
       description="It is listed at once. Its owner can claim it from the app."
-      parent={{ label: 'Businesses', to: '/businesses' }}
+      parent={PARENT_PAGE}
     >
       <PageForm
         form={form}
@@ -148,11 +157,12 @@ function EditBusinessForm({ business }: { business: AdminBusiness }): ReactNode 
         successMessage="Changes saved."
         cancelPath={businessPath}
         action={async (client, body) => {
-          await editAdminBusiness(client, business.id, pickChangedFields(body, form.formState.defaultValues));
+          const changes = pickChangedFields(body, form.formState.defaultValues);
+          if (Object.keys(changes).length > 0) await editAdminBusiness(client, business.id, changes);
           return businessPath;
         }}
       >
-        <BusinessFields />
+        <BusinessFields isCertificateExpired={business.isCertificateExpired} />
       </PageForm>
     </Page>
   );
@@ -160,8 +170,8 @@ function EditBusinessForm({ business }: { business: AdminBusiness }): ReactNode 
 
 export function EditBusinessPage(): ReactNode {
   return (
-    <QueryView query={useRouteRecord('business', getAdminBusiness)}>
+    <RecordView query={useRouteRecord('business', getAdminBusiness)} title="Edit business" parent={PARENT_PAGE}>
       {(business) => <EditBusinessForm business={business} />}
-    </QueryView>
+    </RecordView>
   );
 }

@@ -7,13 +7,15 @@ import { useRouteRecord } from '../../api/use-query.ts';
 import { Fact, FactList } from '../../ui/fact-list.tsx';
 import { formatDate, formatDateTime } from '../../ui/format.ts';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { DealsCard } from '../deals/deals-card.tsx';
 import { OpenReportsCard } from '../feedback/open-reports-card.tsx';
 import { BusinessActions, FlagAlert } from './business-actions.tsx';
 import { BusinessFacts, MapLink } from './business-facts.tsx';
 import { BUSINESS_STATUS_STYLES, CATEGORY_STYLES, describeHalalStatus } from './labels.ts';
+
+const PARENT_PAGE = { label: 'Businesses', to: '/businesses' };
 
 function PhotosCard({ photos }: Pick<AdminBusiness, 'photos'>): ReactNode {
   if (photos.length === 0) return null;
@@ -62,12 +64,12 @@ function RecordCard({ business }: { business: AdminBusiness }): ReactNode {
 
 export function BusinessPage(): ReactNode {
   return (
-    <QueryView query={useRouteRecord('business', getAdminBusiness)}>
+    <RecordView query={useRouteRecord('business', getAdminBusiness)} title="Business" parent={PARENT_PAGE}>
       {(business) => (
         <Page
           title={business.name}
           description={`${CATEGORY_STYLES[business.category].label} · ${describeHalalStatus(business)}`}
-          parent={{ label: 'Businesses', to: '/businesses' }}
+          parent={PARENT_PAGE}
           badge={<StatusBadge {...BUSINESS_STATUS_STYLES[business.status]} />}
           actions={<BusinessActions business={business} />}
         >
@@ -91,6 +93,6 @@ export function BusinessPage(): ReactNode {
           />
         </Page>
       )}
-    </QueryView>
+    </RecordView>
   );
 }

@@ -14,7 +14,7 @@ import { PagedTable, type Column } from '../../ui/data-table.tsx';
 import { SearchFilter, SegmentFilter, SelectFilter } from '../../ui/filters.tsx';
 import { formatCount, formatDate } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
-import { EmptyState, NoMatches } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { BusinessCell } from './business-cell.tsx';
 import { BUSINESS_STATUS_STYLES, CATEGORY_STYLES, describeHalalStatus } from './labels.ts';
@@ -94,9 +94,8 @@ export function BusinessesPage(): ReactNode {
         list={list}
         columns={COLUMNS}
         getRowLink={({ id }) => `/businesses/${id}`}
-        emptyState={
-          filters.search || filters.status ? <NoMatches onClear={clearFilters} /> : <NoBusinesses view={filters.view} />
-        }
+        onClearFilters={filters.search || filters.status ? clearFilters : undefined}
+        emptyState={<NoBusinesses view={filters.view} />}
         toolbar={
           <>
             <SegmentFilter

@@ -1,10 +1,12 @@
 import type { BusinessBody } from '@halal/contracts/admin-businesses';
 import type { HalalDecision } from '@halal/contracts/reviews';
 import { SimpleGrid, Stack } from '@mantine/core';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { NumberField, SelectField, TagsField, TextField } from '../../ui/form/fields.tsx';
 import { CATEGORY_STYLES, HALAL_STATUS_LABELS } from './labels.ts';
+
+const CERTIFICATE_FIELD_NAMES = ['certifier', 'certificateNumber', 'certificateExpiresOn'] as const;
 
 // Several forms have these fields under the same names, so each group takes its form from the context.
 
@@ -32,8 +34,14 @@ export function IdentityFields(): ReactNode {
 }
 
 export function HalalStatusFields(): ReactNode {
-  const { control } = useFormContext<HalalDecision>();
+  const { control, resetField } = useFormContext<HalalDecision>();
   const halalStatus = useWatch({ control, name: 'halalStatus' });
+  // An invalid value in a hidden field would block the form without showing its error.
+  useEffect(() => {
+    if (halalStatus === 'certified') return;
+    for (const name of CERTIFICATE_FIELD_NAMES) resetField(name);
+  }, [halalStatus, resetField]);
+
   return (
     <Stack>
       <SelectField

@@ -25,6 +25,7 @@ function TimeInput({
     <TextInput
       type="time"
       size="xs"
+      w={112}
       aria-label={label}
       value={formatMinuteOfDay(minute)}
       onChange={({ target }) => {

@@ -3,7 +3,8 @@ import { amountMinorSchema, createAmountTextSchema } from '@halal/contracts/amou
 import type { Cause } from '@halal/contracts/causes';
 import { formatDecimalAmount } from '@halal/domain/money';
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactNode } from 'react';
+import { Input } from '@mantine/core';
+import { useEffect, type ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { DialogForm } from '../../ui/dialogs.tsx';
 import { CheckboxField, TextField } from '../../ui/form/fields.tsx';
@@ -19,7 +20,9 @@ export function CauseForm({ cause, currency }: { cause?: Cause; currency: string
       ? { ...cause, goalMinor: formatDecimalAmount(cause.goalMinor, currency) }
       : { title: '', description: '', photo: null, goalMinor: '', isActive: true },
   });
-  const { control } = form;
+  const { control, setFocus } = form;
+  // The form of a new cause mounts once the currency has loaded, after its dialog has set the initial focus.
+  useEffect(() => setFocus('title'), [setFocus]);
 
   return (
     <DialogForm
@@ -44,11 +47,13 @@ export function CauseForm({ cause, currency }: { cause?: Cause; currency: string
         control={control}
         name="photo"
         render={({ field }) => (
-          <PhotosField
-            paths={field.value ? [field.value] : []}
-            maxCount={1}
-            onChange={([path]) => field.onChange(path ?? null)}
-          />
+          <Input.Wrapper label="Photo" labelElement="div">
+            <PhotosField
+              paths={field.value ? [field.value] : []}
+              maxCount={1}
+              onChange={([path]) => field.onChange(path ?? null)}
+            />
+          </Input.Wrapper>
         )}
       />
       {!cause && <CheckboxField control={control} name="isActive" label="Take donations at once" />}

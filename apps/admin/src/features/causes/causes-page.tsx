@@ -15,11 +15,11 @@ import { SegmentFilter } from '../../ui/filters.tsx';
 import { formatNumber } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { StarPattern } from '../../ui/star.tsx';
-import { EmptyState, LinesSkeleton, NoMatches, QueryView } from '../../ui/states.tsx';
+import { EmptyState, LinesSkeleton, QueryView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { CauseForm } from './cause-form.tsx';
 
-const FILTER_LABELS = { all: 'All', active: 'Active', inactive: 'Inactive' };
+const FILTER_LABELS = { active: 'Active', inactive: 'Inactive' };
 const THUMBNAIL_PROPS = { w: 72, h: 52, bdrs: 'md', flex: 'none' };
 
 function CauseThumbnail({ photo }: Cause): ReactNode {
@@ -35,7 +35,7 @@ function CauseThumbnail({ photo }: Cause): ReactNode {
 
 function CauseProgress({ title, raisedMinor, goalMinor, currency }: Cause): ReactNode {
   return (
-    <Box w={210}>
+    <Box w={{ base: 170, lg: 210 }}>
       <Text c="dimmed" mb={4}>
         <Text span fw={700} c="var(--color-text)">
           {formatMoney(raisedMinor, currency, { omitZeroFraction: true })}
@@ -126,23 +126,21 @@ export function CausesPage(): ReactNode {
         label="Causes"
         list={list}
         columns={COLUMNS}
+        onClearFilters={filters.status ? clearFilters : undefined}
         emptyState={
-          filters.status ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon={HandHeart}
-              title="No causes yet"
-              description="Create one, and members can donate to it from the Give tab."
-            />
-          )
+          <EmptyState
+            icon={HandHeart}
+            title="No causes yet"
+            description="Create one, and members can donate to it from the Give tab."
+          />
         }
         toolbar={
           <SegmentFilter
             label="Status"
+            anyLabel="All"
             options={FILTER_LABELS}
-            value={filters.status ?? 'all'}
-            onChange={(status) => setFilters({ status: status === 'all' ? null : status })}
+            value={filters.status}
+            onChange={(status) => setFilters({ status })}
           />
         }
       />

@@ -10,7 +10,7 @@ import { useUrlFilters } from '../../api/use-url-state.ts';
 import { PagedTable, type Column } from '../../ui/data-table.tsx';
 import { SegmentFilter, SelectFilter } from '../../ui/filters.tsx';
 import { Page } from '../../ui/page.tsx';
-import { EmptyState, NoMatches } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { FeedbackMessage, ResolveButton, TOPIC_STYLES } from './feedback-parts.tsx';
 
@@ -53,7 +53,8 @@ export function FeedbackPage(): ReactNode {
         label="Feedback"
         list={list}
         columns={COLUMNS}
-        emptyState={filters.topic ? <NoMatches onClear={clearFilters} /> : emptyState}
+        onClearFilters={filters.topic ? clearFilters : undefined}
+        emptyState={emptyState}
         toolbar={
           <>
             <SegmentFilter

@@ -4,6 +4,7 @@ import {
   getImport,
   IMPORT_OUTCOMES,
   type BusinessImport,
+  type ImportOptions,
   type ImportSummary,
 } from '@halal/contracts/admin-imports';
 import { Button, Progress, SimpleGrid, Text } from '@mantine/core';
@@ -16,13 +17,26 @@ import { openConfirmation } from '../../ui/dialogs.tsx';
 import { Figure } from '../../ui/figure.tsx';
 import { formatCount, formatDateTime, formatNumber } from '../../ui/format.ts';
 import { Card, Page } from '../../ui/page.tsx';
-import { EmptyState, QueryView } from '../../ui/states.tsx';
+import { EmptyState, RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
+import { CATEGORY_STYLES, HALAL_STATUS_LABELS } from '../businesses/labels.ts';
 import { ImportResults } from './import-results.tsx';
 import { IMPORT_POLL_INTERVAL_MS, IMPORT_STATUS_STYLES, isImportRunning, OUTCOME_STYLES } from './labels.ts';
 
+const PARENT_PAGE = { label: 'Imports', to: '/imports' };
+
 interface ImportProps {
   businessImport: BusinessImport;
+}
+
+/** Returns the defaults that were chosen on upload, or `''` without any. */
+function describeDefaults({ category, halalStatus, certifier }: ImportOptions): string {
+  const defaults = [
+    category && CATEGORY_STYLES[category].label,
+    halalStatus && HALAL_STATUS_LABELS[halalStatus],
+    certifier && `certifier ${certifier}`,
+  ].filter(Boolean);
+  return defaults.length > 0 ? `Defaults for new listings: ${defaults.join(', ')}.` : '';
 }
 
 function ProgressCard({ businessImport: { status, rowCount, processedRowCount } }: ImportProps): ReactNode {
@@ -53,7 +67,7 @@ function SummaryCard({ summary, isDryRun }: { summary: ImportSummary; isDryRun: 
       title={isDryRun ? 'Dry run' : 'Result'}
       description={isDryRun ? 'What importing would do. Nothing has changed yet.' : undefined}
     >
-      <SimpleGrid cols={{ base: 2, sm: IMPORT_OUTCOMES.length }}>
+      <SimpleGrid cols={{ base: 3, sm: IMPORT_OUTCOMES.length }}>
         {IMPORT_OUTCOMES.map((outcome) => (
           <Figure key={outcome} label={OUTCOME_STYLES[outcome].label} value={formatNumber(outcomeCounts[outcome])} />
         ))}
@@ -73,7 +87,7 @@ function SummaryCard({ summary, isDryRun }: { summary: ImportSummary; isDryRun: 
 }
 
 function ImportActions({
-  businessImport: { id, fileName, status },
+  businessImport: { id, fileName, status, options },
   summary,
 }: ImportProps & { summary: ImportSummary }): ReactNode {
   const runner = useAction();
@@ -81,10 +95,10 @@ function ImportActions({
 
   const downloadReport = (): Promise<boolean> =>
     runner.run(async (client) => saveFile(await downloadImportReport(client, id), `${fileName}.import-report.csv`));
-  const askToImport = (): void =>
+  const openImportConfirmation = (): void =>
     openConfirmation({
       title: 'Import this file?',
-      message: `This adds ${formatCount(created, 'listing')} and updates ${formatNumber(updated)}. Members see them at once, and it can't be undone.`,
+      message: `This adds ${formatCount(created, 'listing')} and updates ${formatNumber(updated)}. Members see them at once, and it can't be undone. ${describeDefaults(options)}`,
       confirmLabel: 'Import',
       successMessage: 'Import started.',
       action: (client) => confirmImport(client, id),
@@ -100,19 +114,19 @@ function ImportActions({
       >
         Download report
       </Button>
-      {status === 'checked' && <Button onClick={askToImport}>Import</Button>}
+      {status === 'checked' && <Button onClick={openImportConfirmation}>Import</Button>}
     </>
   );
 }
 
 function ImportView({ businessImport }: ImportProps): ReactNode {
-  const { fileName, status, createdAt, failureReason } = businessImport;
+  const { fileName, status, options, createdAt, failureReason } = businessImport;
   const summary = status === 'checked' || status === 'imported' ? businessImport.summary : null;
   return (
     <Page
       title={fileName}
-      description={`Uploaded ${formatDateTime(createdAt)}`}
-      parent={{ label: 'Imports', to: '/imports' }}
+      description={`Uploaded ${formatDateTime(createdAt)}. ${describeDefaults(options)}`}
+      parent={PARENT_PAGE}
       badge={<StatusBadge {...IMPORT_STATUS_STYLES[status]} />}
       actions={summary && <ImportActions businessImport={businessImport} summary={summary} />}
     >
@@ -137,5 +151,9 @@ export function ImportPage(): ReactNode {
   const query = useRouteRecord('import', getImport, {
     refreshInterval: (latest) => (latest && isImportRunning(latest) ? IMPORT_POLL_INTERVAL_MS : 0),
   });
-  return <QueryView query={query}>{(businessImport) => <ImportView businessImport={businessImport} />}</QueryView>;
+  return (
+    <RecordView query={query} title="Import" parent={PARENT_PAGE}>
+      {(businessImport) => <ImportView businessImport={businessImport} />}
+    </RecordView>
+  );
 }

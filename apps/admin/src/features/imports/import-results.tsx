@@ -16,8 +16,6 @@ import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { OUTCOME_STYLES } from './labels.ts';
 
-const FILTER_OPTIONS = { all: 'All rows', ...OUTCOME_STYLES };
-
 export function ImportResults({ businessImport: { id, status } }: { businessImport: BusinessImport }): ReactNode {
   const { filters, setFilters } = useUrlFilters(importResultQuerySchema);
   const list = usePagedQuery(['import-results', id, status, filters], async (client) => {
@@ -36,8 +34,8 @@ export function ImportResults({ businessImport: { id, status } }: { businessImpo
   }
 
   const columns: Column<ImportResult>[] = [
-    { header: 'Row', kind: 'compact', render: ({ rowNumber }) => rowNumber },
     { header: 'Name', render: renderName },
+    { header: 'Row', kind: 'compact', render: ({ rowNumber }) => rowNumber },
     { header: 'Outcome', render: ({ outcome }) => <StatusBadge {...OUTCOME_STYLES[outcome]} /> },
     { header: 'Reason', render: ({ reason }) => <Text c="dimmed">{reason}</Text> },
   ];
@@ -59,9 +57,10 @@ export function ImportResults({ businessImport: { id, status } }: { businessImpo
       toolbar={
         <SegmentFilter
           label="Outcome"
-          options={FILTER_OPTIONS}
-          value={filters.outcome ?? 'all'}
-          onChange={(outcome) => setFilters({ outcome: outcome === 'all' ? null : outcome })}
+          anyLabel="All rows"
+          options={OUTCOME_STYLES}
+          value={filters.outcome}
+          onChange={(outcome) => setFilters({ outcome })}
         />
       }
     />

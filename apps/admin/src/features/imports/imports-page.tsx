@@ -9,24 +9,24 @@ import { formatDateTime, formatNumber } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
-import { IMPORT_POLL_INTERVAL_MS, IMPORT_STATUS_STYLES, isImportRunning } from './labels.ts';
+import { IMPORT_POLL_INTERVAL_MS, IMPORT_STATUS_STYLES, isImportRunning, OUTCOME_STYLES } from './labels.ts';
 import { UploadForm } from './upload-form.tsx';
+
+const LISTED_OUTCOMES = ['created', 'updated', 'rejected'] as const;
+
+function formatKnownCount(count: number | null): string {
+  return count === null ? '–' : formatNumber(count);
+}
 
 const COLUMNS: Column<BusinessImport>[] = [
   { header: 'File', render: ({ fileName, options }) => <TitleCell title={fileName} caption={options.source} /> },
   { header: 'Status', render: ({ status }) => <StatusBadge {...IMPORT_STATUS_STYLES[status]} /> },
-  { header: 'Rows', kind: 'numeric', render: ({ rowCount }) => rowCount !== null && formatNumber(rowCount) },
-  { header: 'New', kind: 'numeric', render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.created) },
-  {
-    header: 'Updated',
+  { header: 'Rows', kind: 'numeric', render: ({ rowCount }) => formatKnownCount(rowCount) },
+  ...LISTED_OUTCOMES.map((outcome): Column<BusinessImport> => ({
+    header: OUTCOME_STYLES[outcome].label,
     kind: 'numeric',
-    render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.updated),
-  },
-  {
-    header: 'Rejected',
-    kind: 'numeric',
-    render: ({ summary }) => summary && formatNumber(summary.outcomeCounts.rejected),
-  },
+    render: ({ summary }) => formatKnownCount(summary?.outcomeCounts[outcome] ?? null),
+  })),
   { header: 'Uploaded', kind: 'numeric', render: ({ createdAt }) => formatDateTime(createdAt) },
 ];
 

@@ -1,3 +1,4 @@
+import { getAdminBusiness } from '@halal/contracts/admin-businesses';
 import {
   approveListingChange,
   getListingChangeReview,
@@ -7,15 +8,15 @@ import {
   type ListingChangeReview,
 } from '@halal/contracts/admin-listings';
 import { isAwaitingDecision } from '@halal/contracts/reviews';
-import { Anchor } from '@mantine/core';
+import { Alert, Anchor } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { useRouteRecord } from '../../api/use-query.ts';
+import { useQuery, useRouteRecord } from '../../api/use-query.ts';
 import { openConfirmation, openFormDialog } from '../../ui/dialogs.tsx';
 import { Fact, FactList } from '../../ui/fact-list.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { MapLink } from '../businesses/business-facts.tsx';
 import { ComparisonTable } from '../reviews/comparison-table.tsx';
@@ -24,6 +25,8 @@ import { DecisionAlert, HalalDecisionForm, ReviewActions } from '../reviews/revi
 import { REVIEW_STATUS_STYLES } from '../reviews/review-queue.tsx';
 import { PayoutDetailsCard } from '../settlements/payout-details-card.tsx';
 import { CHANGE_KIND_LABELS } from './labels.ts';
+
+const PARENT_PAGE = { label: 'Listing changes', to: '/listing-changes' };
 
 function openApprovalDialog({ id, kind, businessName, oldValues, newValues }: ListingChangeReview): void {
   const title = 'Approve this change?';
@@ -54,6 +57,18 @@ function openApprovalDialog({ id, kind, businessName, oldValues, newValues }: Li
   });
 }
 
+/** Approving a new name or location keeps the certificate, which was issued for the old one. */
+function CertificateAlert({ businessId }: { businessId: string }): ReactNode {
+  const business = useQuery(['business', businessId], (client) => getAdminBusiness(client, businessId)).data;
+  if (business?.halalStatus !== 'certified') return null;
+  return (
+    <Alert role="note" color="accent" radius="lg">
+      This listing is certified by {business.certifier}, and stays so if you approve. Check that the certificate covers
+      the new details.
+    </Alert>
+  );
+}
+
 function RequestCard({ change }: { change: ListingChangeReview }): ReactNode {
   const { owner } = change;
   return (
@@ -79,7 +94,7 @@ function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNo
     <Page
       title={change.businessName}
       description={`Change of ${CHANGE_KIND_LABELS[kind].toLowerCase()}`}
-      parent={{ label: 'Listing changes', to: '/listing-changes' }}
+      parent={PARENT_PAGE}
       badge={<StatusBadge {...REVIEW_STATUS_STYLES[status]} />}
       actions={
         <ReviewActions
@@ -92,6 +107,9 @@ function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNo
       }
     >
       <DecisionAlert item={change} />
+      {isAwaitingDecision(status) && (kind === 'name' || kind === 'location') && (
+        <CertificateAlert businessId={change.businessId} />
+      )}
       <Columns
         isEven
         main={
@@ -128,5 +146,9 @@ function ListingChangeView({ change }: { change: ListingChangeReview }): ReactNo
 
 export function ListingChangePage(): ReactNode {
   const query = useRouteRecord('listing-change', getListingChangeReview);
-  return <QueryView query={query}>{(change) => <ListingChangeView key={change.id} change={change} />}</QueryView>;
+  return (
+    <RecordView query={query} title="Listing change" parent={PARENT_PAGE}>
+      {(change) => <ListingChangeView key={change.id} change={change} />}
+    </RecordView>
+  );
 }

@@ -1,7 +1,7 @@
 import { getActivity, type Activity, type ActivityTotals } from '@halal/contracts/admin-overview';
 import { formatMoney } from '@halal/domain/money';
 import { BarChart } from '@mantine/charts';
-import { Badge, Group, SimpleGrid, Skeleton, Text, Title } from '@mantine/core';
+import { Badge, Group, SimpleGrid, Skeleton, Stack, Text, Title } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
 import { useQuery } from '../../api/use-query.ts';
@@ -37,23 +37,28 @@ interface MetricProps {
 function Metric({ activity, title, field, color, formatValue, countText }: MetricProps): ReactNode {
   const { days, totals, previousTotals } = activity;
   const points = days.map((day) => ({ day: formatDay(day.date), [field]: day[field] }));
-  const comparisonText = `Previous ${days.length} days: ${formatValue(previousTotals[field])}`;
   return (
-    <div>
-      <Title order={3} fw={600}>
-        {title}
-      </Title>
-      <Group gap="xs">
+    <Stack gap={0}>
+      <Group justify="space-between" align="baseline" gap="xs" wrap="nowrap">
+        <Title order={3} fw={600}>
+          {title}
+        </Title>
+        <Text size="xs" c="dimmed" truncate>
+          {countText}
+        </Text>
+      </Group>
+      <Group gap="0 10px">
         <Text fz={24} fw={800}>
           {formatValue(totals[field])}
         </Text>
         <ChangeBadge current={totals[field]} previous={previousTotals[field]} />
       </Group>
       <Text size="xs" c="dimmed" mb="sm">
-        {countText ? `${countText} · ${comparisonText}` : comparisonText}
+        Previous {days.length} days: {formatValue(previousTotals[field])}
       </Text>
       <BarChart
         h={CHART_HEIGHT}
+        mt="auto"
         data={points}
         dataKey="day"
         series={[{ name: field, label: title, color }]}
@@ -66,8 +71,9 @@ function Metric({ activity, title, field, color, formatValue, countText }: Metri
         barProps={{ radius: [3, 3, 0, 0], isAnimationActive: false }}
         barChartProps={{ title: `${title} per day`, barCategoryGap: '15%' }}
         xAxisProps={{ interval: 'preserveStartEnd', minTickGap: 90 }}
+        yAxisProps={{ interval: 0, tickCount: 4 }}
       />
-    </div>
+    </Stack>
   );
 }
 

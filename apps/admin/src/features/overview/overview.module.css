@@ -1,4 +1,5 @@
 .tile {
+  container-type: inline-size;
   display: block;
   padding: 14px var(--mantine-spacing-md);
   border: 1px solid var(--color-border);
@@ -9,5 +10,12 @@
 
   &:hover {
     border-color: var(--color-brand);
+  }
+}
+
+/* Below this width, the icon would make the longest label wrap. */
+@container (max-width: 195px) {
+  .icon {
+    display: none;
   }
 }

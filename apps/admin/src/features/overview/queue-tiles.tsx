@@ -20,7 +20,7 @@ import type { Tone } from '../../ui/theme.ts';
 import classes from './overview.module.css';
 import { formatQueueCount, useQueues } from './queues.ts';
 
-const GRID_COLUMNS = { base: 1, xs: 2, lg: 4 };
+const GRID_COLUMNS = { base: 2, sm: 4 };
 const TILE_HEIGHT = 104;
 
 interface Tile {
@@ -77,7 +77,9 @@ function QueueTile({ tile, queue }: { tile: Tile; queue: Queue }): ReactNode {
             {getCaption(tile, queue)}
           </Text>
         </div>
-        <StarIcon icon={tile.icon} size={44} tone={isEmpty ? 'neutral' : tile.tone} />
+        <div className={classes.icon}>
+          <StarIcon icon={tile.icon} size={44} tone={isEmpty ? 'neutral' : tile.tone} />
+        </div>
       </Group>
     </Link>
   );

@@ -8,13 +8,16 @@ import { RECOMMENDATION_POINTS } from '@halal/domain/points';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Image, Stack } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useRouteRecord } from '../../api/use-query.ts';
 import { CheckboxField } from '../../ui/form/fields.tsx';
 import { PageForm } from '../../ui/form/page-form.tsx';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { HalalStatusFields, IdentityFields } from '../businesses/field-groups.tsx';
+import { OutcomeAlert } from './outcome-alert.tsx';
+
+const PARENT_PAGE = { label: 'Recommendations', to: '/recommendations' };
 
 function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendationDetail }): ReactNode {
   const { id, name, category, address, lat, lng, halalClaim, photo } = recommendation;
@@ -34,6 +37,7 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
       usesPhoto: photo !== null,
     },
   });
+  const isCertifying = useWatch({ control: form.control, name: 'halalStatus' }) === 'certified';
 
   return (
     <Page
@@ -41,9 +45,10 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
       description={`The business is listed as below, and the member earns ${RECOMMENDATION_POINTS} points.`}
       parent={{ label: name, to: recommendationPath }}
     >
+      <OutcomeAlert recommendation={recommendation} />
       <PageForm
         form={form}
-        submitLabel="Accept and list"
+        submitLabel={isCertifying ? 'Accept as certified' : 'Accept and list'}
         successMessage="The recommendation was accepted."
         cancelPath={recommendationPath}
         action={async (client, body) => {
@@ -61,7 +66,11 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
             <>
               <Card
                 title="Halal"
-                description={halalClaim === 'certified' ? 'The member says that it is certified.' : undefined}
+                description={
+                  halalClaim === 'certified'
+                    ? 'The member says that it is certified. Choose that only if you have checked the certificate.'
+                    : undefined
+                }
               >
                 <Stack>
                   <HalalStatusFields />
@@ -84,5 +93,9 @@ function AcceptanceForm({ recommendation }: { recommendation: AdminRecommendatio
 
 export function AcceptRecommendationPage(): ReactNode {
   const query = useRouteRecord('recommendation', getAdminRecommendation);
-  return <QueryView query={query}>{(recommendation) => <AcceptanceForm recommendation={recommendation} />}</QueryView>;
+  return (
+    <RecordView query={query} title="Accept recommendation" parent={PARENT_PAGE}>
+      {(recommendation) => <AcceptanceForm recommendation={recommendation} />}
+    </RecordView>
+  );
 }

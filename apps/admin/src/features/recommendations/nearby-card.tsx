@@ -25,7 +25,7 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
   return (
     <Card
       title="Listings nearby"
-      description="The green dot is the recommended position"
+      description="Rings of 100 m around the recommended position"
       actions={<MapLink {...recommendation} />}
       isFlush
     >
@@ -33,7 +33,7 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
       {nearbyBusinesses.length === 0 && <CardRow c="dimmed">There is no listing within 300 m.</CardRow>}
       {nearbyBusinesses.map((business, index) => (
         <CardRow key={business.id}>
-          <Badge variant="filled" color={business.isSimilar ? 'accent' : 'neutral'} px={7}>
+          <Badge variant="filled" color={business.isSimilar ? 'accent' : 'neutral'} px={0} w={22}>
             {index + 1}
           </Badge>
           <Box flex={1} miw={0}>

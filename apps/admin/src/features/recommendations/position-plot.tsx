@@ -30,18 +30,14 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
       dominantBaseline="central"
     >
       {RING_RADII_METERS.map((radius) => (
-        <g key={radius}>
-          <circle
-            r={radius}
-            fill="var(--color-brand)"
-            fillOpacity={0.05}
-            stroke="var(--color-border)"
-            strokeWidth={2}
-          />
-          <text y={radius - 20} fill="var(--color-neutral)">
-            {radius} m
-          </text>
-        </g>
+        <circle
+          key={radius}
+          r={radius}
+          fill="var(--color-brand)"
+          fillOpacity={0.05}
+          stroke="var(--color-border)"
+          strokeWidth={2}
+        />
       ))}
       <text y={-320} fill="var(--color-neutral)" fontWeight={700}>
         N

@@ -5,7 +5,7 @@ import {
   type AdminRecommendationDetail,
 } from '@halal/contracts/admin-recommendations';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Alert, Anchor, Button, Image } from '@mantine/core';
+import { Button, Image } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { Link } from 'react-router';
@@ -15,12 +15,15 @@ import { Fact, FactList } from '../../ui/fact-list.tsx';
 import { TextField } from '../../ui/form/fields.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { formatPosition } from '../businesses/business-values.ts';
 import { CATEGORY_STYLES, HALAL_STATUS_LABELS } from '../businesses/labels.ts';
 import { RECOMMENDATION_STATUS_STYLES } from './labels.ts';
 import { NearbyCard } from './nearby-card.tsx';
+import { OutcomeAlert } from './outcome-alert.tsx';
+
+const PARENT_PAGE = { label: 'Recommendations', to: '/recommendations' };
 
 interface RecommendationProps {
   recommendation: AdminRecommendationDetail;
@@ -47,25 +50,6 @@ function RejectionForm({ id }: { id: string }): ReactNode {
   );
 }
 
-function OutcomeAlert({ recommendation }: RecommendationProps): ReactNode {
-  const { status, decidedAt, decisionNote, business } = recommendation;
-  if (status === 'pending') return null;
-  const { label, tone } = RECOMMENDATION_STATUS_STYLES[status];
-  const title = decidedAt
-    ? `${label} · ${formatDateTime(decidedAt)}`
-    : 'Marked as a duplicate automatically. You can still accept it.';
-  return (
-    <Alert role="note" color={tone} radius="lg" title={title}>
-      {decisionNote}
-      {business && (
-        <Anchor component={Link} to={`/businesses/${business.id}`} display="block">
-          Open {business.name}
-        </Anchor>
-      )}
-    </Alert>
-  );
-}
-
 function DetailsCard({ recommendation }: RecommendationProps): ReactNode {
   const { photo, category, halalClaim, address, note } = recommendation;
   return (
@@ -88,7 +72,7 @@ function RecommendationView({ recommendation }: RecommendationProps): ReactNode 
     <Page
       title={name}
       description={`Recommended by ${member.displayName ?? 'a member'} (${member.email}), ${formatDateTime(createdAt)}`}
-      parent={{ label: 'Recommendations', to: '/recommendations' }}
+      parent={PARENT_PAGE}
       badge={<StatusBadge {...RECOMMENDATION_STATUS_STYLES[status]} />}
       actions={
         !decidedAt && (
@@ -120,6 +104,8 @@ function RecommendationView({ recommendation }: RecommendationProps): ReactNode 
 export function RecommendationPage(): ReactNode {
   const query = useRouteRecord('recommendation', getAdminRecommendation);
   return (
-    <QueryView query={query}>{(recommendation) => <RecommendationView recommendation={recommendation} />}</QueryView>
+    <RecordView query={query} title="Recommendation" parent={PARENT_PAGE}>
+      {(recommendation) => <RecommendationView recommendation={recommendation} />}
+    </RecordView>
   );
 }

@@ -1,5 +1,6 @@
-import { Box, Button, Image, Skeleton, Tabs, Text } from '@mantine/core';
-import { Download, FileText, ImageIcon } from 'lucide-react';
+import { Box, Button, Group, Image, Skeleton, Tabs, Text } from '@mantine/core';
+import { modals } from '@mantine/modals';
+import { Download, FileText, ImageIcon, Maximize2 } from 'lucide-react';
 import { useCallback, type ReactNode } from 'react';
 import { saveFile } from '../../api/download.ts';
 import { useQuery } from '../../api/use-query.ts';
@@ -7,6 +8,7 @@ import { Card } from '../../ui/page.tsx';
 import { EmptyState, QueryView } from '../../ui/states.tsx';
 
 const VIEWER_HEIGHT = 520;
+const ENLARGED_WIDTH = 1100;
 
 export interface EvidenceDocument {
   path: string;
@@ -21,7 +23,12 @@ function isPdf(path: string): boolean {
   return path.endsWith('.pdf');
 }
 
-function DocumentContent({ path, label, content }: EvidenceDocument & { content: Blob }): ReactNode {
+interface DocumentContentProps extends EvidenceDocument {
+  content: Blob;
+  isEnlarged?: boolean;
+}
+
+function DocumentContent({ path, label, content, isEnlarged }: DocumentContentProps): ReactNode {
   const attachContent = useCallback(
     (element: HTMLImageElement | HTMLIFrameElement | null) => {
       if (!element) return undefined;
@@ -38,7 +45,7 @@ function DocumentContent({ path, label, content }: EvidenceDocument & { content:
         ref={attachContent}
         alt={label}
         fit="contain"
-        mah={VIEWER_HEIGHT}
+        mah={isEnlarged ? undefined : VIEWER_HEIGHT}
         radius="md"
         bg="var(--color-neutral-soft)"
       />
@@ -59,7 +66,7 @@ function DocumentContent({ path, label, content }: EvidenceDocument & { content:
       ref={attachContent}
       title={label}
       w="100%"
-      h={VIEWER_HEIGHT}
+      h={isEnlarged ? '75dvh' : VIEWER_HEIGHT}
       bd={0}
       bdrs="md"
       display="block"
@@ -79,15 +86,30 @@ function DocumentView(document: EvidenceDocument): ReactNode {
       {(content) => (
         <>
           <DocumentContent {...document} content={content} />
-          <Button
-            variant="subtle"
-            size="xs"
-            mt="xs"
-            leftSection={<Download size={14} />}
-            onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}
-          >
-            Download
-          </Button>
+          <Group gap={0} mt="xs">
+            <Button
+              variant="subtle"
+              size="xs"
+              leftSection={<Maximize2 size={14} />}
+              onClick={() =>
+                modals.open({
+                  title: label,
+                  size: ENLARGED_WIDTH,
+                  children: <DocumentContent {...document} content={content} isEnlarged />,
+                })
+              }
+            >
+              Enlarge
+            </Button>
+            <Button
+              variant="subtle"
+              size="xs"
+              leftSection={<Download size={14} />}
+              onClick={() => saveFile(content, `${label}.${isPdf(path) ? 'pdf' : 'jpg'}`)}
+            >
+              Download
+            </Button>
+          </Group>
         </>
       )}
     </QueryView>

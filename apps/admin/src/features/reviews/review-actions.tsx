@@ -9,7 +9,7 @@ import {
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Alert, Anchor, Button } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { Link } from 'react-router';
 import { useAction } from '../../api/use-action.ts';
 import { DialogForm, openFormDialog } from '../../ui/dialogs.tsx';
@@ -18,6 +18,8 @@ import { formatDateTime } from '../../ui/format.ts';
 import type { BusinessValues } from '../businesses/business-values.ts';
 import { HalalStatusFields } from '../businesses/field-groups.tsx';
 import { getReviewStatusStyle, type ReviewItem } from './review-queue.tsx';
+
+const NO_CERTIFICATE = { certifier: null, certificateNumber: null, certificateExpiresOn: null };
 
 interface HalalDecisionFormProps {
   claim: BusinessValues;
@@ -41,16 +43,17 @@ export function HalalDecisionForm({
     resolver: zodResolver(halalDecisionSchema),
     defaultValues: { halalStatus, certifier, certificateNumber, certificateExpiresOn },
   });
+  const isCertifying = useWatch({ control: form.control, name: 'halalStatus' }) === 'certified';
   return (
     <DialogForm
       form={form}
       description={description}
-      confirmLabel="Approve"
+      confirmLabel={isCertifying ? 'Approve as certified' : 'Approve'}
       successMessage={successMessage}
-      action={approve}
+      action={(client, decision) => approve(client, isCertifying ? decision : { ...decision, ...NO_CERTIFICATE })}
     >
       <HalalStatusFields />
-      {isCertified && (
+      {isCertified && !isCertifying && (
         <Alert color="accent" py="sm">
           This listing is certified at the moment. Any other status removes its certificate.
         </Alert>

@@ -7,7 +7,7 @@ import {
 } from '@halal/contracts/admin-settlements';
 import { DEFAULT_FEE_BASIS_POINTS, formatFeeRate } from '@halal/domain/settlements';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Button, Skeleton, Text } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { Percent } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
@@ -16,11 +16,10 @@ import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useQuery } from '../../api/use-query.ts';
 import { PagedTable, type Column } from '../../ui/data-table.tsx';
 import { DialogForm, openFormDialog } from '../../ui/dialogs.tsx';
-import { Figure } from '../../ui/figure.tsx';
+import { Figure, FigureRow, FigureRowSkeleton } from '../../ui/figure.tsx';
 import { TextField } from '../../ui/form/fields.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
-import { StarPattern } from '../../ui/star.tsx';
 import { EmptyState, QueryView } from '../../ui/states.tsx';
 
 const BASIS_POINTS_PER_PERCENT = 100;
@@ -64,15 +63,15 @@ export function FeePage(): ReactNode {
       description="The share of each payment that the service keeps."
       actions={<Button onClick={() => openFormDialog('Change the fee', <FeeForm />)}>Change fee</Button>}
     >
-      <QueryView query={rateQuery} skeleton={<Skeleton h={114} radius={22} />} isSection>
+      <QueryView query={rateQuery} skeleton={<FigureRowSkeleton />} isSection>
         {({ basisPoints }) => (
-          <StarPattern p="lg" bdrs={22}>
+          <FigureRow>
             <Figure
               label="Current fee"
               value={formatFeeRate(basisPoints)}
               caption="Returned when a payment is refunded. Donations carry no fee."
             />
-          </StarPattern>
+          </FigureRow>
         )}
       </QueryView>
       <PagedTable

@@ -7,7 +7,7 @@ import {
 import type { SettlementLine } from '@halal/contracts/settlements';
 import { formatMoney } from '@halal/domain/money';
 import { formatFeeRate, formatPeriod } from '@halal/domain/settlements';
-import { Anchor, Group, Text } from '@mantine/core';
+import { Anchor, Text } from '@mantine/core';
 import { ReceiptText } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
@@ -15,15 +15,16 @@ import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { useRouteRecord } from '../../api/use-query.ts';
 import { PagedTable, TitleCell, type Column } from '../../ui/data-table.tsx';
 import { Fact, FactList } from '../../ui/fact-list.tsx';
-import { Figure } from '../../ui/figure.tsx';
+import { Figure, FigureRow } from '../../ui/figure.tsx';
 import { formatCount, formatDateTime } from '../../ui/format.ts';
 import { Card, Columns, Page } from '../../ui/page.tsx';
-import { StarPattern } from '../../ui/star.tsx';
-import { EmptyState, QueryView } from '../../ui/states.tsx';
+import { EmptyState, RecordView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { SETTLEMENT_STATUS_STYLES } from './labels.ts';
 import { PayoutDetailsCard } from './payout-details-card.tsx';
 import { SettlementActions } from './settlement-actions.tsx';
+
+const PARENT_PAGE = { label: 'Settlements', to: '/settlements' };
 
 interface SettlementProps {
   settlement: AdminSettlement;
@@ -77,6 +78,7 @@ function PayoutCard({ settlement }: SettlementProps): ReactNode {
           </Anchor>
         </Fact>
         <Fact label="Owner">{settlement.isPayeeDeparted && 'Has deleted their account'}</Fact>
+        <Fact label="Period">{formatPeriod(settlement)}</Fact>
         <Fact label="Time zone">{settlement.timeZone}</Fact>
         <Fact label="Last exported">{exportedAt && formatDateTime(exportedAt)}</Fact>
         <Fact label="Paid">{paidAt && formatDateTime(paidAt)}</Fact>
@@ -94,21 +96,19 @@ function SettlementView({ settlement }: SettlementProps): ReactNode {
     <Page
       title={settlement.businessName}
       description={formatPeriod(settlement)}
-      parent={{ label: 'Settlements', to: '/settlements' }}
+      parent={PARENT_PAGE}
       badge={<StatusBadge {...SETTLEMENT_STATUS_STYLES[settlement.status]} />}
       actions={<SettlementActions settlement={settlement} />}
     >
-      <StarPattern p="lg" bdrs={22}>
-        <Group gap={64} align="flex-start" style={{ rowGap: 16 }}>
-          <Figure label="Net" value={formatMoney(settlement.netMinor, currency)} caption="Gross minus the fee" />
-          <Figure
-            label="Gross"
-            value={formatMoney(settlement.grossMinor, currency)}
-            caption={`${formatCount(paymentCount, 'payment')}, ${formatCount(refundCount, 'refund')}`}
-          />
-          <Figure label="Fee" value={formatMoney(settlement.feeMinor, currency)} />
-        </Group>
-      </StarPattern>
+      <FigureRow>
+        <Figure label="Net" value={formatMoney(settlement.netMinor, currency)} caption="Gross minus the fee" />
+        <Figure
+          label="Gross"
+          value={formatMoney(settlement.grossMinor, currency)}
+          caption={`${formatCount(paymentCount, 'payment')}, ${formatCount(refundCount, 'refund')}`}
+        />
+        <Figure label="Fee" value={formatMoney(settlement.feeMinor, currency)} caption="Kept by the service" />
+      </FigureRow>
       <Columns
         main={<LinesTable settlement={settlement} />}
         side={
@@ -127,8 +127,8 @@ function SettlementView({ settlement }: SettlementProps): ReactNode {
 export function SettlementPage(): ReactNode {
   const query = useRouteRecord('settlement', getAdminSettlement);
   return (
-    <QueryView query={query}>
+    <RecordView query={query} title="Settlement" parent={PARENT_PAGE}>
       {(settlement) => <SettlementView key={settlement.id} settlement={settlement} />}
-    </QueryView>
+    </RecordView>
   );
 }

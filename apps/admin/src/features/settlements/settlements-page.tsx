@@ -10,7 +10,7 @@ import { idSchema } from '@halal/contracts/common';
 import { formatMoney } from '@halal/domain/money';
 import { formatPeriod } from '@halal/domain/settlements';
 import { getLocalDate } from '@halal/domain/time';
-import { Badge, Button, Group, Skeleton, Text } from '@mantine/core';
+import { Badge, Button, Group, Text } from '@mantine/core';
 import { Download, Landmark, X } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { z } from 'zod';
@@ -20,11 +20,10 @@ import { useQuery } from '../../api/use-query.ts';
 import { useUrlFilters } from '../../api/use-url-state.ts';
 import { PagedTable, TitleCell, type Column } from '../../ui/data-table.tsx';
 import { openConfirmation } from '../../ui/dialogs.tsx';
-import { Figure } from '../../ui/figure.tsx';
+import { Figure, FigureRow, FigureRowSkeleton } from '../../ui/figure.tsx';
 import { SegmentFilter } from '../../ui/filters.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
-import { StarPattern } from '../../ui/star.tsx';
 import { EmptyState, QueryView } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { SETTLEMENT_STATUS_STYLES } from './labels.ts';
@@ -81,20 +80,18 @@ function confirmExport({ dueCount }: PayoutSummary): void {
 
 function SummaryHero({ dueCount, dueMinor, failedCount, failedMinor, currency }: PayoutSummary): ReactNode {
   return (
-    <StarPattern p="lg" bdrs={22}>
-      <Group gap={64}>
-        <Figure
-          label="Due to businesses"
-          value={formatMoney(dueMinor, currency)}
-          caption={formatCount(dueCount, 'payout')}
-        />
-        <Figure
-          label="Failed transfers"
-          value={formatMoney(failedMinor, currency)}
-          caption={formatCount(failedCount, 'payout')}
-        />
-      </Group>
-    </StarPattern>
+    <FigureRow>
+      <Figure
+        label="Due to businesses"
+        value={formatMoney(dueMinor, currency)}
+        caption={formatCount(dueCount, 'payout')}
+      />
+      <Figure
+        label="Failed transfers"
+        value={formatMoney(failedMinor, currency)}
+        caption={formatCount(failedCount, 'payout')}
+      />
+    </FigureRow>
   );
 }
 
@@ -121,7 +118,7 @@ export function SettlementsPage(): ReactNode {
         </Button>
       }
     >
-      <QueryView query={summaryQuery} skeleton={<Skeleton h={114} radius={22} />} isSection>
+      <QueryView query={summaryQuery} skeleton={<FigureRowSkeleton />} isSection>
         {(loadedSummary) => <SummaryHero {...loadedSummary} />}
       </QueryView>
       <PagedTable
@@ -145,7 +142,11 @@ export function SettlementsPage(): ReactNode {
               onChange={(value) => setFilters({ status: value })}
             />
             {businessId && (
-              <Button variant="light" rightSection={<X size={14} />} onClick={() => setFilters({ businessId: null })}>
+              <Button
+                variant="light"
+                rightSection={<X size={14} />}
+                onClick={() => setFilters({ businessId: undefined })}
+              >
                 One business only
               </Button>
             )}

@@ -14,7 +14,7 @@ import { DetailDrawer } from '../../ui/detail-drawer.tsx';
 import { SearchFilter, SegmentFilter, SelectFilter } from '../../ui/filters.tsx';
 import { formatDateTime } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
-import { EmptyState, NoMatches } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import {
   getPayeeName,
@@ -24,7 +24,7 @@ import {
 } from './labels.ts';
 import { TransactionDetails } from './transaction-details.tsx';
 
-const TYPE_FILTER_LABELS = { all: 'All', payment: 'Payments', donation: 'Donations' };
+const TYPE_FILTER_LABELS = { payment: 'Payments', donation: 'Donations' };
 
 const COLUMNS: Column<AdminTransaction>[] = [
   { header: 'Paid to', render: (transaction) => <TitleCell title={getPayeeName(transaction)} /> },
@@ -53,24 +53,22 @@ export function TransactionsPage(): ReactNode {
         columns={COLUMNS}
         isDense
         getRowLink={({ id }) => getDrawerLink(id)}
+        onClearFilters={isFiltered ? clearFilters : undefined}
         emptyState={
-          isFiltered ? (
-            <NoMatches onClear={clearFilters} />
-          ) : (
-            <EmptyState
-              icon={ReceiptText}
-              title="No transactions yet"
-              description="They appear here as soon as members pay or donate in the app."
-            />
-          )
+          <EmptyState
+            icon={ReceiptText}
+            title="No transactions yet"
+            description="They appear here as soon as members pay or donate in the app."
+          />
         }
         toolbar={
           <>
             <SegmentFilter
               label="Type"
+              anyLabel="All"
               options={TYPE_FILTER_LABELS}
-              value={filters.type ?? 'all'}
-              onChange={(type) => setFilters({ type: type === 'all' ? null : type })}
+              value={filters.type}
+              onChange={(type) => setFilters({ type })}
             />
             <SearchFilter
               label="Search by id or confirmation code"

@@ -44,7 +44,7 @@ export function TextField<Values extends FieldValues, Output>({
       field.onChange(isOptional && target.value === '' ? null : target.value),
   };
   return type === 'multiline' ? (
-    <Textarea rows={4} resize="vertical" {...sharedProps} />
+    <Textarea rows={5} resize="vertical" {...sharedProps} />
   ) : (
     <TextInput type={type} {...sharedProps} />
   );
@@ -93,7 +93,7 @@ export function SelectField<Values extends FieldValues, Output>({
       {...inputProps}
       {...field}
       inputWrapperOrder={INPUT_ORDER}
-      data={toSelectData(nullLabel ? { '': nullLabel, ...options } : options)}
+      data={toSelectData(options, nullLabel)}
       value={field.value ?? ''}
       onChange={(event) => field.onChange(findOptionValue(options, event.currentTarget.value) ?? null)}
       error={fieldState.error?.message}
@@ -112,7 +112,7 @@ export function YesNoField<Values extends FieldValues, Output>({
     <NativeSelect
       label={label}
       {...field}
-      data={toSelectData({ '': 'Unknown', true: 'Yes', false: 'No' })}
+      data={toSelectData({ true: 'Yes', false: 'No' }, 'Unknown')}
       value={String(field.value ?? '')}
       onChange={({ target }) => field.onChange(target.value === '' ? null : target.value === 'true')}
     />
@@ -136,5 +136,13 @@ export function TagsField<Values extends FieldValues, Output>({
   const { field, fieldState } = useController({ control, name });
   // The error of one tag is stored at its index.
   const error = [fieldState.error].flat().find(Boolean);
-  return <TagsInput {...inputProps} {...field} inputWrapperOrder={INPUT_ORDER} error={error?.message} />;
+  return (
+    <TagsInput
+      {...inputProps}
+      {...field}
+      styles={{ pill: { textTransform: 'capitalize' } }}
+      inputWrapperOrder={INPUT_ORDER}
+      error={error?.message}
+    />
+  );
 }

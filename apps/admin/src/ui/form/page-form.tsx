@@ -6,6 +6,7 @@ import { Link, useBeforeUnload, useBlocker, useNavigate } from 'react-router';
 import { useAction } from '../../api/use-action.ts';
 import { ErrorAlert } from '../states.tsx';
 import classes from './page-form.module.css';
+import { SubmitButton } from './submit-button.tsx';
 
 interface PageFormProps<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
@@ -53,9 +54,7 @@ export function PageForm<Input extends FieldValues, Output>(props: PageFormProps
               <Button component={Link} to={cancelPath} variant="default">
                 Cancel
               </Button>
-              <Button type="submit" loading={runner.isRunning}>
-                {submitLabel}
-              </Button>
+              <SubmitButton loading={runner.isRunning}>{submitLabel}</SubmitButton>
             </Group>
           </Stack>
         </Stack>

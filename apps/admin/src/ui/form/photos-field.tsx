@@ -4,6 +4,7 @@ import { ImagePlus, Star, X } from 'lucide-react';
 import { useRef, type ReactNode } from 'react';
 import { useAction } from '../../api/use-action.ts';
 import { ErrorAlert } from '../states.tsx';
+import { blockSubmitDuring } from './submit-button.tsx';
 
 interface PhotosFieldProps {
   paths: string[];
@@ -17,13 +18,15 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
   const resetInputRef = useRef<() => void>(null);
 
   async function uploadPhotos(files: File[]): Promise<void> {
-    await runner.run(async (client) => {
-      let nextPaths = paths;
-      for (const file of files.slice(0, maxCount - paths.length)) {
-        nextPaths = [...nextPaths, (await uploadFile(client, file, 'photo')).path];
-        onChange(nextPaths);
-      }
-    });
+    await blockSubmitDuring(() =>
+      runner.run(async (client) => {
+        let nextPaths = paths;
+        for (const file of files.slice(0, maxCount - paths.length)) {
+          nextPaths = [...nextPaths, (await uploadFile(client, file, 'photo')).path];
+          onChange(nextPaths);
+        }
+      }),
+    );
     // Lets the same file be chosen again after a failure.
     resetInputRef.current?.();
   }
@@ -31,13 +34,13 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
   return (
     <Stack gap="sm">
       {paths.length > 0 && (
-        <Group gap="xs">
+        <Box display="grid" style={{ gridTemplateColumns: 'repeat(auto-fill, minmax(112px, 1fr))', gap: 8 }}>
           {paths.map((path, index) => {
             const otherPaths = paths.filter((other) => other !== path);
             const buttonProps = { variant: 'default', size: 26, disabled: runner.isRunning };
             return (
               <Box key={path} pos="relative">
-                <Image src={getThumbnailPath(path)} alt={`Photo ${index + 1}`} w={120} h={96} radius="md" />
+                <Image src={getThumbnailPath(path)} alt={`Photo ${index + 1}`} h={96} radius="md" />
                 <Group pos="absolute" top={4} right={4} gap={4}>
                   {index > 0 && (
                     <ActionIcon
@@ -64,7 +67,7 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
               </Box>
             );
           })}
-        </Group>
+        </Box>
       )}
       {paths.length < maxCount && (
         <Group gap="sm">
@@ -86,7 +89,7 @@ export function PhotosField({ paths, maxCount, onChange }: PhotosFieldProps): Re
             )}
           </FileButton>
           <Text size="xs" c="dimmed">
-            JPEG, PNG or WebP, up to 10 MB
+            JPEG, PNG or WebP, up to 10 MB{maxCount > 1 && `. At most ${maxCount} photos.`}
           </Text>
         </Group>
       )}
