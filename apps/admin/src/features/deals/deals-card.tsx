@@ -23,7 +23,7 @@ const TAKEN_DOWN_STYLE: StatusStyle = { label: 'Taken down', tone: 'danger' };
 function confirmTakeDown(deal: Deal): void {
   openConfirmation({
     title: 'Unpublish this deal?',
-    message: `Members stop seeing “${deal.title}”. The owner has to change it before publishing it again.`,
+    message: `Members stop seeing “${deal.title}”. The owner is told, and has to change it before publishing it again.`,
     confirmLabel: 'Unpublish',
     isDestructive: true,
     successMessage: 'Deal unpublished.',

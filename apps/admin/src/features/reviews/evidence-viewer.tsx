@@ -120,7 +120,7 @@ export function EvidenceViewer({ documents }: { documents: EvidenceDocument[] })
   return (
     <Card title="Evidence">
       {documents.length === 0 ? (
-        <Text c="dimmed">No documents were attached.</Text>
+        <Text c="dimmed">No documents are on file.</Text>
       ) : (
         <Tabs defaultValue="0" keepMounted={false}>
           <Tabs.List mb="sm" aria-label="Documents">
