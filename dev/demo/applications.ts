@@ -1,5 +1,4 @@
 import type { Application } from '@halal/contracts/applications';
-import { DAY_MS } from '@halal/domain/time';
 import {
   approveApplication,
   rejectApplication,
@@ -21,6 +20,7 @@ import {
   type DemoDetails,
 } from './applications/details.ts';
 import { createDemoEvidence } from './applications/evidence.ts';
+import { backdateContext } from './past-context.ts';
 
 /** By the state in which the seed leaves their application. */
 const DEMO_APPLICANT_EMAILS = {
@@ -29,10 +29,6 @@ const DEMO_APPLICANT_EMAILS = {
   rejected: 'idris@example.com',
   approved: 'hana@example.com',
 };
-
-function shiftClock(context: Context, dayCountAgo: number): Context {
-  return { ...context, clock: { now: () => new Date(context.clock.now().getTime() - dayCountAgo * DAY_MS) } };
-}
 
 async function submitAsApplicant(
   context: Context,
@@ -56,12 +52,17 @@ async function seedClaimInReview(context: Context, adminId: string): Promise<voi
 
   const { name, category, cuisines, lat, lng } = listing;
   const details = { name, category, cuisines, lat, lng, address: listing.address ?? '9 Sample Row, London E1' };
-  const { id } = await submitAsApplicant(shiftClock(context, 3), DEMO_APPLICANT_EMAILS.inReview, details, listing.id);
-  await startApplicationReview(shiftClock(context, 1), adminId, id);
+  const { id } = await submitAsApplicant(
+    backdateContext(context, 3),
+    DEMO_APPLICANT_EMAILS.inReview,
+    details,
+    listing.id,
+  );
+  await startApplicationReview(backdateContext(context, 1), adminId, id);
 }
 
 async function seedRejectedApplication(context: Context, adminId: string): Promise<void> {
-  const { id } = await submitAsApplicant(shiftClock(context, 6), DEMO_APPLICANT_EMAILS.rejected, {
+  const { id } = await submitAsApplicant(backdateContext(context, 6), DEMO_APPLICANT_EMAILS.rejected, {
     name: 'Sahel Suya Spot',
     category: 'restaurant',
     cuisines: ['nigerian'],
@@ -69,28 +70,32 @@ async function seedRejectedApplication(context: Context, adminId: string): Promi
     lat: 51.5262,
     lng: -0.0301,
   });
-  await startApplicationReview(shiftClock(context, 5), adminId, id);
+  await startApplicationReview(backdateContext(context, 5), adminId, id);
   const note = 'The registration is for another address. Please add a lease or utility bill for 73 Sample Lane.';
-  await rejectApplication(shiftClock(context, 4), adminId, id, note);
+  await rejectApplication(backdateContext(context, 4), adminId, id, note);
 }
 
 async function seedOwnerWithListingChanges(context: Context, adminId: string): Promise<void> {
   const name = 'Tamarind Bakehouse';
   const identity = { name, category: 'cafe' as const, cuisines: ['bakery'] };
   const location = { address: '21 Sample Yard, London E1', lat: 51.5189, lng: -0.0612 };
-  const { id, userId, businessId } = await submitAsApplicant(shiftClock(context, 12), DEMO_APPLICANT_EMAILS.approved, {
-    ...identity,
-    ...location,
-  });
-  await startApplicationReview(shiftClock(context, 11), adminId, id);
-  await approveApplication(shiftClock(context, 10), adminId, id, DECLARED_DECISION);
+  const { id, userId, businessId } = await submitAsApplicant(
+    backdateContext(context, 12),
+    DEMO_APPLICANT_EMAILS.approved,
+    {
+      ...identity,
+      ...location,
+    },
+  );
+  await startApplicationReview(backdateContext(context, 11), adminId, id);
+  await approveApplication(backdateContext(context, 10), adminId, id, DECLARED_DECISION);
 
   const access = { userId, business: await getBusiness(context.database, businessId) };
-  await submitListingChange(shiftClock(context, 2), access, {
+  await submitListingChange(backdateContext(context, 2), access, {
     kind: 'name',
     values: { ...identity, name: 'Tamarind Bakehouse & Tea Room' },
   });
-  await submitListingChange(shiftClock(context, 1), access, {
+  await submitListingChange(backdateContext(context, 1), access, {
     kind: 'halal',
     values: { ...DEMO_HALAL_CLAIM, ...createDemoCertificate(context) },
     evidence: [await createDemoEvidence(context, userId, 'Halal certificate', name)],
@@ -101,7 +106,7 @@ export async function seedApplications(context: Context, { admin }: DemoAccounts
   await seedOwnerWithListingChanges(context, admin.id);
   await seedRejectedApplication(context, admin.id);
   await seedClaimInReview(context, admin.id);
-  await submitAsApplicant(shiftClock(context, 1), DEMO_APPLICANT_EMAILS.submitted, {
+  await submitAsApplicant(backdateContext(context, 1), DEMO_APPLICANT_EMAILS.submitted, {
     ...NOODLE_BAR_DETAILS,
     ...createDemoCertificate(context),
   });

@@ -1,5 +1,4 @@
 import type { CreateRecommendationBody } from '@halal/contracts/recommendations';
-import { DAY_MS } from '@halal/domain/time';
 import { upsertUser } from '@halal/server/features/auth/users';
 import type { BusinessRow } from '@halal/server/features/businesses/rows';
 import { createFeedback } from '@halal/server/features/feedback/service';
@@ -9,6 +8,7 @@ import type { Context } from '@halal/server/infrastructure/context';
 import { getOnlyRow } from '@halal/server/infrastructure/database';
 import type { DemoAccounts } from './accounts.ts';
 import { DEMO_BUSINESS_NAMES } from './directory/featured-businesses.ts';
+import { backdateContext } from './past-context.ts';
 import { createDemoPhoto } from './photos.ts';
 
 const ACCEPTED_RECOMMENDATION = {
@@ -19,11 +19,6 @@ const ACCEPTED_RECOMMENDATION = {
   position: { lat: 51.5211, lng: -0.0738 },
   note: 'The owner told me that everything is halal.',
 } satisfies CreateRecommendationBody;
-
-function backdateContext(context: Context, dayCount: number): Context {
-  const time = new Date(context.clock.now().getTime() - dayCount * DAY_MS);
-  return { ...context, clock: { now: () => time } };
-}
 
 async function getBusinessByName({ database }: Context, name: string): Promise<BusinessRow> {
   return getOnlyRow(await database<BusinessRow>('businesses').where({ name }));

@@ -4,6 +4,7 @@ import type { BusinessRow } from '@halal/server/features/businesses/rows';
 import { syncSavedPlaces } from '@halal/server/features/saved-places/sync';
 import type { Context } from '@halal/server/infrastructure/context';
 import type { DemoAccounts } from './accounts.ts';
+import { createContextAt } from './past-context.ts';
 
 const VISITED_RESTAURANT_COUNT = 11;
 const FAVORITE_CATEGORIES = ['grocery', 'fashion', 'cafe'];
@@ -25,7 +26,7 @@ async function syncChangeAt(
   change: Omit<SavedPlaceChange, 'updatedAt'>,
 ): Promise<void> {
   const deviceTime = time.toISOString();
-  const pastContext = { ...context, clock: { now: () => time } };
+  const pastContext = createContextAt(context, time);
   await syncSavedPlaces(pastContext, userId, { deviceTime, changes: [{ ...change, updatedAt: deviceTime }] });
 }
 

@@ -5,6 +5,7 @@ import { closeEndedSettlements } from '@halal/server/features/settlements/period
 import type { SettlementRow } from '@halal/server/features/settlements/rows';
 import type { Context } from '@halal/server/infrastructure/context';
 import type { DemoAccounts } from './accounts.ts';
+import { createContextAt } from './past-context.ts';
 
 /** Payouts are marked paid on the Tuesday morning after their week. */
 const PAYOUT_DELAY_MS = 34 * HOUR_MS;
@@ -38,8 +39,8 @@ export async function seedSettlements(context: Context, accounts: DemoAccounts):
   for (const settlement of due) {
     if (latestByPayee.get(settlement.payee_id) === settlement) continue;
 
-    const clock = { now: () => new Date(settlement.closes_at.getTime() + PAYOUT_DELAY_MS) };
+    const pastContext = createContextAt(context, new Date(settlement.closes_at.getTime() + PAYOUT_DELAY_MS));
     const bankReference = `DEMO-${settlement.period_end.replaceAll('-', '')}`;
-    await markPaid({ ...context, clock }, { adminId: accounts.admin.id, settlementId: settlement.id }, bankReference);
+    await markPaid(pastContext, { adminId: accounts.admin.id, settlementId: settlement.id }, bankReference);
   }
 }

@@ -60,7 +60,7 @@ function planSales(options: HistoryOptions, plan: SalesPlan): DemoTransaction[] 
   const { random, customerIds } = options;
   const times = [
     ...Array.from({ length: plan.todayCount }, () => pickTimeToday(options)).toSorted(
-      (a, b) => b.getTime() - a.getTime(),
+      (first, second) => second.getTime() - first.getTime(),
     ),
     ...Array.from({ length: plan.dailyCount * SALES_DAY_COUNT }, (_, index) =>
       pickTradingTime(options, 1 + (index % SALES_DAY_COUNT)),

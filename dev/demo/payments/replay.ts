@@ -3,6 +3,7 @@ import { prepareTransaction, type RecipientParameters } from '@halal/server/feat
 import { updateTransactionRow } from '@halal/server/features/payments/rows';
 import type { Context } from '@halal/server/infrastructure/context';
 import { buildProcessorRef } from '../../payment-backend/charge-store.ts';
+import { createContextAt } from '../past-context.ts';
 
 export interface DemoTransaction {
   time: Date;
@@ -15,7 +16,7 @@ export interface DemoTransaction {
 /** Runs a past transaction through the server's own services, so that its points and settlement lines are real. */
 export async function replayTransaction(context: Context, transaction: DemoTransaction): Promise<void> {
   const { time, userId, recipient, amountMinor, status } = transaction;
-  const pastContext = { ...context, clock: { now: () => time } };
+  const pastContext = createContextAt(context, time);
   const { row } = await prepareTransaction(pastContext, { ...recipient, userId, amountMinor });
   const charge = { reference: row.id, processorRef: buildProcessorRef(row.id), amountMinor, currency: row.currency };
 
