@@ -220,6 +220,15 @@ describe('audit log', () => {
     ]);
   });
 
+  test('a certification names its certifier', async () => {
+    const { id } = await createBusiness(server);
+    const certification = { halalStatus: 'certified', certifier: 'Example Board' };
+
+    await editAdminBusiness(admin.client, id, certification);
+
+    expect((await listAuditEntries(admin.client)).items).toMatchObject([{ details: certification }]);
+  });
+
   test('entries can be filtered by action, administrator or subject', async () => {
     const first = await createBusiness(server, { name: 'First' });
     const second = await createBusiness(server, { name: 'Second', status: 'suspended' });

@@ -1,5 +1,6 @@
 import type { BusinessBody, BusinessEditBody } from '@halal/contracts/admin-businesses';
 import type { BusinessStatus } from '@halal/contracts/businesses';
+import type { HalalStatus } from '@halal/domain/halal-status';
 import type { Context } from '../../infrastructure/context.ts';
 import type { DatabaseTransaction } from '../../infrastructure/database.ts';
 import { BadRequestError, ConflictError } from '../../infrastructure/http-errors.ts';
@@ -47,6 +48,11 @@ function resolveChanges(body: BusinessEditBody, current?: BusinessRow): Business
   return changes;
 }
 
+/** For the audit log, which shows who certified a listing. */
+function describeHalalStatus(business: BusinessRow): { halalStatus: HalalStatus; certifier?: string } {
+  return { halalStatus: business.halal_status, certifier: business.certifier ?? undefined };
+}
+
 /** Returns the id of the new listing. */
 export function createListing(context: Context, adminId: string, body: BusinessBody): Promise<string> {
   const changes = resolveChanges(body);
@@ -57,11 +63,13 @@ export function createListing(context: Context, adminId: string, body: BusinessB
   return context.database.transaction(async (transaction) => {
     const { name, category, halalStatus, lat, lng } = body;
     const requiredColumns = { name, category, halal_status: halalStatus, lat, lng, created_at: context.clock.now() };
-    const { id } = await insertBusiness(transaction, { ...changes, ...requiredColumns, status: 'approved' });
+    const business = await insertBusiness(transaction, { ...changes, ...requiredColumns, status: 'approved' });
+    const { id } = business;
     // A later import may fill in what is unknown, but must not overwrite what the administrator entered.
     await transaction('businesses').where({ id }).update({ edited_columns: enteredColumns });
     await attachUploads(transaction, adminId, body.photos);
-    await recordAuditEntry(context, transaction, { adminId, action: 'business.create', subjectId: id });
+    const details = describeHalalStatus(business);
+    await recordAuditEntry(context, transaction, { adminId, action: 'business.create', subjectId: id, details });
     return id;
   });
 }
@@ -74,8 +82,10 @@ export function updateListing(context: Context, adminId: string, id: string, bod
       throw new ConflictError('business_not_listed', `Business ${id} has status="${current.status}"`);
     }
     if (body.photos) await replaceUploads(transaction, adminId, current.photos, body.photos);
-    await editBusiness(transaction, current, resolveChanges(body, current));
-    const details = { fields: Object.keys(body) };
+    const business = await editBusiness(transaction, current, resolveChanges(body, current));
+    const isHalalStatusChanged =
+      business.halal_status !== current.halal_status || business.certifier !== current.certifier;
+    const details = { fields: Object.keys(body), ...(isHalalStatusChanged && describeHalalStatus(business)) };
     await recordAuditEntry(context, transaction, { adminId, action: 'business.edit', subjectId: id, details });
   });
 }
