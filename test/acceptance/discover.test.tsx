@@ -14,12 +14,14 @@ function findPin(name) {
 
 test('acceptance check 2: typing "olive" finds Olive Grill about 2 km away', async () => {
   await createBusinessAt('Olive Grill', 2000);
+  await createBusinessAt('Cedar Cafe', 500);
   await launchApp({ user: await server.createMember() });
 
   await press('Search halal places');
   await typeText('Search by name', 'olive');
 
   expect(await screen.findByRole('button', { name: /Olive Grill.*2\.0 km/ })).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Cedar Cafe/ })).toBeNull();
 });
 
 test('acceptance check 3: selecting Malay leaves only Malay pins', async () => {
@@ -48,12 +50,15 @@ test('acceptance check 9: a deal that ended yesterday is not in Limited time', a
   expect(screen.queryByText('Ended deal')).toBeNull();
 });
 
-test('acceptance check 12: denied location shows the banner and the city picker', async () => {
-  await launchApp({ user: await server.createMember(), device: { permissionAnswer: 'blocked' } });
+test.each(['denied', 'blocked'])(
+  'acceptance check 12: %s location shows the banner and the city picker',
+  async (permissionAnswer) => {
+    await launchApp({ user: await server.createMember(), device: { permissionAnswer } });
 
-  expect(await screen.findByText(/Location is off, so pick a city/)).toBeVisible();
-  expect(screen.getByLabelText('Search for a city')).toBeVisible();
-});
+    expect(await screen.findByText(/Location is off, so pick a city/)).toBeVisible();
+    expect(screen.getByLabelText('Search for a city')).toBeVisible();
+  },
+);
 
 test('a picked city is the origin, and its rows show no distance', async () => {
   await createBusiness(server);

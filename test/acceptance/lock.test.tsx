@@ -46,6 +46,7 @@ test('acceptance check 11: after 2 minutes in the background, the lock screen re
   await press('Retry');
 
   expect(await screen.findByText(email)).toBeVisible();
+  expect(app.device.getState().authenticationCount).toBe(2);
 });
 
 test('59 seconds in the background do not prompt', async () => {

@@ -3,7 +3,7 @@ import { buildQrPayload } from '@halal/domain/merchant-codes';
 import { SECOND_MS } from '@halal/domain/time';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { createActiveCause, createMerchant, payMerchant } from '../factories/payments.ts';
+import { createActiveCause, createMerchant, donateToCause, payMerchant } from '../factories/payments.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
 import { holdRequests } from '../harness/phone/requests.ts';
 
@@ -51,6 +51,7 @@ async function confirmSlowPayment() {
 }
 
 test('acceptance check 5: paying 12.40 by scan adds a transaction and 12 points', async () => {
+  await donateToCause(member, await createActiveCause(server), 1000);
   const app = await launchApp({ user: member, path: '/scan' });
 
   await scanTexts(app, buildQrPayload(merchant.code));
@@ -59,12 +60,13 @@ test('acceptance check 5: paying 12.40 by scan adds a transaction and 12 points'
   await press('Confirm £12.40');
   await screen.findByText('Paid to Olive Grill');
   await press('Done');
-  await press('Profile');
-  await press(/^Transactions/);
 
+  // The earlier donation earned 5 points.
+  await press('Profile');
+  expect(await screen.findByRole('button', { name: /^17\spoints/ })).toBeVisible();
+  await press(/^Transactions/);
   expect(await screen.findByRole('button', { name: /Olive Grill.*£12\.40.*\+12 pts/ })).toBeVisible();
-  expect(await listStatuses()).toEqual(['succeeded']);
-  expect((await getCurrentUser(member.client)).pointsBalance).toBe(12);
+  expect(await listStatuses()).toEqual(['succeeded', 'succeeded']);
 });
 
 test("acceptance check 6: a business that takes no payments shows the can't-pay message", async () => {
@@ -74,6 +76,7 @@ test("acceptance check 6: a business that takes no payments shows the can't-pay 
   await scanTexts(app, buildQrPayload(code));
 
   expect(await screen.findByText("This merchant can't take payments in the app.")).toBeVisible();
+  await expect(payMerchant(member, { code })).rejects.toMatchObject({ code: 'merchant_not_accepting' });
   expect(await listStatuses()).toEqual([]);
 });
 
@@ -85,8 +88,9 @@ test('acceptance check 7: offline, Pay is disabled and a message asks for a conn
 });
 
 test('acceptance check 8: donating 20.00 raises contributions and the cause, and adds 10 points', async () => {
-  await createActiveCause(server);
+  await donateToCause(member, await createActiveCause(server, { goal_minor: 10_000 }), 1000);
   await launchApp({ user: member, path: '/give' });
+  await screen.findByRole('button', { name: /My contributions.*£10\.00/ });
 
   await press('Donate to Winter food parcels');
   await press('£20');
@@ -95,9 +99,10 @@ test('acceptance check 8: donating 20.00 raises contributions and the cause, and
   await screen.findByText('Thank you');
   await press('Done');
 
-  expect(await screen.findByRole('button', { name: /My contributions.*£20\.00/ })).toBeVisible();
-  expect(await screen.findByText('£20 of £10,000')).toBeVisible();
-  expect((await getCurrentUser(member.client)).pointsBalance).toBe(10);
+  expect(await screen.findByRole('button', { name: /My contributions.*£30\.00/ })).toBeVisible();
+  expect(await screen.findByText('£30 of £100')).toBeVisible();
+  expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 30 });
+  expect((await getCurrentUser(member.client)).pointsBalance).toBe(5 + 10);
 });
 
 test('five scan callbacks make one lookup and one screen, and a second scan works', async () => {
