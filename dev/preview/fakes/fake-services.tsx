@@ -5,6 +5,7 @@ import type {
   PermissionService,
   Services,
 } from '@halal/mobile/src/device/services.ts';
+import { formatLocalDate } from '@halal/mobile/src/ui/format.ts';
 import { FONT_FAMILIES, useColors } from '@halal/mobile/src/ui/theme.ts';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
@@ -23,6 +24,9 @@ function DateTimeInput({ mode, value, onChange, accessibilityLabel }: DateTimeIn
   const colors = useColors();
   const { fontScale } = useWindowDimensions();
   const [incompleteText, setIncompleteText] = useState<string | null>(null);
+  const [isFocused, setIsFocused] = useState(false);
+  // A phone's picker shows a formatted date; the ISO form is only for typing.
+  const valueText = mode === 'date' && !isFocused ? formatLocalDate(value) : value;
 
   function handleChange(text: string): void {
     const isComplete = VALUE_PATTERNS[mode].test(text);
@@ -33,7 +37,9 @@ function DateTimeInput({ mode, value, onChange, accessibilityLabel }: DateTimeIn
   return (
     <TextInput
       aria-label={accessibilityLabel}
-      value={incompleteText ?? value}
+      value={incompleteText ?? valueText}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
       onChangeText={handleChange}
       style={[
         styles.input,

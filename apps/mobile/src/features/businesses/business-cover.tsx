@@ -6,7 +6,7 @@ import { Photo } from '../../ui/photo.tsx';
 import { StarPattern } from '../../ui/star.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { CATEGORY_STYLES } from './categories.ts';
-import { findCuisineIcon } from './cuisine-icons.ts';
+import { selectCoverIcon } from './cover-icons.ts';
 
 /** Laid over the category color, so that neighbors in a list differ in tone. */
 const TINTS = ['transparent', '#00000038', '#E5AC3A59', '#5A0F2E66', '#E5AC3A2E', '#2B160A6B', '#9F123947'];
@@ -30,16 +30,13 @@ export function BusinessCover({
   width = height,
   radius = RADIUS.input,
 }: BusinessCoverProps): ReactNode {
-  const { color, icon } = CATEGORY_STYLES[business.category];
-  // A name such as "Italian Tailors" says nothing about food.
-  const sellsFood = ['restaurant', 'cafe', 'grocery'].includes(business.category);
-  const cuisineIcon = findCuisineIcon(business.cuisines, sellsFood ? business.name : '');
+  const { color } = CATEGORY_STYLES[business.category];
   return (
     <View style={[styles.cover, { width, height, borderRadius: radius, backgroundColor: color }]}>
       <View style={[StyleSheet.absoluteFill, { backgroundColor: selectTint(business.id) }]} />
       {!business.coverPhoto && <StarPattern tileSize={Math.max(26, height / 4)} />}
       <View>
-        <Icon source={cuisineIcon ?? icon} size={Math.min(height * 0.4, 72)} color="onHero" />
+        <Icon source={selectCoverIcon(business)} size={Math.min(height * 0.4, 72)} color="onHero" />
       </View>
       {business.coverPhoto && <Photo path={business.coverPhoto} style={StyleSheet.absoluteFill} />}
     </View>

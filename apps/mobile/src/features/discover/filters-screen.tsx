@@ -28,7 +28,7 @@ const RADIUS_CHOICES = [MIN_RADIUS_KM, 2, 5, DEFAULT_RADIUS_KM, 25, MAX_RADIUS_K
 function FilterForm({ origin }: { origin: Origin }): ReactNode {
   const { filters, radiusKm, setFilters, setRadius, clearFilters } = useDiscoverState((state) => state);
   const cuisines = useFeed(origin).data?.cuisines ?? [];
-  const { background } = useColors();
+  const { background, border } = useColors();
   const { bottom } = useSafeAreaInsets();
 
   function resetForm(): void {
@@ -39,7 +39,7 @@ function FilterForm({ origin }: { origin: Origin }): ReactNode {
   // A native form sheet lays out one header and one scroll view; `collapsable` keeps the header a single view.
   return (
     <>
-      <Column collapsable={false} style={[styles.header, { backgroundColor: background }]}>
+      <Column collapsable={false} style={[styles.header, { backgroundColor: background, borderColor: border }]}>
         <SectionHeader title="Filters">
           <TextButton label="Reset" onPress={resetForm} />
           <Button label="Done" isCompact onPress={goBack} style={styles.done} />
@@ -94,7 +94,7 @@ export function FiltersScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  header: { padding: SCREEN_PADDING },
+  header: { padding: SCREEN_PADDING, paddingBottom: 12, borderBottomWidth: 1 },
   done: { marginStart: 8 },
-  content: { gap: 20, paddingHorizontal: SCREEN_PADDING },
+  content: { gap: 20, padding: SCREEN_PADDING },
 });
