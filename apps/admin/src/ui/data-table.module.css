@@ -4,6 +4,8 @@
 }
 
 .table {
+  line-height: var(--mantine-line-height-sm);
+
   th {
     border-top: 1px solid var(--color-border);
     background: color-mix(in srgb, var(--color-background) 70%, transparent);
@@ -73,7 +75,7 @@
 }
 
 /* A phone has no room for columns, so each row becomes a block: its first cell, and the others with their labels. */
-@media (max-width: 40em) {
+@media (max-width: 36em) {
   .toolbar > * {
     flex-grow: 1;
     max-width: 100%;
@@ -90,10 +92,9 @@
     }
 
     .row {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: flex-start;
-      gap: 8px 20px;
+      display: grid;
+      grid-template-columns: minmax(0, 1fr);
+      gap: 4px;
       height: auto;
       padding: var(--mantine-spacing-sm) var(--mantine-spacing-lg);
       border-top: 1px solid var(--color-border);
@@ -105,28 +106,31 @@
     }
 
     .row td {
-      max-width: 100%;
       padding: 0;
       text-align: start;
 
-      &:empty {
-        display: none;
+      &:first-child {
+        margin-bottom: 4px;
       }
 
-      &:first-child {
-        width: 100%;
+      &[data-label]:not(:first-child) {
+        padding-inline-start: 112px;
+
+        &::before {
+          content: attr(data-label);
+          position: absolute;
+          inset-inline-start: var(--mantine-spacing-lg);
+          pointer-events: none;
+          color: var(--color-neutral);
+        }
       }
 
       &:not([data-label]) {
-        align-self: flex-end;
-        margin-inline-start: auto;
+        justify-self: end;
       }
 
-      &[data-label]:not(:first-child)::before {
-        content: attr(data-label);
-        display: block;
-        color: var(--color-neutral);
-        font-size: var(--mantine-font-size-xs);
+      &:empty {
+        display: none;
       }
     }
   }

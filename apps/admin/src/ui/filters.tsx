@@ -1,4 +1,4 @@
-import { CloseButton, NativeSelect, SegmentedControl, TextInput } from '@mantine/core';
+import { CloseButton, NativeSelect, SegmentedControl, TextInput, useMatches } from '@mantine/core';
 import { useDebouncedCallback } from '@mantine/hooks';
 import { Search } from 'lucide-react';
 import { useState, type ReactNode } from 'react';
@@ -6,6 +6,7 @@ import { findOptionValue, toSelectData, type Options } from './options.ts';
 
 export const SEARCH_DEBOUNCE_MS = 250;
 export const MAX_SEARCH_LENGTH = 100;
+const MAX_PHONE_SEGMENT_COUNT = 3;
 
 interface SearchFilterProps {
   label: string;
@@ -56,21 +57,18 @@ interface OptionFilterProps<Value extends string> {
   onChange: (value: Value | undefined) => void;
 }
 
-export function SegmentFilter<Value extends string>({
-  label,
-  anyLabel,
-  options,
-  value,
-  onChange,
-}: OptionFilterProps<Value>): ReactNode {
+export function SegmentFilter<Value extends string>(props: OptionFilterProps<Value>): ReactNode {
+  const { label, anyLabel, options, value, onChange } = props;
+  const segments = toSelectData(options, anyLabel);
+  const isPhone = useMatches({ base: true, xs: false }, { getInitialValueInEffect: false });
+  if (isPhone && segments.length > MAX_PHONE_SEGMENT_COUNT) return <SelectFilter {...props} />;
   return (
     <SegmentedControl
       aria-label={label}
-      radius={20}
+      radius="xl"
       me="auto"
-      styles={{ root: { flexWrap: 'wrap' }, control: { flex: '1 0 auto' } }}
       withItemsBorders={false}
-      data={toSelectData(options, anyLabel)}
+      data={segments}
       value={value ?? ''}
       onChange={(selected) => onChange(findOptionValue(options, selected))}
     />

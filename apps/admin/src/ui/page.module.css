@@ -12,7 +12,7 @@
   align-items: start;
   grid-template-columns: minmax(0, 1fr);
 
-  @media (min-width: 75em) {
+  @media (min-width: 68em) {
     grid-template-columns: minmax(0, 3fr) minmax(0, 2fr);
 
     &[data-even] {
@@ -29,4 +29,16 @@
 
 .flushBody > :global(.mantine-Alert-root) {
   margin: 0 var(--mantine-spacing-lg) var(--mantine-spacing-lg);
+}
+
+/* The badge follows the last word of a title that wraps. */
+.heading h1 {
+  display: inline;
+  margin-right: 8px;
+  unicode-bidi: isolate;
+  vertical-align: middle;
+}
+
+.heading > :global(.mantine-Badge-root) {
+  vertical-align: middle;
 }

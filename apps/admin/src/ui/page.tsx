@@ -26,12 +26,9 @@ export function Page({ title, description, badge, parent, actions, children }: P
         )}
         <Group justify="space-between" align="flex-start">
           <Box flex="1 1 320px" miw={0}>
-            <Group gap="2px 12px">
-              <Title miw={0} dir="auto">
-                {title}
-              </Title>
-              {badge}
-            </Group>
+            <div className={classes.heading}>
+              <Title dir="auto">{title}</Title> {badge}
+            </div>
             {description && (
               <Text c="dimmed" mt={4}>
                 {description}

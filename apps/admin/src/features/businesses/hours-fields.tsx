@@ -25,7 +25,7 @@ function TimeInput({
     <TextInput
       type="time"
       size="xs"
-      w={112}
+      w={110}
       aria-label={label}
       value={formatMinuteOfDay(minute)}
       onChange={({ target }) => {
@@ -43,8 +43,8 @@ interface IntervalsEditorProps {
 
 function IntervalsEditor({ label, value: intervals, onChange }: IntervalsEditorProps): ReactNode {
   return (
-    <Group role="group" aria-label={label} align="flex-start" gap="xs" justify="space-between">
-      <Text w={88} flex="none" fw={600} lh="30px">
+    <Group role="group" aria-label={label} align="flex-start" gap="2px 10px" justify="space-between">
+      <Text w={{ base: '100%', xl: 88 }} flex="none" fw={600} lh="30px">
         {label}
       </Text>
       <Stack gap={6} flex="1 0 auto">

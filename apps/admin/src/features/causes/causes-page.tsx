@@ -12,7 +12,7 @@ import { useUrlFilters } from '../../api/use-url-state.ts';
 import { PagedTable, TitleCell, type Column } from '../../ui/data-table.tsx';
 import { openConfirmation, openFormDialog } from '../../ui/dialogs.tsx';
 import { SegmentFilter } from '../../ui/filters.tsx';
-import { formatNumber } from '../../ui/format.ts';
+import { formatCount } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { StarPattern } from '../../ui/star.tsx';
 import { EmptyState, LinesSkeleton, QueryView } from '../../ui/states.tsx';
@@ -33,7 +33,7 @@ function CauseThumbnail({ photo }: Cause): ReactNode {
   );
 }
 
-function CauseProgress({ title, raisedMinor, goalMinor, currency }: Cause): ReactNode {
+function CauseProgress({ title, raisedMinor, goalMinor, donationCount, currency }: Cause): ReactNode {
   return (
     <Box w={{ base: 170, lg: 210 }}>
       <Text c="dimmed" mb={4}>
@@ -47,6 +47,9 @@ function CauseProgress({ title, raisedMinor, goalMinor, currency }: Cause): Reac
         size={6}
         value={Math.min(100, Math.round((100 * raisedMinor) / goalMinor))}
       />
+      <Text size="xs" c="dimmed" mt={4}>
+        {formatCount(donationCount, 'donation')}
+      </Text>
     </Box>
   );
 }
@@ -73,7 +76,6 @@ const COLUMNS: Column<Cause>[] = [
     ),
   },
   { header: 'Raised', render: (cause) => <CauseProgress {...cause} /> },
-  { header: 'Donations', kind: 'numeric', render: ({ donationCount }) => formatNumber(donationCount) },
   {
     header: 'Status',
     render: ({ isActive }) => (

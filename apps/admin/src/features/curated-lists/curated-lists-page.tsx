@@ -60,10 +60,10 @@ export function CuratedListsPage(): ReactNode {
     }
     return (
       <Grid gap="lg">
-        <Grid.Col span={{ base: 12, lg: 4 }}>
+        <Grid.Col span={{ base: 12, sm: 5, lg: 4 }}>
           <ListsCard lists={lists} selectedId={selectedId ?? firstList.id} />
         </Grid.Col>
-        <Grid.Col span={{ base: 12, lg: 8 }}>
+        <Grid.Col span={{ base: 12, sm: 7, lg: 8 }}>
           <ListEditor listId={selectedId ?? firstList.id} />
         </Grid.Col>
       </Grid>
