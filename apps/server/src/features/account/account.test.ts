@@ -7,6 +7,7 @@ import { createRecommendation } from '@halal/contracts/recommendations';
 import { getThumbnailPath } from '@halal/contracts/uploads';
 import { DAY_MS } from '@halal/domain/time';
 import { describe, expect, test } from 'vitest';
+import { deleteUserAccount } from '../../../../../test/factories/account.ts';
 import {
   createApplication,
   createApprovedOwner,
@@ -30,8 +31,7 @@ const server = await setUpTestServer();
 const PENDING_AMOUNT_MINOR = 1277;
 
 async function deleteWithFreshCode(user) {
-  await requestSignInCode(user.client, { email: user.email });
-  await deleteAccount(user.client, { code: server.getSignInCode(user.email) });
+  await deleteUserAccount(server, user);
   await server.runQueuedJobs();
 }
 

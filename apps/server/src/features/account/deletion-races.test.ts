@@ -1,11 +1,10 @@
-import { deleteAccount } from '@halal/contracts/account';
 import { approveApplication } from '@halal/contracts/admin-applications';
 import { approveListingChange } from '@halal/contracts/admin-listings';
 import { submitApplication } from '@halal/contracts/applications';
-import { requestSignInCode } from '@halal/contracts/auth';
 import { createDeal } from '@halal/contracts/deals';
 import { submitListingChange } from '@halal/contracts/listings';
 import { expect, test } from 'vitest';
+import { deleteUserAccount } from '../../../../../test/factories/account.ts';
 import {
   buildApplicationBody,
   createApplication,
@@ -20,11 +19,6 @@ import { setUpPaymentsServer } from '../../../../../test/harness/payments-server
 
 const server = await setUpPaymentsServer();
 
-async function deleteUser(user) {
-  await requestSignInCode(user.client, { email: user.email });
-  await deleteAccount(user.client, { code: server.getSignInCode(user.email) });
-}
-
 /** Deletion detaches the user's uploads just before it deletes the user, so a lock on one pauses it there. */
 async function insertUpload(user) {
   const path = '/uploads/photos/example.jpg';
@@ -37,7 +31,7 @@ test("a payment during its payer's deletion is refused", async () => {
   const payer = await server.createMember();
 
   const [, paymentResult] = await runWhileRowIsLocked(server, 'uploads', await insertUpload(payer), [
-    () => deleteUser(payer),
+    () => deleteUserAccount(server, payer),
     () => payMerchant(payer, merchant),
   ]);
 
@@ -50,7 +44,7 @@ test("a payment that started before its payer's deletion succeeds anonymously", 
 
   await runWhileRowIsLocked(server, 'businesses', { id: merchant.business.id }, [
     () => payMerchant(payer, merchant),
-    () => deleteUser(payer),
+    () => deleteUserAccount(server, payer),
   ]);
 
   expect(await server.database('transactions')).toMatchObject([
@@ -64,7 +58,7 @@ test("a payment during its payee's deletion is refused", async () => {
   await payMerchant(payer, merchant);
 
   const [, paymentResult] = await runWhileRowIsLocked(server, 'uploads', await insertUpload(merchant.owner), [
-    () => deleteUser(merchant.owner),
+    () => deleteUserAccount(server, merchant.owner),
     () => payMerchant(payer, merchant),
   ]);
 
@@ -77,7 +71,7 @@ test("a deal created during its owner's deletion is not left for the next owner"
   const deal = { ...dates, title: 'Tea', description: 'Free tea.', code: null, photo: null, isPublished: true };
 
   await runWhileRowIsLocked(server, 'uploads', await insertUpload(owner), [
-    () => deleteUser(owner),
+    () => deleteUserAccount(server, owner),
     () => createDeal(owner.client, business.id, deal),
   ]);
 
@@ -90,7 +84,7 @@ test("the approval of a payout change does not deadlock with its owner's deletio
 
   const results = await runWhileRowIsLocked(server, 'listing_changes', { id: changes[0].id }, [
     () => approveListingChange(admin.client, changes[0].id),
-    () => deleteUser(owner),
+    () => deleteUserAccount(server, owner),
   ]);
 
   expect(results.map((result) => result?.code)).not.toContain('database_unavailable');
@@ -102,7 +96,7 @@ test("a claim approved just before its applicant's deletion leaves a listing wit
 
   await runWhileRowIsLocked(server, 'applications', { id }, [
     () => approveApplication(admin.client, id, DECLARED_DECISION),
-    () => deleteUser(applicant),
+    () => deleteUserAccount(server, applicant),
   ]);
 
   expect(await server.database('audit_entries')).toMatchObject([{ action: 'application.approve' }]);
@@ -114,7 +108,7 @@ test("the approval of a claim during its applicant's deletion finds no applicati
   const { id } = await createApplication(applicant, { claimedBusinessId: (await createBusiness(server)).id });
 
   const results = await runWhileRowIsLocked(server, 'applications', { id }, [
-    () => deleteUser(applicant),
+    () => deleteUserAccount(server, applicant),
     () => approveApplication(admin.client, id, DECLARED_DECISION),
   ]);
 
@@ -129,7 +123,7 @@ test("the approval of a claim does not deadlock with a competing applicant's del
 
   const results = await runWhileRowIsLocked(server, 'applications', { id: competingClaim.id }, [
     () => approveApplication(admin.client, id, DECLARED_DECISION),
-    () => deleteUser(competitor),
+    () => deleteUserAccount(server, competitor),
   ]);
 
   expect(results.map((result) => result?.code)).toEqual([undefined, undefined]);
@@ -141,7 +135,7 @@ test("an application sent just before its applicant's deletion leaves no pending
 
   await runWhileRowIsLocked(server, 'uploads', { path: body.ownershipEvidence[0] }, [
     () => submitApplication(applicant.client, body),
-    () => deleteUser(applicant),
+    () => deleteUserAccount(server, applicant),
   ]);
 
   expect(await server.database('businesses')).toEqual([]);
