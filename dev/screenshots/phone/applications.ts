@@ -102,7 +102,7 @@ export const scenes: PhoneScene[] = [
   { ...status, name: 'apply-error', prepare: (context) => failRequests(context, /applications/) },
   { ...status, name: 'apply-draft', prepare: prepareDraft(3) },
   { ...status, name: 'apply-submitted', prepare: prepareApplication('submitted') },
-  { ...status, name: 'apply-in-review', prepare: prepareApplication('inReview') },
+  { ...status, name: 'apply-in-review', prepare: prepareApplication('inReview'), isMain: true },
   { ...status, name: 'apply-withdrawn', prepare: prepareApplication('withdrawn') },
   { ...status, name: 'apply-approved', prepare: prepareApplication('approved') },
   { ...status, name: 'apply-rejected', prepare: prepareApplication('rejected'), isMain: true },

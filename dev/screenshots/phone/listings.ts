@@ -76,6 +76,25 @@ async function openTakenDownDeal({ page, stack }: SceneContext): Promise<void> {
   await deals.update({ is_taken_down: false });
 }
 
+async function prepareLongDeals({ stack }: SceneContext): Promise<void> {
+  const { database, clock } = stack.context;
+  const draft = {
+    business_id: await findBusinessId(stack, ownersCafe),
+    starts_on: '2099-03-01',
+    ends_on: '2099-03-30',
+    created_at: clock.now(),
+  };
+  await database('deals').insert([
+    {
+      ...draft,
+      title: 'Two cardamom lattes and a pistachio croissant for the price of one, every day',
+      description: 'Eating in or taking away, until the pastries run out. '.repeat(4),
+      code: 'WEEKDAYMORNINGSPECIAL24',
+    },
+    { ...draft, title: 'قهوة عربية مجانية مع كل طبق حلويات', description: 'طوال شهر رمضان المبارك، بعد صلاة التراويح.' },
+  ]);
+}
+
 export const scenes: PhoneScene[] = [
   { ...createOwnerScene('listing', 'listing'), height: 1000, isMain: true },
   { ...createOwnerScene('listing-changes', 'listing', ownersCafe), prepare: prepareChanges },
@@ -86,7 +105,8 @@ export const scenes: PhoneScene[] = [
   },
   { ...createOwnerScene('listing-loading', 'listing'), prepare: (context) => stallRequests(context, /listing/) },
   { ...createOwnerScene('listing-error', 'listing'), prepare: (context) => failRequests(context, /listing/) },
-  ...['photos', 'hours', 'contact', 'name', 'location', 'payout'].map((section) =>
+  { ...createOwnerScene('listing-photos', 'listing/photos'), isMain: true },
+  ...['hours', 'contact', 'name', 'location', 'payout'].map((section) =>
     createOwnerScene(`listing-${section}`, `listing/${section}`),
   ),
   { ...createOwnerScene('listing-halal', 'listing/halal'), height: 1500 },
@@ -105,6 +125,12 @@ export const scenes: PhoneScene[] = [
   ...['scheduled', 'draft', 'ended'].map((state) => createOwnerScene(`deals-${state}`, `deals?state=${state}`)),
   createOwnerScene('deals-empty', 'deals?state=scheduled', ownersCafe),
   { ...createOwnerScene('deals-taken-down', 'deals'), act: openTakenDownDeal },
+  {
+    ...createOwnerScene('deals-long-content', 'deals?state=draft', ownersCafe),
+    prepare: prepareLongDeals,
+    isMain: true,
+  },
+  { ...createOwnerScene('deals-offline', 'deals'), act: ({ page }) => setDeviceState(page, { isOnline: false }) },
   { ...createOwnerScene('deals-loading', 'deals'), prepare: (context) => stallRequests(context, /deals/) },
   { ...createOwnerScene('deals-error', 'deals'), prepare: (context) => failRequests(context, /deals/) },
   { ...createOwnerScene('deals-new', 'deals/new'), height: 1100, isMain: true },

@@ -1,4 +1,5 @@
 import type { Application } from '@halal/contracts/applications';
+import { isAwaitingDecision } from '@halal/contracts/reviews';
 import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { invalidateResources } from '../../data/invalidation.ts';
@@ -6,20 +7,40 @@ import { useUserScope } from '../../data/scope.ts';
 import { Button } from '../../ui/button.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { Screen } from '../../ui/screen.tsx';
-import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../ui/skeleton.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { ApplicationCard } from './application-card.tsx';
 import { DraftCard } from './draft-card.tsx';
 import { useDraftState } from './draft-store.ts';
 import { Introduction } from './introduction.tsx';
+import { NextStepButton } from './next-step-button.tsx';
 import { useApplications } from './queries.ts';
 import { StatusHeading } from './status-heading.tsx';
 
-function StartButton({ hasDraft, hasApplied }: { hasDraft: boolean; hasApplied: boolean }): ReactNode {
-  const openSearch = (): void => router.push('/apply/find');
+function openSearch(): void {
+  router.push('/apply/find');
+}
+
+/** Null while the latest application awaits its decision, since there is nothing to do then. */
+function renderFooter(applications: Application[] | undefined, hasDraft: boolean): ReactNode {
   if (hasDraft) return <Button label="Continue your application" onPress={() => router.push('/apply/review')} />;
-  if (hasApplied) return <Button label="List another business" variant="secondary" onPress={openSearch} />;
-  return <Button label="Get started" onPress={openSearch} />;
+  if (!applications) return null;
+  const [latestApplication] = applications;
+  if (!latestApplication) return <Button label="Get started" onPress={openSearch} />;
+  return isAwaitingDecision(latestApplication.status) ? null : (
+    <NextStepButton application={latestApplication} isPinned />
+  );
+}
+
+function ApplicationsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <SkeletonBlock height={168} radius={RADIUS.hero} />
+      <SkeletonRow />
+      <SkeletonRow />
+      <SkeletonRow />
+    </Skeleton>
+  );
 }
 
 function ApplicationList({ applications, hasDraft }: { applications: Application[]; hasDraft: boolean }): ReactNode {
@@ -29,8 +50,13 @@ function ApplicationList({ applications, hasDraft }: { applications: Application
     <>
       {!hasDraft && <StatusHeading application={latestApplication} />}
       {applications.map((application) => (
-        <ApplicationCard key={application.id} application={application} />
+        <ApplicationCard
+          key={application.id}
+          application={application}
+          isNextStepPinned={!hasDraft && application === latestApplication}
+        />
       ))}
+      {!hasDraft && <Button label="List another business" variant="plain" isCompact onPress={openSearch} />}
     </>
   );
 }
@@ -48,19 +74,10 @@ export function ApplicationsScreen(): ReactNode {
     if (approvedCount > 0) invalidateResources(scope, ['me', 'dashboard']);
   }, [approvedCount, scope]);
 
-  const footer = (hasDraft || query.data) && (
-    <StartButton hasDraft={hasDraft} hasApplied={Boolean(query.data?.length)} />
-  );
-  const skeleton = (
-    <Skeleton>
-      <SkeletonBlock height={280} radius={RADIUS.card} />
-    </Skeleton>
-  );
-
   return (
-    <Screen title="List your business" footer={footer} onRefresh={query.refresh}>
+    <Screen title="List your business" footer={renderFooter(query.data, hasDraft)} onRefresh={query.refresh}>
       {hasDraft && <DraftCard state={draftState} />}
-      <QueryView query={query} skeleton={skeleton}>
+      <QueryView query={query} skeleton={<ApplicationsSkeleton />}>
         {(applications) => <ApplicationList applications={applications} hasDraft={hasDraft} />}
       </QueryView>
       {query.hasNextPage && <Button label="Show older applications" variant="plain" onPress={query.loadNextPage} />}

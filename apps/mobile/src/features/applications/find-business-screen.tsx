@@ -91,7 +91,7 @@ export function FindBusinessScreen(): ReactNode {
               onPress={() => void claim.run(business.id)}
             />
           )}
-          header={newBusinessRow}
+          header={<Column style={styles.listHeader}>{newBusinessRow}</Column>}
           skeleton={<ListSkeleton imageSize={BUSINESS_ROW_COVER_SIZE} />}
           empty={<EmptyState icon={Store} title="Not listed yet" message="Add it as a new business above." />}
         />
@@ -101,7 +101,7 @@ export function FindBusinessScreen(): ReactNode {
           <EmptyState
             icon={Search}
             title="You may be listed already"
-            message="Search by name and claim your listing, so that people who saved it keep it."
+            message="Search by name and claim your listing, so everyone who saved it still has it."
           />
         </ScreenBody>
       )}
@@ -109,4 +109,8 @@ export function FindBusinessScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 12 } });
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SCREEN_PADDING, paddingBottom: 8 },
+  // As `ScreenBody` has, so that the row stays in place when the results appear.
+  listHeader: { paddingTop: 4 },
+});

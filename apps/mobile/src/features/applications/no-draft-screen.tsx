@@ -11,7 +11,7 @@ export function NoDraftScreen(): ReactNode {
       <EmptyState
         icon={Store}
         title="No application in progress"
-        message="Start a new one, or follow one that you've sent."
+        message="Start a new one, or follow one you sent."
         action={{ label: 'List your business', onPress: () => router.dismissTo('/apply') }}
       />
     </Screen>

@@ -6,14 +6,9 @@ import PencilLine from 'lucide-react-native/icons/pencil-line';
 import Send from 'lucide-react-native/icons/send';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Icon, type IconSource } from '../../ui/icon.tsx';
-import { Column } from '../../ui/layout.tsx';
-import { Star } from '../../ui/star.tsx';
-import { Text } from '../../ui/text.tsx';
-import { TONE_COLORS, useColors, type Tone } from '../../ui/theme.ts';
+import { OutcomeHeading, type OutcomeHeadingProps } from '../../ui/outcome-heading.tsx';
 
-const HEADINGS: Record<ReviewStatus | 'withdrawn', { icon: IconSource; tone: Tone; title: string; message: string }> = {
+const HEADINGS: Record<ReviewStatus | 'withdrawn', OutcomeHeadingProps> = {
   submitted: {
     icon: Send,
     tone: 'brand',
@@ -42,26 +37,10 @@ const HEADINGS: Record<ReviewStatus | 'withdrawn', { icon: IconSource; tone: Ton
     icon: Undo2,
     tone: 'neutral',
     title: 'Application withdrawn',
-    message: "We've erased its documents and bank details.",
+    message: 'Its documents and bank details are erased.',
   },
 };
 
 export function StatusHeading({ application }: { application: Application }): ReactNode {
-  const { icon, tone, title, message } = HEADINGS[application.isWithdrawn ? 'withdrawn' : application.status];
-  const { foreground, background } = TONE_COLORS[tone];
-  return (
-    <Column gap={6} style={styles.heading}>
-      <Star size={96} color={useColors()[background]}>
-        <Icon source={icon} size={34} color={foreground} />
-      </Star>
-      <Text variant="title" role="heading" isCentered>
-        {title}
-      </Text>
-      <Text color="textMuted" isCentered>
-        {message}
-      </Text>
-    </Column>
-  );
+  return <OutcomeHeading {...HEADINGS[application.isWithdrawn ? 'withdrawn' : application.status]} />;
 }
-
-const styles = StyleSheet.create({ heading: { alignItems: 'center', paddingVertical: 8 } });

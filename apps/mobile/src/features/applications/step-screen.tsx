@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useUserScope, type UserScope } from '../../data/scope.ts';
 import { TextButton } from '../../ui/button.tsx';
@@ -58,7 +59,7 @@ function StepForm({ stepName }: { stepName: StepName }): ReactNode {
   return (
     <FormBody form={form} isDraft submitLabel="Continue" onSubmit={completeStep} onDone={openNextStep}>
       <ProgressBar fraction={stepNumber / STEP_NAMES.length} accessibilityLabel="Application progress" />
-      <Column gap={6}>
+      <Column gap={6} style={styles.heading}>
         <Text variant="title" role="heading">
           {step.question}
         </Text>
@@ -84,3 +85,5 @@ export function StepScreen(): ReactNode {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ heading: { paddingBottom: 8 } });

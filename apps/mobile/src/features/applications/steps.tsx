@@ -46,7 +46,7 @@ function EvidenceFields(): ReactNode {
         purpose="evidence"
         maxCount={MAX_EVIDENCE_COUNT}
         label="Proof that you run it"
-        hint="A company registration, licence, lease or utility bill."
+        hint="A company registration, license, lease or utility bill."
       />
       <FormUploadField
         name="halalEvidence"

@@ -20,6 +20,8 @@ import { RADIUS, useColors } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.tsx';
 import { DEAL_ERROR_TEXTS, invalidateDeals } from './queries.ts';
 
+export const DEAL_COVER_SIZE = 76;
+
 const STATE_TAGS: Record<DealState, TagProps> = {
   live: { label: 'Live', tone: 'brand' },
   scheduled: { label: 'Scheduled', tone: 'info' },
@@ -119,12 +121,12 @@ const styles = StyleSheet.create({
   card: { marginBottom: 12 },
   summary: { alignItems: 'flex-start' },
   cover: {
-    width: 76,
-    height: 76,
+    width: DEAL_COVER_SIZE,
+    height: DEAL_COVER_SIZE,
     borderRadius: RADIUS.input,
     overflow: 'hidden',
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { flexGrow: 1, flexBasis: 120 },
+  action: { flexGrow: 1, minWidth: '45%' },
 });

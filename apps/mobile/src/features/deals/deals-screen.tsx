@@ -5,14 +5,15 @@ import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/button.tsx';
+import { Card } from '../../ui/card.tsx';
 import type { Choice } from '../../ui/choice-field.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { PagedList } from '../../ui/paged-list.tsx';
 import { ScreenFrame, useBottomInset } from '../../ui/screen.tsx';
 import { SegmentedControl } from '../../ui/segmented-control.tsx';
-import { ListSkeleton } from '../../ui/skeleton.tsx';
-import { SCREEN_PADDING } from '../../ui/theme.ts';
-import { DealCard } from './deal-card.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../ui/skeleton.tsx';
+import { MIN_TOUCH_SIZE, RADIUS, SCREEN_PADDING } from '../../ui/theme.ts';
+import { DEAL_COVER_SIZE, DealCard } from './deal-card.tsx';
 import { useDeals } from './queries.ts';
 
 const STATE_CHOICES: Choice<DealState>[] = [
@@ -32,13 +33,27 @@ const EMPTY_TEXTS: Record<DealState, { title: string; message: string }> = {
   ended: { title: 'No past deals', message: 'Deals move here after their last day, ready to run again.' },
 };
 
+function DealsSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      {[0, 1].map((index) => (
+        <Card key={index}>
+          <SkeletonRow imageSize={DEAL_COVER_SIZE} />
+          <SkeletonBlock width="80%" height={14} />
+          <SkeletonBlock height={MIN_TOUCH_SIZE} radius={RADIUS.pill} />
+        </Card>
+      ))}
+    </Skeleton>
+  );
+}
+
 export function DealsScreen(): ReactNode {
   const parameters = useLocalSearchParams<{ businessId: string; state?: string }>();
   const state = DEAL_STATES.find((candidate) => candidate === parameters.state) ?? 'live';
   const query = useDeals(parameters.businessId, state);
   const bottomInset = useBottomInset();
-  // The empty state has its own button.
-  const hasPinnedButton = query.data ? query.data.length > 0 : Boolean(query.error);
+  // The empty and error states have their own button.
+  const hasPinnedButton = Boolean(query.data?.length);
   const openNewDeal = (): void => router.push(`/owner/${parameters.businessId}/deals/new`);
 
   return (
@@ -49,13 +64,15 @@ export function DealsScreen(): ReactNode {
         // The key resets a recycled card's busy and error state.
         renderItem={(deal) => <DealCard key={deal.id} deal={deal} />}
         header={
-          <SegmentedControl
-            choices={STATE_CHOICES}
-            value={state}
-            onChange={(value) => router.setParams({ state: value })}
-          />
+          <View style={styles.header}>
+            <SegmentedControl
+              choices={STATE_CHOICES}
+              value={state}
+              onChange={(value) => router.setParams({ state: value })}
+            />
+          </View>
         }
-        skeleton={<ListSkeleton rowCount={3} imageSize={76} />}
+        skeleton={<DealsSkeleton />}
         empty={
           <EmptyState
             icon={TicketPercent}
@@ -73,4 +90,7 @@ export function DealsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 } });
+const styles = StyleSheet.create({
+  header: { paddingBottom: 4 },
+  footer: { paddingHorizontal: SCREEN_PADDING, paddingTop: 12 },
+});

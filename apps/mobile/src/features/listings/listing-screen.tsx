@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Banner } from '../../ui/banner.tsx';
+import { TextButton } from '../../ui/button.tsx';
 import { Card, RowGroup } from '../../ui/card.tsx';
 import { formatQuantity } from '../../ui/format.ts';
 import { Column } from '../../ui/layout.tsx';
@@ -10,8 +11,9 @@ import { QueryView } from '../../ui/query-view.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
+import { Skeleton, SkeletonBlock, SkeletonRow } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
-import { BusinessRow } from '../businesses/business-row.tsx';
+import { BUSINESS_ROW_COVER_SIZE, BusinessRow, openBusiness } from '../businesses/business-row.tsx';
 import { ChangeCard, summarizeReviewedValues } from './change-card.tsx';
 import { summarizeHours } from './hours/format-hours.ts';
 import { useRouteListing } from './queries.ts';
@@ -43,7 +45,7 @@ function ListingOverview({ listing: { business, maskedPayoutAccount, changes } }
     <>
       {business.isAvailable ? (
         <Card style={styles.preview}>
-          <BusinessRow business={business} note="Tap to preview" />
+          <BusinessRow business={business} />
         </Card>
       ) : (
         <Banner tone="danger" message="This listing is suspended, so customers can't see it. You can still edit it." />
@@ -58,12 +60,12 @@ function ListingOverview({ listing: { business, maskedPayoutAccount, changes } }
       {changes.map((change) => (
         <ChangeCard key={change.id} change={change} onEdit={() => openSection(change.kind)} />
       ))}
-      <SectionGroup title="Day to day" note="Customers see these changes at once.">
+      <SectionGroup title="Day to day" note="These changes take effect at once.">
         {renderSectionRow('photos', photoCount > 0 ? formatQuantity(photoCount, 'photo') : 'Add your first photo')}
         {renderSectionRow('hours', summarizeHours(business.hours))}
         {renderSectionRow('contact', summarizeContact(business) || 'Add a phone number')}
       </SectionGroup>
-      <SectionGroup title="Checked by our team" note="We review these changes before they take effect.">
+      <SectionGroup title="Checked by our team" note="These take effect once we approve them.">
         {listingChangeKindSchema.options.map((kind) =>
           renderSectionRow(kind, summarizeReviewedValues(kind, { ...business, maskedPayoutAccount })),
         )}
@@ -72,11 +74,33 @@ function ListingOverview({ listing: { business, maskedPayoutAccount, changes } }
   );
 }
 
+function ListingSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <Card>
+        <SkeletonRow imageSize={BUSINESS_ROW_COVER_SIZE} />
+      </Card>
+      <SkeletonBlock width="40%" height={22} />
+      <Card>
+        <SkeletonRow />
+        <SkeletonRow />
+        <SkeletonRow />
+      </Card>
+    </Skeleton>
+  );
+}
+
 export function ListingScreen(): ReactNode {
   const query = useRouteListing();
+  const business = query.data?.business;
+  const previewButton = business?.isAvailable && (
+    <TextButton label="Preview" onPress={() => openBusiness(business.id)} />
+  );
   return (
-    <Screen title="Your listing" onRefresh={query.refresh}>
-      <QueryView query={query}>{(listing) => <ListingOverview listing={listing} />}</QueryView>
+    <Screen title="Your listing" actions={previewButton} onRefresh={query.refresh}>
+      <QueryView query={query} skeleton={<ListingSkeleton />}>
+        {(listing) => <ListingOverview listing={listing} />}
+      </QueryView>
     </Screen>
   );
 }

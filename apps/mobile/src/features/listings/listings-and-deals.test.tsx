@@ -1,8 +1,9 @@
 import { takeDownDeal } from '@halal/contracts/admin-deals';
 import { listListingChanges, rejectListingChange } from '@halal/contracts/admin-listings';
 import { getBusinessDetail } from '@halal/contracts/discover';
-import { getListing, submitListingChange } from '@halal/contracts/listings';
+import { editListing, getListing, submitListingChange } from '@halal/contracts/listings';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createPhoto } from '../../../../../test/factories/applications.ts';
 import { createBusiness, createDeal, getRelativeDate } from '../../../../../test/factories/businesses.ts';
 import { launchApp, press, server, setDeviceState, typeText } from '../../../../../test/harness/phone/launch-app.tsx';
 import { dropNextResponse } from '../../../../../test/harness/phone/requests.ts';
@@ -82,6 +83,18 @@ describe('listing editor', () => {
     await saveSection();
 
     expect((await getPublicListing()).website).toBe('https://olive.example');
+  });
+
+  test('a photo that is made the cover is saved first', async () => {
+    const photos = [await createPhoto(owner), await createPhoto(owner)];
+    await editListing(owner.client, business.id, { photos });
+    await openOwnerScreen('listing');
+    await press(/Photos/);
+
+    await press('Make Photo 2 the cover');
+    await saveSection();
+
+    expect((await getPublicListing()).photos).toEqual([photos[1], photos[0]]);
   });
 
   test('a name change shows as waiting for review', async () => {

@@ -20,6 +20,8 @@ import { useForm, type DefaultValues, type FieldValues } from 'react-hook-form';
 import type { z } from 'zod';
 import { useUserScope } from '../../data/scope.ts';
 import { Banner } from '../../ui/banner.tsx';
+import { RowGroup } from '../../ui/card.tsx';
+import { ListRow } from '../../ui/rows.tsx';
 import { goBack } from '../../ui/screen.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { ContactFields } from './fields/contact-fields.tsx';
@@ -31,7 +33,7 @@ import { LocationFields } from './fields/location-fields.tsx';
 import { EMPTY_PAYOUT_DETAILS, PayoutFields } from './fields/payout-fields.tsx';
 import { FormBody } from './form-body.tsx';
 import { invalidateListing } from './queries.ts';
-import { findChange, type SectionName } from './sections.ts';
+import { findChange, SECTION_HEADINGS, type SectionName } from './sections.ts';
 import { toHalalClaim } from './summaries.ts';
 
 interface SectionProps {
@@ -111,7 +113,7 @@ function PhotosForm({ listing }: SectionProps): ReactNode {
         purpose="photo"
         maxCount={MAX_BUSINESS_PHOTO_COUNT}
         label="Your photos"
-        hint={`Up to ${MAX_BUSINESS_PHOTO_COUNT}. The first is your cover. Your shopfront helps people find you.`}
+        hint={`Up to ${MAX_BUSINESS_PHOTO_COUNT}. Tap the star to make a photo your cover.`}
       />
     </EditForm>
   );
@@ -194,6 +196,11 @@ function PayoutForm({ listing }: SectionProps): ReactNode {
       defaultValues={EMPTY_PAYOUT_DETAILS}
       toChange={(values) => ({ kind: 'payout', values })}
     >
+      {listing.maskedPayoutAccount !== null && (
+        <RowGroup>
+          <ListRow icon={SECTION_HEADINGS.payout.icon} title="Current account" subtitle={listing.maskedPayoutAccount} />
+        </RowGroup>
+      )}
       <PayoutFields />
     </ChangeForm>
   );

@@ -14,7 +14,7 @@ export function summarizeIdentity({ name, category, cuisines = [] }: ReviewedVal
 }
 
 export function summarizeContact({ phone, website }: Partial<Record<keyof Contact, string | null>>): string {
-  return joinParts([phone, website], '\n');
+  return joinParts([phone, website?.replace(/^https?:\/\//, '')], '\n');
 }
 
 export function summarizeHalalClaim(claim: ReviewedValues): string {

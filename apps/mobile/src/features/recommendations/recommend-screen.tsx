@@ -65,7 +65,7 @@ function RecommendForm({ onSent }: { onSent: (recommendation: Recommendation) =>
         />
       }
     >
-      <Banner tone="accent" icon={Sparkles} message={`Earn ${RECOMMENDATION_POINTS} points when we add your place.`} />
+      <Banner tone="accent" icon={Sparkles} message={`Earn ${RECOMMENDATION_POINTS} points when it's listed.`} />
       <RecommendationFields control={control} uploads={uploads} />
     </Screen>
   );

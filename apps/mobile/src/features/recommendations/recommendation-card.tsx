@@ -46,7 +46,7 @@ function SubmittedPlace({ recommendation }: { recommendation: Recommendation }):
         business={{ id, name, category, cuisines: [], coverPhoto: photo }}
         height={BUSINESS_ROW_COVER_SIZE}
       />
-      <Column gap={3} isFlexible>
+      <Column gap={3} isFlexible style={styles.placeText}>
         <Text variant="rowTitle" numberOfLines={2}>
           {name}
         </Text>
@@ -83,6 +83,7 @@ export function RecommendationCard({ recommendation }: { recommendation: Recomme
 const styles = StyleSheet.create({
   card: { gap: 4, paddingVertical: 14 },
   header: { justifyContent: 'space-between' },
-  place: { paddingVertical: 8 },
+  place: { alignItems: 'flex-start', paddingVertical: 8 },
+  placeText: { alignSelf: 'center' },
   explanation: { paddingTop: 6 },
 });

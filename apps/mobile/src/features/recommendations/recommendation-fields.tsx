@@ -81,7 +81,7 @@ export function RecommendationFields({ control, uploads }: RecommendationFieldsP
         label="Note for our team"
         isOptional
         multiline
-        placeholder="Who certifies them? What should people try?"
+        placeholder="Who certifies them? What is good there?"
         characterLimit={MAX_RECOMMENDATION_NOTE_LENGTH}
       />
     </>

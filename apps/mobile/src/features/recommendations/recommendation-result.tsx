@@ -5,35 +5,35 @@ import MapPinCheck from 'lucide-react-native/icons/map-pin-check';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import type { ReactNode } from 'react';
 import { Button } from '../../ui/button.tsx';
-import { EmptyState } from '../../ui/empty-state.tsx';
+import { OutcomeHeading } from '../../ui/outcome-heading.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
 import { RecommendationCard } from './recommendation-card.tsx';
 
 export function RecommendationResult({ recommendation }: { recommendation: Recommendation }): ReactNode {
   return (
-    <Screen
-      footer={
-        <>
-          <Button label="Done" onPress={goBack} />
-          <Button label="My recommendations" variant="plain" onPress={() => router.dismissTo('/recommendations')} />
-        </>
-      }
-    >
+    <Screen footer={<Button label="Done" onPress={goBack} />}>
       {recommendation.status === 'duplicate' ? (
-        <EmptyState
+        <OutcomeHeading
           icon={MapPinned}
           tone="info"
           title="We know this one"
-          message="A business with a similar name is already there. If you meant another, tell us in Feedback."
+          message="A place there has a similar name. If you meant another one, tell us in Feedback."
         />
       ) : (
-        <EmptyState
+        <OutcomeHeading
+          tone="brand"
           icon={MapPinCheck}
           title="Thank you"
-          message={`You'll earn ${RECOMMENDATION_POINTS} points when it's added to the directory.`}
+          message={`You'll earn ${RECOMMENDATION_POINTS} points when it's listed.`}
         />
       )}
       <RecommendationCard recommendation={recommendation} />
+      <Button
+        label="My recommendations"
+        variant="plain"
+        isCompact
+        onPress={() => router.dismissTo('/recommendations')}
+      />
     </Screen>
   );
 }

@@ -47,7 +47,14 @@ export function RecommendationsScreen(): ReactNode {
         )}
         header={
           hasRecommendations && (
-            <Button label="Recommend a business" icon={Plus} variant="secondary" isCompact onPress={openForm} />
+            <Button
+              label="Recommend a business"
+              icon={Plus}
+              variant="secondary"
+              isCompact
+              style={styles.addButton}
+              onPress={openForm}
+            />
           )
         }
         skeleton={<RecommendationsSkeleton />}
@@ -64,4 +71,4 @@ export function RecommendationsScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ item: { paddingBottom: 12 } });
+const styles = StyleSheet.create({ addButton: { marginVertical: 4 }, item: { paddingBottom: 12 } });

@@ -1,6 +1,5 @@
 import { getThumbnailPath } from '@halal/contracts/uploads';
 import { Image, type ImageSource } from 'expo-image';
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Camera from 'lucide-react-native/icons/camera';
 import FileText from 'lucide-react-native/icons/file-text';
 import Images from 'lucide-react-native/icons/images';
@@ -17,6 +16,7 @@ import { Column, Row } from '../../ui/layout.tsx';
 import { ProgressBar } from '../../ui/progress-bar.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
+import { PhotoGrid } from './photo-grid.tsx';
 import type { PendingUpload, Uploads } from './use-uploads.ts';
 
 /** A null `source` shows a document icon. */
@@ -38,25 +38,15 @@ function UploadedRow({ uploads, path, index }: { uploads: Uploads; path: string;
   const name = `${isPdf ? 'Document' : 'Photo'} ${index + 1}`;
   const headers = uploads.purpose === 'evidence' ? { authorization: `Bearer ${token}` } : undefined;
   const otherPaths = uploads.paths.filter((otherPath) => otherPath !== path);
-  const hasCover = uploads.purpose === 'photo' && uploads.paths.length > 1;
   return (
     <Row gap={12} style={styles.row}>
       <FilePreview source={isPdf ? null : { uri: client.resolveUrl(getThumbnailPath(path)), headers }} />
       <Column isFlexible>
         <Text variant="bodyStrong">{name}</Text>
         <Text variant="caption" color="textMuted">
-          {hasCover && index === 0 ? 'Cover photo' : 'Uploaded'}
+          Uploaded
         </Text>
       </Column>
-      {hasCover && index > 0 && (
-        <IconButton
-          icon={ArrowUp}
-          variant="plain"
-          color="textMuted"
-          accessibilityLabel={`Make ${name} the cover`}
-          onPress={() => uploads.setPaths([path, ...otherPaths])}
-        />
-      )}
       <IconButton
         icon={X}
         variant="plain"
@@ -96,11 +86,13 @@ function PendingRow({ uploads, upload }: { uploads: Uploads; upload: PendingUplo
 
 /** Shows the files of `useUploads`, and the ways to add one. Evidence may also be a PDF. */
 export function UploadField({ uploads, ...fieldProps }: FieldProps & { uploads: Uploads }): ReactNode {
+  const isGallery = uploads.purpose === 'photo' && uploads.maxCount > 1;
+  const rowPaths = isGallery ? [] : uploads.paths;
   return (
     <Field {...fieldProps}>
-      {(uploads.paths.length > 0 || uploads.hasPendingUploads) && (
+      {(rowPaths.length > 0 || uploads.hasPendingUploads) && (
         <RowGroup>
-          {uploads.paths.map((path, index) => (
+          {rowPaths.map((path, index) => (
             <UploadedRow key={path} uploads={uploads} path={path} index={index} />
           ))}
           {uploads.pendingUploads.map((upload) => (
@@ -117,6 +109,7 @@ export function UploadField({ uploads, ...fieldProps }: FieldProps & { uploads: 
           )}
         </ActionTileRow>
       )}
+      {isGallery && uploads.paths.length > 0 && <PhotoGrid paths={uploads.paths} onChange={uploads.setPaths} />}
     </Field>
   );
 }

@@ -24,6 +24,7 @@ export interface PendingUpload {
 
 export interface Uploads {
   purpose: UploadPurpose;
+  maxCount: number;
   /** The server paths of the finished uploads, in order. */
   paths: string[];
   pendingUploads: PendingUpload[];
@@ -110,6 +111,7 @@ export function useUploads(options: UploadsOptions): Uploads {
 
   return {
     purpose: options.purpose,
+    maxCount: options.maxCount,
     paths: options.paths,
     pendingUploads,
     hasPendingUploads: pendingUploads.length > 0,

@@ -38,13 +38,15 @@ function IntervalInput({ name, interval, onChange }: IntervalInputProps): ReactN
         value={formatMinuteOfDay(interval.opensAt)}
         onChange={(time) => onChange(createInterval(parseClockTime(time), interval.closesAt))}
       />
-      <Text color="textMuted">to</Text>
-      <DateTimeInput
-        mode="time"
-        accessibilityLabel={`${name}: closing time`}
-        value={formatMinuteOfDay(interval.closesAt)}
-        onChange={(time) => onChange(createInterval(interval.opensAt, parseClockTime(time)))}
-      />
+      <Row>
+        <Text color="textMuted">to</Text>
+        <DateTimeInput
+          mode="time"
+          accessibilityLabel={`${name}: closing time`}
+          value={formatMinuteOfDay(interval.closesAt)}
+          onChange={(time) => onChange(createInterval(interval.opensAt, parseClockTime(time)))}
+        />
+      </Row>
       {note && <Tag label={note} tone="info" />}
     </Row>
   );

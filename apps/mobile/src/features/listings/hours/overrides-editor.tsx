@@ -85,7 +85,7 @@ export function OverridesEditor({
     <Column gap={12}>
       <Column gap={4}>
         <SectionHeader title="Special hours" />
-        <Text color="textMuted">They replace your usual hours on the dates that you choose.</Text>
+        <Text color="textMuted">They replace your usual hours on some dates.</Text>
       </Column>
       {overrides.map((override, index) => (
         <OverrideCard

@@ -1,7 +1,7 @@
 import { getUsualIntervals, hasUniformHours, setOpenDayIntervals } from '@halal/domain/hours-editing';
 import type { OpeningInterval } from '@halal/domain/opening-hours';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useServices } from '../../../device/services.ts';
 import { Card, RowGroup } from '../../../ui/card.tsx';
 import { Field } from '../../../ui/field.tsx';
@@ -12,6 +12,7 @@ import { SegmentedControl } from '../../../ui/segmented-control.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { MIN_TOUCH_SIZE, useColors } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useIsLargeText } from '../../../ui/use-is-large-text.ts';
 import { IntervalsEditor } from './intervals-editor.tsx';
 import { replaceItem } from './lists.ts';
 
@@ -19,6 +20,9 @@ const MODE_CHOICES = [
   { value: true, label: 'Same every day' },
   { value: false, label: 'Day by day' },
 ];
+
+/** From this window width, the seven days fit on one line at a size that a thumb can hit. */
+const SINGLE_LINE_WINDOW_WIDTH = 375;
 
 interface WeekProps {
   weekly: OpeningInterval[][];
@@ -32,6 +36,9 @@ function setDayOpen(weekly: OpeningInterval[][], dayIndex: number, isOpen: boole
 
 function UniformWeek({ weekly, onChange }: WeekProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
+  const fitsOneLine = useWindowDimensions().width >= SINGLE_LINE_WINDOW_WIDTH && !isLargeText;
+  const dayWidthStyle = fitsOneLine ? styles.seventhWidth : styles.quarterWidth;
   const hasOpenDay = weekly.some((intervals) => intervals.length > 0);
   return (
     <Card style={styles.uniformCard}>
@@ -47,7 +54,7 @@ function UniformWeek({ weekly, onChange }: WeekProps): ReactNode {
                 aria-checked={isOpen}
                 hitSlop={2}
                 onPress={() => onChange(setDayOpen(weekly, dayIndex, !isOpen))}
-                style={[styles.day, { backgroundColor: isOpen ? colors.brand : colors.surfaceMuted }]}
+                style={[styles.day, dayWidthStyle, { backgroundColor: isOpen ? colors.brand : colors.surfaceMuted }]}
               >
                 <Text variant="tag" color={isOpen ? 'onBrand' : 'textMuted'} isCentered>
                   {dayName.slice(0, 3)}
@@ -126,6 +133,8 @@ export function WeekEditor({ weekly, onChange }: WeekProps): ReactNode {
 
 const styles = StyleSheet.create({
   uniformCard: { gap: 20 },
-  day: { minWidth: 41, minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 6, borderRadius: 12, justifyContent: 'center' },
+  day: { minHeight: MIN_TOUCH_SIZE, borderRadius: 12, justifyContent: 'center' },
+  seventhWidth: { flex: 1 },
+  quarterWidth: { width: '23.5%' },
   openDay: { paddingBottom: 12 },
 });
