@@ -6,6 +6,9 @@ import { setSwitchValue, waitForSwitchValue } from '../harness/phone/switches.ts
 
 const email = 'amina@example.com';
 
+// With a stopped clock, a duration in the background is exactly what a test advances it by.
+beforeEach(() => server.clock.setTime('2027-01-05T12:00Z'));
+
 /** Opens Settings and turns the lock on. The prompt count then restarts from 0. */
 async function launchWithLock() {
   const app = await launchApp({ user: await server.createMember({ email }), path: '/settings' });
@@ -51,12 +54,8 @@ test('acceptance check 11: after 2 minutes in the background, the lock screen re
 
 test('59 seconds in the background do not prompt', async () => {
   const app = await launchWithLock();
-  const leftAt = server.clock.now();
-  app.services.clock.now = () => leftAt;
 
-  await setDeviceState(app, { appStatus: 'background' });
-  app.services.clock.now = () => new Date(leftAt.getTime() + 59 * SECOND_MS);
-  await setDeviceState(app, { appStatus: 'active' });
+  await leaveAndReturn(app, 59 * SECOND_MS);
 
   expect(screen.getByText(email)).toBeVisible();
   expect(app.device.getState().authenticationCount).toBe(0);
@@ -78,6 +77,22 @@ test('the Face ID prompt (active, inactive, active) causes no second prompt', as
   await setDeviceState(app, { appStatus: 'active' });
 
   expect(app.device.getState().authenticationCount).toBe(1);
+});
+
+test('an unlock that completes in the background does not stop the next timeout', async () => {
+  const app = await launchWithLock();
+  await failToUnlock(app);
+  jest.spyOn(app.services.deviceAuthentication, 'authenticate').mockImplementationOnce(async () => {
+    app.device.setState({ appStatus: 'background' });
+    return true;
+  });
+  await press('Retry');
+  await waitFor(() => expect(screen.queryByText('App locked')).toBeNull());
+
+  server.clock.advanceTime(2 * MINUTE_MS);
+  await setDeviceState(app, { appStatus: 'active' });
+
+  expect(await screen.findByText('App locked')).toBeVisible();
 });
 
 test('a deep link at launch stays hidden until the app is unlocked', async () => {

@@ -13,8 +13,8 @@ import { MIN_TOUCH_SIZE, SCREEN_PADDING, useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { requestUnlock, useLockState } from './lock-store.ts';
 
-const PROMPT_TEXT = 'Unlock with your face, fingerprint or passcode.';
-const FAILURE_TEXT = "We couldn't confirm it's you. Try again, or sign out.";
+const PROMPT_TEXT = 'Use your face, fingerprint or passcode.';
+const FAILURE_TEXT = "We couldn't confirm it's you.";
 
 interface LockScreenProps {
   onSignOut: () => Promise<void>;
@@ -72,7 +72,7 @@ export function LockScreen({ onSignOut }: LockScreenProps): ReactNode {
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: SCREEN_PADDING },
   message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingTop: 64, paddingBottom: 24 },
-  text: { maxWidth: 280 },
+  text: { maxWidth: 320 },
   // Reserved, so that the emblem does not move when the buttons appear.
   actions: { minHeight: 116 },
   signOut: { minHeight: MIN_TOUCH_SIZE + 10, justifyContent: 'center' },

@@ -55,8 +55,10 @@ export function handleAppStatusChange(services: Services): void {
 
 /** Unlocks without a prompt. */
 export function releaseLock(services: Services): void {
-  // Android's passcode screen sends the app to the background, and the time spent there must not lock it again.
-  getLockStore(services).setState({ status: 'unlocked', backgroundedAtMs: null });
+  // The timeout restarts, since Android's passcode screen sends the app to the background for any length of time.
+  const isInBackground = services.appStatus.getValue() === 'background';
+  const backgroundedAtMs = isInBackground ? services.clock.now().getTime() : null;
+  getLockStore(services).setState({ status: 'unlocked', backgroundedAtMs });
 }
 
 function storeIsEnabled(services: Services, isEnabled: boolean): void {
