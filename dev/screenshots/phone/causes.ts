@@ -1,6 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import type { LocalStack } from '../../local-stack.ts';
 import {
   failRequests,
-  fillField,
   pressButton,
   setDeviceState,
   stallRequests,
@@ -13,6 +14,24 @@ async function chooseAmount({ page }: SceneContext): Promise<void> {
   await pressButton(page, '£20');
 }
 
+/** Inserts an inactive cause, which the list of other scenes leaves out. */
+function createClosedCausePath(route: string): (stack: LocalStack) => Promise<string> {
+  return async ({ context }) => {
+    const id = randomUUID();
+    await context.database('causes').insert({
+      id,
+      title: 'Eid gifts for children in hospital',
+      description: 'A wrapped gift and a card for each child on the ward. This is a fictional cause.',
+      goal_minor: 200_000,
+      is_active: false,
+      created_at: context.clock.now(),
+    });
+    return `/${route}/${id}`;
+  };
+}
+
+const cause = { account: 'member', path: createClosedCausePath('causes') } as const;
+const contributions = { account: 'member', path: '/contributions' } as const;
 const give = { account: 'member', path: '/give' } as const;
 
 export const scenes: PhoneScene[] = [
@@ -29,16 +48,19 @@ export const scenes: PhoneScene[] = [
       page.route(`${stack.apiUrl}/causes`, (route) => route.fulfill({ json: { items: [], nextCursor: null } })),
   },
   { ...give, name: 'give-cause', isMain: true, act: ({ page }) => pressButton(page, 'Winter food parcels') },
+  { ...cause, name: 'give-cause-closed' },
+  { ...cause, name: 'give-cause-loading', prepare: (context) => stallRequests(context, /causes\//) },
+  { ...cause, name: 'give-cause-error', prepare: (context) => failRequests(context, /causes\//) },
   { ...give, name: 'give-donate', isMain: true, act: chooseAmount },
   {
     ...give,
-    name: 'give-donate-invalid',
+    name: 'give-donate-offline',
     async act(context) {
       await chooseAmount(context);
-      await fillField(context.page, 'Amount in GBP', '0.49');
-      await pressButton(context.page, 'Donate');
+      await setDeviceState(context.page, { isOnline: false });
     },
   },
+  { name: 'give-donate-closed', account: 'member', path: createClosedCausePath('donate') },
   {
     ...give,
     name: 'give-thanks',
@@ -49,6 +71,12 @@ export const scenes: PhoneScene[] = [
       await pressButton(context.page, 'Confirm £20.00');
     },
   },
-  { name: 'give-contributions', account: 'member', path: '/contributions', isMain: true, height: 1100 },
-  { name: 'give-contributions-empty', account: 'newMember', path: '/contributions' },
+  { ...contributions, name: 'give-contributions', isMain: true, height: 1100 },
+  { ...contributions, name: 'give-contributions-empty', account: 'newMember' },
+  {
+    ...contributions,
+    name: 'give-contributions-loading',
+    prepare: (context) => stallRequests(context, /contributions/),
+  },
+  { ...contributions, name: 'give-contributions-error', prepare: (context) => failRequests(context, /contributions/) },
 ];

@@ -27,3 +27,16 @@ export function dropNextResponse(urlPattern) {
     throw new TypeError('Network request failed');
   };
 }
+
+/** Fails the app's requests whose URL matches `urlPattern` before they reach the server. Returns the undo function. */
+export function failRequests(urlPattern) {
+  const deliverRequest = globalThis.fetch;
+  let isFailing = true;
+  globalThis.fetch = (url, init) =>
+    isFailing && urlPattern.test(url)
+      ? Promise.reject(new TypeError('Network request failed'))
+      : deliverRequest(url, init);
+  return () => {
+    isFailing = false;
+  };
+}

@@ -17,7 +17,7 @@ export function CauseProgress({ cause, children }: { cause: Cause; children?: Re
         <Column isFlexible>
           <Text variant="caption" color="textMuted">
             <Text variant="rowTitle">{formatMoney(raisedMinor, currency, WITHOUT_ZERO_FRACTION)}</Text>
-            {` of ${formatMoney(goalMinor, currency, WITHOUT_ZERO_FRACTION)}`}
+            {` of\u00A0${formatMoney(goalMinor, currency, WITHOUT_ZERO_FRACTION)}`}
           </Text>
         </Column>
         {children}

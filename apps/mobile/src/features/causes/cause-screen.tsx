@@ -14,6 +14,7 @@ import { Tag } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS } from '../../ui/theme.ts';
 import { useMemberGate } from '../auth/session.ts';
+import { INACTIVE_CAUSE_TEXT } from '../payments/error-texts.ts';
 import { CauseCover } from '../transactions/payee-cover.tsx';
 import { CauseProgress } from './cause-progress.tsx';
 import { useCause } from './queries.ts';
@@ -28,15 +29,15 @@ function CauseDetail({ cause }: { cause: Cause }): ReactNode {
       <Text variant="title" role="heading">
         {cause.title}
       </Text>
-      {!cause.isActive && <Banner message="This cause is no longer taking donations." />}
+      {!cause.isActive && <Banner message={INACTIVE_CAUSE_TEXT} />}
       <Card>
         <CauseProgress cause={cause}>
           <Tag tone="brand" label={percent >= 100 ? 'Goal reached' : `${percent}%`} />
         </CauseProgress>
         <Text variant="caption" color="textMuted">
           {cause.donationCount === 0
-            ? 'Be the first to give.'
-            : `Raised by ${formatQuantity(cause.donationCount, 'donation')}.`}
+            ? 'Be the first to give'
+            : `${formatQuantity(cause.donationCount, 'donation')} so far`}
         </Text>
       </Card>
       <Text style={styles.description}>{cause.description}</Text>

@@ -10,13 +10,13 @@ import { buildMonthBars, describeMonths, formatDonationCounts } from './contribu
 
 const PREVIEW_MONTH_COUNT = 6;
 
-export function ContributionsCard({
-  contributions,
-  hasChart,
-}: {
+interface ContributionsCardProps {
+  title: string;
   contributions: Contributions;
   hasChart?: boolean;
-}): ReactNode {
+}
+
+export function ContributionsCard({ title, contributions, hasChart }: ContributionsCardProps): ReactNode {
   const bars = buildMonthBars(contributions)
     .slice(-PREVIEW_MONTH_COUNT)
     .map((bar) => ({ ...bar, label: undefined }));
@@ -24,7 +24,7 @@ export function ContributionsCard({
     <HeroCard>
       <Row gap={12} isWrapping style={styles.content}>
         <Column style={styles.total}>
-          <Text color="onHeroMuted">My contributions</Text>
+          <Text color="onHeroMuted">{title}</Text>
           <Text variant="display" color="onHero">
             {formatMoney(contributions.totalMinor, contributions.currency)}
           </Text>
@@ -32,7 +32,7 @@ export function ContributionsCard({
             {formatDonationCounts(contributions)}
           </Text>
         </Column>
-        {hasChart && (
+        {hasChart && bars.some((bar) => bar.value > 0) && (
           <View style={styles.chart}>
             <BarChart
               bars={bars}

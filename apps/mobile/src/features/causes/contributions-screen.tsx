@@ -9,13 +9,23 @@ import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatQuantity } from '../../ui/format.ts';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ListRow } from '../../ui/rows.tsx';
-import { goBack, Screen } from '../../ui/screen.tsx';
+import { Screen } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
+import { RADIUS } from '../../ui/theme.ts';
 import { CauseCover } from '../transactions/payee-cover.tsx';
 import { ContributionsCard } from './contributions-card.tsx';
 import { buildMonthBars, describeMonths } from './contributions-chart.ts';
 import { useContributions } from './queries.ts';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={114} radius={RADIUS.hero} />
+    <SkeletonBlock width="45%" height={22} />
+    <SkeletonBlock height={196} radius={RADIUS.card} />
+  </Skeleton>
+);
 
 function ContributionsDetail({ contributions }: { contributions: Contributions }): ReactNode {
   const { currency, months, years, causes } = contributions;
@@ -31,14 +41,14 @@ function ContributionsDetail({ contributions }: { contributions: Contributions }
       <EmptyState
         icon={HandHeart}
         title="No donations yet"
-        message="Your giving adds up here, by month and by year."
-        action={{ label: 'See causes', onPress: goBack }}
+        message="Each donation adds up here, by month, by year and by cause."
+        action={{ label: 'See causes', onPress: () => router.dismissTo('/give') }}
       />
     );
   }
   return (
     <>
-      <ContributionsCard contributions={contributions} />
+      <ContributionsCard title="Total given" contributions={contributions} />
       <SectionHeader title="Last 12 months" />
       <Card>
         <Text variant="caption" color="textMuted">{`Highest month: ${formatMoney(highestMonthMinor, currency)}`}</Text>
@@ -80,7 +90,9 @@ export function ContributionsScreen(): ReactNode {
   const query = useContributions();
   return (
     <Screen title="My contributions" onRefresh={query.refresh}>
-      <QueryView query={query}>{(contributions) => <ContributionsDetail contributions={contributions} />}</QueryView>
+      <QueryView query={query} skeleton={SKELETON}>
+        {(contributions) => <ContributionsDetail contributions={contributions} />}
+      </QueryView>
     </Screen>
   );
 }

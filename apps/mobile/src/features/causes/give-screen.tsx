@@ -63,7 +63,7 @@ function MemberCard({ query, hasCauses }: { query: Query<Contributions>; hasCaus
   if (query.data) {
     return (
       <Touchable onPress={() => router.push('/contributions')}>
-        <ContributionsCard contributions={query.data} hasChart />
+        <ContributionsCard title="My contributions" contributions={query.data} hasChart />
       </Touchable>
     );
   }

@@ -10,6 +10,7 @@ import Store from 'lucide-react-native/icons/store';
 import TicketPercent from 'lucide-react-native/icons/ticket-percent';
 import type { IconSource } from '../../ui/icon.tsx';
 import type { Tone } from '../../ui/theme.ts';
+import { RESOURCES_CHANGED_BY_PAYING } from '../transactions/queries.ts';
 
 export const INBOX_PATH = '/notifications';
 const PROFILE_TAB_PATH = '/profile';
@@ -28,7 +29,7 @@ export const SUBJECTS: Record<NotificationType, Subject> = {
     icon: ReceiptText,
     tone: 'brand',
     getPath: (transactionId) => `/transactions/${transactionId}`,
-    resources: ['me', 'rewards', 'transactions', 'contributions', 'causes'],
+    resources: RESOURCES_CHANGED_BY_PAYING,
   },
   applicationDecision: {
     icon: Store,

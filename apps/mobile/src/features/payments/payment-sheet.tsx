@@ -9,13 +9,13 @@ import { ErrorBanner, OfflineBanner } from '../../ui/banner.tsx';
 import { BottomSheet } from '../../ui/bottom-sheet.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { formatCount } from '../../ui/format.ts';
 import { DetailRow, ListRow } from '../../ui/rows.tsx';
 import { Text } from '../../ui/text.tsx';
-import { isRepeatedCharge, startAttempt, type Charge } from '../transactions/attempts.ts';
+import { findDuplicateAttempt, startAttempt, type Attempt, type Charge } from '../transactions/attempts.ts';
 import { getPayeeName } from '../transactions/descriptions.ts';
 import { PayeeCover } from '../transactions/payee-cover.tsx';
-import { OFFLINE_PAYMENT_TEXT } from './error-texts.ts';
+import { PointsRow } from '../transactions/points-row.tsx';
+import { OFFLINE_TEXTS } from './error-texts.ts';
 
 interface PaymentSheetProps {
   charge: Charge;
@@ -32,14 +32,18 @@ export function PaymentSheet({ charge, points, onClose }: PaymentSheetProps): Re
   const { request, payee, currency } = charge;
   const amountText = formatMoney(request.amountMinor, currency);
 
-  function confirmRepeat(): Promise<boolean> {
-    const message = `You've already sent ${amountText} to ${getPayeeName(payee)}. This would be a second payment.`;
+  function confirmDuplicate({ transaction }: Attempt): Promise<boolean> {
+    const message =
+      transaction?.status === 'succeeded'
+        ? `You've already paid ${amountText} to ${getPayeeName(payee)}. This would be a second payment.`
+        : `Your earlier ${amountText} to ${getPayeeName(payee)} may still go through. You could pay twice.`;
     return scope.services.dialogs.confirm({ title: 'Pay again?', message, confirmLabel: 'Pay again' });
   }
 
   const pay = useAction(async () => {
     if (hasStartedRef.current) return;
-    if (isRepeatedCharge(scope, charge) && !(await confirmRepeat())) return;
+    const duplicate = findDuplicateAttempt(scope, charge);
+    if (duplicate && !(await confirmDuplicate(duplicate))) return;
     const idempotencyKey = startAttempt(scope, charge);
     hasStartedRef.current = true;
     router.replace(`/checkout/${idempotencyKey}`);
@@ -56,9 +60,9 @@ export function PaymentSheet({ charge, points, onClose }: PaymentSheetProps): Re
         <DetailRow label="Amount">
           <Text variant="title">{amountText}</Text>
         </DetailRow>
-        <DetailRow label="Points">{points > 0 ? `+${formatCount(points)}` : 'None'}</DetailRow>
+        <PointsRow points={points} />
       </RowGroup>
-      <OfflineBanner message={OFFLINE_PAYMENT_TEXT} />
+      <OfflineBanner message={OFFLINE_TEXTS[request.type]} />
       <ErrorBanner message={pay.errorText} />
       <Button label={`Confirm ${amountText}`} icon={LockKeyhole} isDisabled={!isOnline} onPress={pay.run} />
       <Text variant="caption" color="textMuted" isCentered>

@@ -1,10 +1,5 @@
 import { ApiError, type ApiClient } from '@halal/contracts/client';
-import {
-  createDonation,
-  createPayment,
-  type CreateDonationBody,
-  type CreatePaymentBody,
-} from '@halal/contracts/payments';
+import { createDonation, createPayment } from '@halal/contracts/payments';
 import type { Transaction } from '@halal/contracts/transactions';
 import { MINUTE_MS } from '@halal/domain/time';
 import { createStore } from 'zustand';
@@ -12,12 +7,14 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import { invalidateResources } from '../../data/invalidation.ts';
 import { createOncePerOwner, type UserScope } from '../../data/scope.ts';
 import type { Payee } from './payee-cover.tsx';
+import { RESOURCES_CHANGED_BY_PAYING } from './queries.ts';
 
 const REPEAT_WINDOW_MS = 2 * MINUTE_MS;
-const RESOURCES_CHANGED_BY_PAYING = ['me', 'rewards', 'transactions', 'contributions', 'causes'];
+
+export type Recipient = { type: 'payment'; qrCode: string } | { type: 'donation'; causeId: string };
 
 export interface Charge {
-  request: ({ type: 'payment' } & CreatePaymentBody) | ({ type: 'donation' } & CreateDonationBody);
+  request: Recipient & { amountMinor: number };
   payee: Payee;
   currency: string;
 }
@@ -58,13 +55,17 @@ function getPayeeId({ business, cause }: Payee): string | undefined {
   return business?.id ?? cause?.id;
 }
 
-/** True when the same payee was paid the same amount in the last two minutes, or that payment is unfinished. */
-export function isRepeatedCharge(scope: UserScope, charge: Charge): boolean {
+function mayHaveCharged({ refusalCode, transaction }: Attempt): boolean {
+  return !refusalCode && transaction?.status !== 'failed' && transaction?.status !== 'refunded';
+}
+
+/** Returns an attempt with the payee and amount of `charge` that is unacknowledged or within `REPEAT_WINDOW_MS`. */
+export function findDuplicateAttempt(scope: UserScope, charge: Charge): Attempt | undefined {
   return getAttemptsStore(scope)
     .getState()
-    .attempts.filter((attempt) => !attempt.refusalCode && attempt.transaction?.status !== 'failed')
+    .attempts.filter(mayHaveCharged)
     .filter((attempt) => isRecent(scope, attempt) || !attempt.isAcknowledged)
-    .some(
+    .findLast(
       (attempt) =>
         getPayeeId(attempt.payee) === getPayeeId(charge.payee) &&
         attempt.request.amountMinor === charge.request.amountMinor,

@@ -24,12 +24,23 @@ export function getPayeeName({ business, cause }: Payee): string {
   return business?.name ?? cause?.title ?? '';
 }
 
+/** Returns the time that the owner sees too: the confirmation's, or the request's while there is none. */
+export function getTransactionTime({ succeededAt, createdAt }: Transaction): string {
+  return succeededAt ?? createdAt;
+}
+
+export function formatDeduction(amountMinor: number, currency: string): string {
+  // Subtracting from 0 avoids -0, which is formatted with its sign.
+  return formatMoney(0 - amountMinor, currency);
+}
+
 export function formatTransactionType({ type }: Transaction): string {
   return type === 'payment' ? 'Payment' : 'Donation';
 }
 
 /** Returns what the status alone does not say, or null. */
-export function explainStatus({ status, refund, failureReason }: Transaction): string | null {
+export function explainStatus({ status, checkoutUrl, refund, failureReason }: Transaction): string | null {
+  if (checkoutUrl) return "Finish paying on the secure payment page. If you already have, don't pay again.";
   if (status === 'pending') return "We're waiting for the payment to be confirmed. Don't pay again.";
   if (refund?.reason === 'lateSuccess') {
     return `This went through after it had already failed, so the money ${refund.refundedAt ? 'has been' : 'is being'} returned to you.`;
@@ -41,14 +52,15 @@ export function explainStatus({ status, refund, failureReason }: Transaction): s
 }
 
 export function formatReceiptText(transaction: Transaction): string {
-  const { id, amountMinor, currency, status, business, confirmationCode, createdAt } = transaction;
+  const { id, amountMinor, currency, status, business, confirmationCode } = transaction;
+  const time = getTransactionTime(transaction);
   const lines = [
     'Halal Directory receipt',
     `${formatTransactionType(transaction)} to ${getPayeeName(transaction)}`,
     business?.address,
     `Amount: ${formatMoney(amountMinor, currency)}`,
     `Status: ${STATUS_TAGS[status].label}`,
-    `Date: ${formatDate(createdAt)}, ${formatTime(createdAt)}`,
+    `Date: ${formatDate(time)}, ${formatTime(time)}`,
     confirmationCode && `Confirmation code: ${confirmationCode}`,
     `Reference: ${id}`,
   ];

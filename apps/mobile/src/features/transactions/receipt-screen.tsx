@@ -13,7 +13,7 @@ import { useServices } from '../../device/services.ts';
 import { Banner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
 import { RowGroup } from '../../ui/card.tsx';
-import { formatCount, formatDateTime } from '../../ui/format.ts';
+import { formatDateTime } from '../../ui/format.ts';
 import { Column } from '../../ui/layout.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { DetailRow, ListRow } from '../../ui/rows.tsx';
@@ -23,13 +23,21 @@ import { Text } from '../../ui/text.tsx';
 import { openBusiness } from '../businesses/business-row.tsx';
 import { acknowledgeTransaction } from './attempts.ts';
 import { ConfirmationCode } from './confirmation-code.tsx';
-import { explainStatus, formatReceiptText, formatTransactionType, getPayeeName, STATUS_TAGS } from './descriptions.ts';
+import {
+  explainStatus,
+  formatReceiptText,
+  formatTransactionType,
+  getPayeeName,
+  getTransactionTime,
+  STATUS_TAGS,
+} from './descriptions.ts';
 import { PayeeCover } from './payee-cover.tsx';
+import { PointsRow } from './points-row.tsx';
 import { useTransaction } from './queries.ts';
+import { ReceiptSkeleton } from './receipt-skeleton.tsx';
 
 function Receipt({ transaction }: { transaction: Transaction }): ReactNode {
-  const { id, status, amountMinor, currency, business, cause, confirmationCode, pointsAwarded, createdAt } =
-    transaction;
+  const { id, status, amountMinor, currency, business, cause, confirmationCode, pointsAwarded } = transaction;
   const explanation = explainStatus(transaction);
   const now = useCurrentMinute();
   const scope = useUserScope();
@@ -42,7 +50,7 @@ function Receipt({ transaction }: { transaction: Transaction }): ReactNode {
         <Text variant="rowTitle" isCentered>
           {getPayeeName(transaction)}
         </Text>
-        <Text variant="amount" isCentered>
+        <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(amountMinor, currency)}
         </Text>
         <Tag {...STATUS_TAGS[status]} />
@@ -55,11 +63,14 @@ function Receipt({ transaction }: { transaction: Transaction }): ReactNode {
           </DetailRow>
         )}
         <DetailRow label="Type">{formatTransactionType(transaction)}</DetailRow>
-        <DetailRow label="When">{formatDateTime(createdAt, now)}</DetailRow>
-        {status === 'succeeded' && pointsAwarded > 0 && (
-          <DetailRow label="Points">{`+${formatCount(pointsAwarded)}`}</DetailRow>
-        )}
-        <ListRow title="Reference" subtitle={id} />
+        <DetailRow label="When">{formatDateTime(getTransactionTime(transaction), now)}</DetailRow>
+        {status === 'succeeded' && pointsAwarded > 0 && <PointsRow points={pointsAwarded} />}
+        <Column gap={2} style={styles.reference}>
+          <Text color="textMuted">Reference</Text>
+          <Text variant="captionStrong" selectable>
+            {id}
+          </Text>
+        </Column>
       </RowGroup>
       <RowGroup>
         {business?.isAvailable && (
@@ -105,9 +116,14 @@ export function ReceiptScreen(): ReactNode {
       onRefresh={query.refresh}
       footer={query.data && <ReceiptActions transaction={query.data} />}
     >
-      <QueryView query={query}>{(transaction) => <Receipt transaction={transaction} />}</QueryView>
+      <QueryView query={query} skeleton={<ReceiptSkeleton />}>
+        {(transaction) => <Receipt transaction={transaction} />}
+      </QueryView>
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ summary: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  summary: { alignItems: 'center', paddingBottom: 4 },
+  reference: { paddingVertical: 14 },
+});

@@ -19,6 +19,8 @@ import { formatTransactionType, getPayeeName, STATUS_TAGS } from './descriptions
 import { PayeeCover } from './payee-cover.tsx';
 import { useTransactions } from './queries.ts';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 const TYPE_CHOICES: Choice<TransactionType | undefined>[] = [
   { value: undefined, label: 'All' },
   { value: 'payment', label: 'Payments' },
@@ -45,7 +47,7 @@ function TransactionRow({ transaction }: { transaction: Transaction }): ReactNod
     <ListRow
       leading={<PayeeCover payee={transaction} size={48} />}
       title={getPayeeName(transaction)}
-      subtitle={`${formatTransactionType(transaction)} · ${formatDate(createdAt)}`}
+      subtitle={`${formatTransactionType(transaction)} · ${formatDate(createdAt).replaceAll(' ', NO_BREAK_SPACE)}`}
       trailing={amount}
       onPress={() => router.push(`/transactions/${id}`)}
     />

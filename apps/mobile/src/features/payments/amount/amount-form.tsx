@@ -1,49 +1,86 @@
 import { createAmountLimitSchema, type PaymentSettings } from '@halal/contracts/amounts';
-import type { ResolvedMerchantCode } from '@halal/contracts/merchant-codes';
 import { formatMoney, getFractionDigits, parseAmount } from '@halal/domain/money';
 import { calculateTransactionPoints } from '@halal/domain/transaction-points';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useIsOnline } from '../../../device/hooks.ts';
 import { useServices } from '../../../device/services.ts';
 import { Banner, OfflineBanner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
-import { Column } from '../../../ui/layout.tsx';
+import { Chip } from '../../../ui/chip.tsx';
+import { Column, Row } from '../../../ui/layout.tsx';
 import { Screen } from '../../../ui/screen.tsx';
 import { Text } from '../../../ui/text.tsx';
-import { BusinessCover } from '../../businesses/business-cover.tsx';
-import { OFFLINE_PAYMENT_TEXT } from '../error-texts.ts';
+import type { Recipient } from '../../transactions/attempts.ts';
+import { getPayeeName } from '../../transactions/descriptions.ts';
+import { PayeeCover, type Payee } from '../../transactions/payee-cover.tsx';
+import { OFFLINE_TEXTS } from '../error-texts.ts';
 import { PaymentSheet } from '../payment-sheet.tsx';
-import { PointsPreview } from '../points-preview.tsx';
-import { applyKey, DECIMAL_KEY } from './keypad-input.ts';
+import { useIsCompactWindow, useIsShortWindow } from '../use-compact-window.ts';
+import { AmountDisplay } from './amount-display.tsx';
+import { applyKey, formatKeypadText, toKeypadText } from './keypad-input.ts';
 import { Keypad } from './keypad.tsx';
 
-/** Below this window height, the keypad needs the room of the cover and of the largest type. */
-const COMPACT_WINDOW_HEIGHT = 720;
-const MAX_LARGE_AMOUNT_LENGTH = 9;
+const SUBMIT_LABELS = { payment: 'Pay', donation: 'Donate' };
 
 interface AmountFormProps {
-  merchantCode: ResolvedMerchantCode;
+  recipient: Recipient;
+  payee: Payee;
+  /** The line beneath the payee's name. */
+  caption: string | null;
   settings: PaymentSettings;
+  earnsPoints: boolean;
+  /** The decimal amount of a failed attempt, from the route. Invalid text is ignored. */
   initialText: string;
+  /** Replaces the keypad. */
+  fixedAmountMinor?: number | null;
+  fixedAmountLabel?: string | null;
+  presetAmountsMinor?: number[];
 }
 
-export function AmountForm({ merchantCode, settings, initialText }: AmountFormProps): ReactNode {
-  const { code, business, fixedAmountMinor, label, earnsPoints } = merchantCode;
+function PayeeHeading({ payee, caption }: Pick<AmountFormProps, 'payee' | 'caption'>): ReactNode {
+  const isCompact = useIsCompactWindow();
+  return (
+    <Column gap={10} style={styles.heading}>
+      {!isCompact && <PayeeCover payee={payee} size={64} />}
+      <Column gap={2}>
+        <Text variant="section" role="heading" isCentered>
+          {getPayeeName(payee)}
+        </Text>
+        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5} isCentered>
+          {caption}
+        </Text>
+      </Column>
+    </Column>
+  );
+}
+
+/** Takes the amount of a payment or a donation, and opens the payment sheet. */
+export function AmountForm({
+  recipient,
+  payee,
+  caption,
+  settings,
+  earnsPoints,
+  initialText,
+  fixedAmountMinor = null,
+  fixedAmountLabel,
+  presetAmountsMinor = [],
+}: AmountFormProps): ReactNode {
   const { currency } = settings;
   const { playHaptic } = useServices();
   const isOnline = useIsOnline();
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
-  const [text, setText] = useState(initialText);
+  const isShortWindow = useIsShortWindow();
+  const [text, setText] = useState(() => toKeypadText(parseAmount(initialText, currency), currency));
   const [isConfirming, setIsConfirming] = useState(false);
 
+  const isFixed = fixedAmountMinor !== null;
   const amountMinor = fixedAmountMinor ?? parseAmount(text, currency) ?? 0;
+  const amountText = formatMoney(amountMinor, currency);
   const limitText = createAmountLimitSchema(settings).safeParse(amountMinor).error?.issues[0]?.message;
-  const points = earnsPoints ? calculateTransactionPoints('payment', amountMinor, currency) : 0;
-  const amountText = formatMoney(amountMinor, currency, {
-    omitZeroFraction: fixedAmountMinor === null && !text.includes(DECIMAL_KEY),
-  });
+  const points = earnsPoints ? calculateTransactionPoints(recipient.type, amountMinor, currency) : 0;
+  const submitLabel = SUBMIT_LABELS[recipient.type];
 
   function handleKeyPress(key: string): void {
     playHaptic('selection');
@@ -52,9 +89,9 @@ export function AmountForm({ merchantCode, settings, initialText }: AmountFormPr
 
   const footer = (
     <>
-      <OfflineBanner message={OFFLINE_PAYMENT_TEXT} />
+      <OfflineBanner message={OFFLINE_TEXTS[recipient.type]} />
       <Button
-        label={limitText ? 'Pay' : `Pay ${formatMoney(amountMinor, currency)}`}
+        label={limitText ? submitLabel : `${submitLabel} ${amountText}`}
         isDisabled={!isOnline || limitText !== undefined}
         onPress={() => setIsConfirming(true)}
       />
@@ -64,59 +101,38 @@ export function AmountForm({ merchantCode, settings, initialText }: AmountFormPr
   return (
     <Column isFlexible>
       <Column isFlexible aria-hidden={isConfirming}>
-        <Screen footer={footer}>
-          <Column gap={4} style={styles.centered}>
-            {!isCompact && <BusinessCover business={business} height={64} />}
-            <Text variant="section" role="heading" isCentered>
-              {business.name}
-            </Text>
-            <Text variant="caption" color="textMuted" isCentered>
-              {business.address}
-            </Text>
-          </Column>
-          <Column style={[styles.centered, styles.amount]}>
-            <Text
-              variant={isCompact || amountText.length > MAX_LARGE_AMOUNT_LENGTH ? 'amount' : 'amountLarge'}
-              color={amountMinor === 0 ? 'textMuted' : 'text'}
-              aria-live="polite"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-            >
-              {amountText}
-            </Text>
-            <Column style={styles.note}>
-              {limitText ? (
-                <Text
-                  variant="captionStrong"
-                  color={amountMinor > settings.maxAmountMinor ? 'danger' : 'textMuted'}
-                  aria-live="polite"
-                  isCentered
-                >
-                  {limitText}
-                </Text>
-              ) : (
-                <PointsPreview points={points} />
-              )}
-            </Column>
-          </Column>
-          {fixedAmountMinor === null ? (
-            <Keypad hasDecimalKey={getFractionDigits(currency) > 0} onKeyPress={handleKeyPress} />
+        <Screen title={isShortWindow ? getPayeeName(payee) : undefined} footer={footer}>
+          {!isShortWindow && <PayeeHeading payee={payee} caption={caption} />}
+          <AmountDisplay
+            label={fixedAmountLabel}
+            amountText={isFixed ? amountText : formatKeypadText(text, currency)}
+            isZero={amountMinor === 0}
+            limitText={limitText}
+            isAboveLimit={amountMinor > settings.maxAmountMinor}
+            points={points}
+          />
+          {presetAmountsMinor.length > 0 && (
+            <Row isWrapping style={styles.presets}>
+              {presetAmountsMinor.map((presetMinor) => (
+                <Chip
+                  key={presetMinor}
+                  label={formatMoney(presetMinor, currency, { omitZeroFraction: true })}
+                  isSelected={presetMinor === amountMinor}
+                  onPress={() => setText(toKeypadText(presetMinor, currency))}
+                />
+              ))}
+            </Row>
+          )}
+          {isFixed ? (
+            <Banner tone="neutral" icon={LockKeyhole} message="The business has set this amount." />
           ) : (
-            <Banner
-              tone="neutral"
-              icon={LockKeyhole}
-              message={label ? `${label}: the business has set this amount.` : 'The business has set this amount.'}
-            />
+            <Keypad hasDecimalKey={getFractionDigits(currency) > 0} onKeyPress={handleKeyPress} />
           )}
         </Screen>
       </Column>
       {isConfirming && (
         <PaymentSheet
-          charge={{
-            request: { type: 'payment', qrCode: code, amountMinor },
-            payee: { business, cause: null },
-            currency,
-          }}
+          charge={{ request: { ...recipient, amountMinor }, payee, currency }}
           points={points}
           onClose={() => setIsConfirming(false)}
         />
@@ -126,7 +142,6 @@ export function AmountForm({ merchantCode, settings, initialText }: AmountFormPr
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center' },
-  amount: { flexGrow: 1, justifyContent: 'center' },
-  note: { minHeight: 24 },
+  heading: { alignItems: 'center' },
+  presets: { justifyContent: 'center' },
 });

@@ -1,7 +1,7 @@
 import { parseAmount } from '@halal/domain/money';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyKey, DECIMAL_KEY, DELETE_KEY } from './keypad-input.ts';
+import { applyKey, DECIMAL_KEY, DELETE_KEY, formatKeypadText, toKeypadText } from './keypad-input.ts';
 
 function typeKeys(keys, currency) {
   return keys.reduce((text, key) => applyKey(text, key, currency), '');
@@ -32,4 +32,23 @@ test('every key sequence gives empty text or a valid amount', async () => {
     ),
     { seed: 1, numRuns: 300 },
   );
+});
+
+test.each([
+  ['', '£0'],
+  ['1200', '£1,200'],
+  ['12.', '£12.'],
+  ['12.0', '£12.0'],
+  ['12.40', '£12.40'],
+])('the text "%s" is displayed as %s', (text, expectedText) => {
+  expect(formatKeypadText(text, 'GBP')).toBe(expectedText);
+});
+
+test.each([
+  [2000, 'GBP', '20'],
+  [1240, 'GBP', '12.40'],
+  [500, 'JPY', '500'],
+  [null, 'GBP', ''],
+])('%s minor units of %s become the text "%s"', (amountMinor, currency, expectedText) => {
+  expect(toKeypadText(amountMinor, currency)).toBe(expectedText);
 });

@@ -1,6 +1,7 @@
 import { formatDecimalAmount, formatMoney } from '@halal/domain/money';
 import { Redirect, router, useLocalSearchParams } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import CreditCard from 'lucide-react-native/icons/credit-card';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactNode } from 'react';
@@ -8,7 +9,7 @@ import { useStore } from 'zustand';
 import { useUserScope } from '../../../data/scope.ts';
 import { useAppStatus, useIsOnline } from '../../../device/hooks.ts';
 import { useServices } from '../../../device/services.ts';
-import { Banner, OfflineBanner } from '../../../ui/banner.tsx';
+import { OfflineBanner } from '../../../ui/banner.tsx';
 import { Button } from '../../../ui/button.tsx';
 import { useIsAppCovered } from '../../lock/use-lock-cover.ts';
 import { getAttemptsStore, resendAttempt, updateAttempt, type Attempt } from '../../transactions/attempts.ts';
@@ -16,10 +17,12 @@ import { explainStatus, FAILURE_TEXTS, getPayeeName } from '../../transactions/d
 import { REFUSAL_TEXTS } from '../error-texts.ts';
 import { ResultLayout } from './result-layout.tsx';
 import { SuccessResult } from './success-result.tsx';
-import { useAttemptStatus } from './use-attempt-status.ts';
+import { useAttemptStatus, type AttemptStatus } from './use-attempt-status.ts';
 
-function formatAttempt({ request, payee, currency }: Attempt): string {
-  return `${formatMoney(request.amountMinor, currency)} to ${getPayeeName(payee)}`;
+const FINAL_STATUSES: AttemptStatus[] = ['succeeded', 'failed', 'refunded'];
+
+function describeAttempt({ request, payee, currency }: Attempt): { payeePrefix: string; payeeName: string } {
+  return { payeePrefix: `${formatMoney(request.amountMinor, currency)} to`, payeeName: getPayeeName(payee) };
 }
 
 function leaveResult({ request }: Attempt): void {
@@ -32,25 +35,40 @@ function reopenAmount({ request, currency }: Attempt): void {
   router.replace(`${path}?amount=${formatDecimalAmount(request.amountMinor, currency)}`);
 }
 
-function ProcessingResult({ attempt }: { attempt: Attempt }): ReactNode {
+function PendingResult({ attempt, isSending }: { attempt: Attempt; isSending: boolean }): ReactNode {
   const { links } = useServices();
   const checkoutUrl = attempt.transaction?.checkoutUrl;
-  const message = checkoutUrl
-    ? 'Finish paying on the secure payment page. This screen updates by itself.'
-    : "You can leave this screen. Don't pay again: we'll tell you as soon as it's confirmed.";
   const footer = (
     <>
+      <OfflineBanner message="You're offline. We'll check on this payment when you're connected again." />
       {checkoutUrl && (
         <Button label="Open the payment page" icon={ExternalLink} onPress={() => links.openBrowser(checkoutUrl)} />
       )}
       <Button label="Close" variant="secondary" onPress={() => leaveResult(attempt)} />
     </>
   );
+  const layoutProps = { footer, ...describeAttempt(attempt) };
+
+  if (isSending)
+    return <ResultLayout tone="brand" title="Sending" message="This usually takes a moment." {...layoutProps} />;
+  if (checkoutUrl) {
+    return (
+      <ResultLayout
+        tone="accent"
+        icon={CreditCard}
+        title="One more step"
+        message="Finish paying on the secure payment page. Once you have, this screen updates by itself."
+        {...layoutProps}
+      />
+    );
+  }
   return (
-    <ResultLayout tone="accent" title="Processing" subtitle={formatAttempt(attempt)} footer={footer}>
-      <Banner tone="neutral" message={message} />
-      <OfflineBanner message="You're offline. We'll check on this payment when you're connected again." />
-    </ResultLayout>
+    <ResultLayout
+      tone="accent"
+      title="Processing"
+      message="You can leave this screen. Don't pay again: we'll tell you as soon as it's confirmed."
+      {...layoutProps}
+    />
   );
 }
 
@@ -69,9 +87,14 @@ function FailedResult({ attempt }: { attempt: Attempt }): ReactNode {
     </>
   );
   return (
-    <ResultLayout tone="danger" icon={X} title={title} subtitle={formatAttempt(attempt)} footer={footer}>
-      <Banner tone="neutral" message={(transaction?.refund && explainStatus(transaction)) ?? message} />
-    </ResultLayout>
+    <ResultLayout
+      tone="danger"
+      icon={X}
+      title={title}
+      message={(transaction?.refund && explainStatus(transaction)) ?? message}
+      footer={footer}
+      {...describeAttempt(attempt)}
+    />
   );
 }
 
@@ -95,14 +118,10 @@ function NotReceivedResult({ attempt }: { attempt: Attempt }): ReactNode {
       tone="info"
       icon={CloudOff}
       title="It didn't reach us"
-      subtitle={formatAttempt(attempt)}
+      message="We have no record of this payment, so you haven't been charged. Sending it again can't charge you twice."
       footer={footer}
-    >
-      <Banner
-        tone="neutral"
-        message="We have no record of this payment, so you haven't been charged. Sending it again can't charge you twice."
-      />
-    </ResultLayout>
+      {...describeAttempt(attempt)}
+    />
   );
 }
 
@@ -114,7 +133,7 @@ function AttemptResult({ attempt }: { attempt: Attempt }): ReactNode {
   const isVisible = useAppStatus() === 'active' && !isCovered;
 
   useEffect(() => {
-    if (isAcknowledged || !isVisible || status === 'pending' || status === 'notReceived') return;
+    if (isAcknowledged || !isVisible || !FINAL_STATUSES.includes(status)) return;
     scope.services.playHaptic(status === 'succeeded' ? 'success' : 'error');
     updateAttempt(scope, idempotencyKey, { isAcknowledged: true });
   }, [scope, idempotencyKey, status, isAcknowledged, isVisible]);
@@ -123,7 +142,8 @@ function AttemptResult({ attempt }: { attempt: Attempt }): ReactNode {
     return <SuccessResult transaction={transaction} onDone={() => leaveResult(attempt)} />;
   if (transaction?.status === 'refunded') return <Redirect href={`/transactions/${transaction.id}`} />;
   if (status === 'failed') return <FailedResult attempt={attempt} />;
-  return status === 'notReceived' ? <NotReceivedResult attempt={attempt} /> : <ProcessingResult attempt={attempt} />;
+  if (status === 'notReceived') return <NotReceivedResult attempt={attempt} />;
+  return <PendingResult attempt={attempt} isSending={status === 'sending'} />;
 }
 
 export function ResultScreen(): ReactNode {

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react';
 import { useCurrentMinute } from '../../../device/hooks.ts';
 import { Button } from '../../../ui/button.tsx';
 import { Card, RowGroup } from '../../../ui/card.tsx';
-import { formatCount, formatDateTime } from '../../../ui/format.ts';
+import { formatDateTime } from '../../../ui/format.ts';
 import { IconBadge } from '../../../ui/icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { ProgressBar } from '../../../ui/progress-bar.tsx';
@@ -17,7 +17,8 @@ import { Text } from '../../../ui/text.tsx';
 import { BADGE_ICONS } from '../../rewards/badge-icons.ts';
 import { useRewards } from '../../rewards/queries.ts';
 import { ConfirmationCode } from '../../transactions/confirmation-code.tsx';
-import { getPayeeName } from '../../transactions/descriptions.ts';
+import { getPayeeName, getTransactionTime } from '../../transactions/descriptions.ts';
+import { PointsRow } from '../../transactions/points-row.tsx';
 import { ResultLayout } from './result-layout.tsx';
 
 function BadgeProgress({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
@@ -49,15 +50,13 @@ function BadgeProgress({ badgeKey }: { badgeKey: BadgeKey }): ReactNode {
 }
 
 export function SuccessResult({ transaction, onDone }: { transaction: Transaction; onDone: () => void }): ReactNode {
-  const { id, type, amountMinor, currency, confirmationCode, pointsAwarded, badgeKey, createdAt, succeededAt } =
-    transaction;
+  const { id, type, amountMinor, currency, confirmationCode, pointsAwarded, badgeKey } = transaction;
   const amountText = formatMoney(amountMinor, currency);
-  const payeeName = getPayeeName(transaction);
   const now = useCurrentMinute();
   const heading =
     type === 'payment'
-      ? { icon: Check, title: amountText, subtitle: `Paid to ${payeeName}` }
-      : { icon: HandHeart, title: 'Thank you', subtitle: `You gave ${amountText} to ${payeeName}` };
+      ? { icon: Check, title: amountText, payeePrefix: 'Paid to' }
+      : { icon: HandHeart, title: 'Thank you', payeePrefix: `You gave ${amountText} to` };
   const footer = (
     <>
       <Button label="Done" onPress={onDone} />
@@ -66,19 +65,15 @@ export function SuccessResult({ transaction, onDone }: { transaction: Transactio
   );
 
   return (
-    <ResultLayout tone="brand" isTitleLarge footer={footer} {...heading}>
+    <ResultLayout tone="brand" isTitleLarge payeeName={getPayeeName(transaction)} footer={footer} {...heading}>
       <RowGroup>
         {confirmationCode && (
           <DetailRow label="Show at the counter">
             <ConfirmationCode code={confirmationCode} />
           </DetailRow>
         )}
-        <DetailRow label="When">{formatDateTime(succeededAt ?? createdAt, now)}</DetailRow>
-        {pointsAwarded > 0 && (
-          <DetailRow label="Points">
-            <Text variant="rowTitle" color="accent">{`+${formatCount(pointsAwarded)}`}</Text>
-          </DetailRow>
-        )}
+        <DetailRow label="When">{formatDateTime(getTransactionTime(transaction), now)}</DetailRow>
+        {pointsAwarded > 0 && <PointsRow points={pointsAwarded} />}
       </RowGroup>
       {badgeKey && <BadgeProgress badgeKey={badgeKey} />}
     </ResultLayout>

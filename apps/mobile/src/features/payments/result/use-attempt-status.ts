@@ -7,8 +7,8 @@ import { useUserScope } from '../../../data/scope.ts';
 import { getAttemptsStore, recordTransaction, type Attempt } from '../../transactions/attempts.ts';
 import { PENDING_POLL_INTERVAL_MS } from '../../transactions/queries.ts';
 
-/** `notReceived`: the server has no transaction with the attempt's key. */
-export type AttemptStatus = TransactionStatus | 'notReceived';
+/** `sending`: the request is in progress. `notReceived`: the server has no transaction with the attempt's key. */
+export type AttemptStatus = TransactionStatus | 'sending' | 'notReceived';
 
 /** Returns the status of `attempt`, and polls the server until it is final. Polling never charges. */
 export function useAttemptStatus(attempt: Attempt): AttemptStatus {
@@ -39,5 +39,6 @@ export function useAttemptStatus(attempt: Attempt): AttemptStatus {
       pollIntervalMs: PENDING_POLL_INTERVAL_MS,
     },
   );
+  if (isSending && status === 'pending') return 'sending';
   return isMissing && !transaction ? 'notReceived' : status;
 }

@@ -85,8 +85,10 @@ export function Viewfinder({ isCameraOn, onCode, onTypeCode }: ViewfinderProps):
         </Column>
         <View style={styles.frame} />
       </Column>
-      <Column gap={12} style={styles.aboveShade}>
-        <ErrorBanner message={hasForeignCode ? FOREIGN_CODE_TEXT : null} />
+      <Column style={styles.aboveShade}>
+        <View style={styles.error}>
+          <ErrorBanner message={hasForeignCode ? FOREIGN_CODE_TEXT : null} />
+        </View>
         <Button label="Type the code instead" icon={KeyboardIcon} variant="onDark" onPress={onTypeCode} />
       </Column>
     </View>
@@ -98,6 +100,8 @@ const styles = StyleSheet.create({
   aboveShade: { zIndex: 1 },
   controls: { justifyContent: 'space-between' },
   center: { alignItems: 'center', justifyContent: 'center', paddingBottom: 64 },
+  // Out of the layout flow, so that the frame does not move while the camera is being aimed.
+  error: { position: 'absolute', start: 0, end: 0, bottom: '100%', paddingBottom: 12 },
   // The shadow's spread shades everything outside the frame.
   frame: {
     width: 256,
