@@ -33,6 +33,8 @@ function createPaymentPath(status: string, businessName: string = oliveGrill): (
 }
 
 const demoOwner = { account: 'owner', path: '/dashboard' } as const;
+const payments = { account: 'owner', path: createOwnerPath('payments') } as const;
+const payment = { account: 'owner', path: createPaymentPath('succeeded') } as const;
 const newOwner = { path: '/profile', act: openBusinessTab };
 
 export const scenes: PhoneScene[] = [
@@ -64,11 +66,12 @@ export const scenes: PhoneScene[] = [
     ...setUpNewOwner('Barberry Deli', {}, (stack) => addFailedPayout(stack, 'Barberry Deli')),
     name: 'dashboard-failed-payout',
   },
-  { name: 'dashboard-payments', account: 'owner', path: createOwnerPath('payments') },
+  { ...payments, name: 'dashboard-payments' },
+  { ...payments, name: 'dashboard-payments-loading', prepare: (context) => stallRequests(context, /\/payments$/) },
+  { ...payments, name: 'dashboard-payments-error', prepare: (context) => failRequests(context, /\/payments$/) },
   {
+    ...payments,
     name: 'dashboard-payments-no-results',
-    account: 'owner',
-    path: createOwnerPath('payments'),
     act: ({ page }) => fillField(page, 'Find a confirmation code', 'A1A1'),
   },
   {
@@ -76,7 +79,8 @@ export const scenes: PhoneScene[] = [
     name: 'dashboard-payments-empty',
     path: createOwnerPath('payments', 'Quince Corner'),
   },
-  { name: 'dashboard-payment', account: 'owner', path: createPaymentPath('succeeded'), isMain: true },
+  { ...payment, name: 'dashboard-payment', isMain: true },
+  { ...payment, name: 'dashboard-payment-offline', act: ({ page }) => setDeviceState(page, { isOnline: false }) },
   { name: 'dashboard-payment-refunded', account: 'owner', path: createPaymentPath('refunded') },
   {
     ...setUpNewOwner('Nigella Bakes', {}, (stack) => addPayment(stack, 'Nigella Bakes', 950)),

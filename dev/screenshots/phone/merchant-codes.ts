@@ -1,7 +1,7 @@
 import type { Page } from 'playwright-core';
 import { DEMO_MERCHANT_CODES } from '../../demo/merchant-codes.ts';
 import { addPayment, createOwnerPath, setUpNewOwner } from '../owner-fixtures.ts';
-import { failRequests, fillField, pressButton, stallRequests, type PhoneScene } from '../scene.ts';
+import { failRequests, fillField, pressButton, setDeviceState, stallRequests, type PhoneScene } from '../scene.ts';
 
 const { openAmount, fixedAmount, revoked } = DEMO_MERCHANT_CODES;
 const codes = { account: 'owner', path: createOwnerPath('qr') } as const;
@@ -18,6 +18,7 @@ export const scenes: PhoneScene[] = [
   { ...codes, name: 'qr', isMain: true, height: 1000 },
   { ...codes, name: 'qr-loading', prepare: (context) => stallRequests(context, /merchant-codes/) },
   { ...codes, name: 'qr-error', prepare: (context) => failRequests(context, /merchant-codes/) },
+  { ...codes, name: 'qr-offline', height: 1000, act: ({ page }) => setDeviceState(page, { isOnline: false }) },
   {
     ...setUpNewOwner('Tamarind Table', { accepts_payments: false }),
     name: 'qr-paused',

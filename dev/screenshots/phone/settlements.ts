@@ -5,7 +5,7 @@ import { DEMO_BUSINESS_NAMES } from '../../demo/directory/featured-businesses.ts
 import type { LocalStack } from '../../local-stack.ts';
 import { buildProcessorRef } from '../../payment-backend/charge-store.ts';
 import { addFailedPayout, addPayment, createOwnerPath, findSettlementId, setUpNewOwner } from '../owner-fixtures.ts';
-import { failRequests, findBusinessId, stallRequests, type PhoneScene } from '../scene.ts';
+import { failRequests, findBusinessId, setDeviceState, stallRequests, type PhoneScene } from '../scene.ts';
 
 function createSettlementPath(
   status: string,
@@ -38,12 +38,19 @@ export const scenes: PhoneScene[] = [
   { ...list, name: 'settlements', isMain: true },
   { ...list, name: 'settlements-loading', prepare: (context) => stallRequests(context, /settlements$/) },
   { ...list, name: 'settlements-error', prepare: (context) => failRequests(context, /settlements$|payout-terms$/) },
+  { ...list, name: 'settlements-offline', act: ({ page }) => setDeviceState(page, { isOnline: false }) },
   {
     ...setUpNewOwner('Mulberry Mezze'),
     name: 'settlements-empty',
     path: createOwnerPath('settlements', 'Mulberry Mezze'),
   },
   { name: 'settlements-open', account: 'owner', path: createSettlementPath('open'), isMain: true },
+  {
+    name: 'settlements-open-loading',
+    account: 'owner',
+    path: createSettlementPath('open'),
+    prepare: (context) => stallRequests(context, /settlements\//),
+  },
   { name: 'settlements-processing', account: 'owner', path: createSettlementPath('processing') },
   { name: 'settlements-paid', account: 'owner', path: createSettlementPath('paid') },
   {

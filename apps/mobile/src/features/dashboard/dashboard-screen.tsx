@@ -28,6 +28,7 @@ function DashboardSkeleton(): ReactNode {
   return (
     <Skeleton>
       <SkeletonBlock height={210} radius={RADIUS.card} />
+      <SkeletonBlock height={66} radius={RADIUS.input} />
       <SkeletonBlock width="50%" height={22} />
       <SkeletonBlock height={180} radius={RADIUS.card} />
     </Skeleton>

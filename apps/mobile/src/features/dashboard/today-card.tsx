@@ -1,6 +1,8 @@
 import type { Dashboard } from '@halal/contracts/dashboard';
 import { formatMoney } from '@halal/domain/money';
 import { formatMinuteOfDay } from '@halal/domain/opening-hours';
+import Ban from 'lucide-react-native/icons/ban';
+import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Radio from 'lucide-react-native/icons/radio';
 import type { ReactNode } from 'react';
@@ -9,7 +11,7 @@ import { BarChart } from '../../ui/bar-chart.tsx';
 import { Card } from '../../ui/card.tsx';
 import { formatQuantity } from '../../ui/format.ts';
 import { Column, Row } from '../../ui/layout.tsx';
-import { Tag } from '../../ui/tag.tsx';
+import { Tag, type TagProps } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 
 const MIN_BAR_COUNT = 12;
@@ -59,19 +61,22 @@ function HourlyChart({ dashboard }: { dashboard: Dashboard }): ReactNode {
   );
 }
 
+function getStatusTag({ business }: Dashboard, isLive: boolean): TagProps {
+  if (!isLive) return { label: 'Not updating', tone: 'neutral', icon: CloudOff };
+  if (business.status === 'suspended') return { label: 'Suspended', tone: 'neutral', icon: Ban };
+  if (!business.acceptsPayments) return { label: 'Paused', tone: 'neutral', icon: CirclePause };
+  return { label: 'Live', tone: 'brand', icon: Radio };
+}
+
 export function TodayCard({ dashboard, isLive }: { dashboard: Dashboard; isLive: boolean }): ReactNode {
   const { today, currency, nextPayout } = dashboard;
   const payoutText = nextPayout ? ' · next payout Monday' : '';
   return (
     <Card>
       <Column gap={2}>
-        <Row style={styles.spread}>
+        <Row isWrapping style={styles.spread}>
           <Text color="textMuted">Today</Text>
-          {isLive ? (
-            <Tag label="Live" tone="brand" icon={Radio} />
-          ) : (
-            <Tag label="Not updating" tone="neutral" icon={CloudOff} />
-          )}
+          <Tag {...getStatusTag(dashboard, isLive)} />
         </Row>
         <Text variant="amount" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(today.totalMinor, currency)}

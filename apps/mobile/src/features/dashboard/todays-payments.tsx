@@ -17,6 +17,7 @@ function formatRecentTime(payment: ReceivedPayment, currentMinute: Date): string
 
 export function TodaysPayments({ dashboard: { business, payments } }: { dashboard: Dashboard }): ReactNode {
   const currentMinute = useCurrentMinute();
+  const isPayable = business.acceptsPayments && business.status !== 'suspended';
   return (
     <>
       <SectionHeader title="Today's payments">
@@ -31,8 +32,8 @@ export function TodaysPayments({ dashboard: { business, payments } }: { dashboar
           <ListRow
             leading={<IconBadge source={ReceiptText} />}
             title="No payments yet today"
-            subtitle="Show your QR code. Each payment appears here within seconds."
-            onPress={() => router.push(`/owner/${business.id}/qr`)}
+            subtitle={isPayable ? 'Show your QR code. Each payment appears here within seconds.' : undefined}
+            onPress={isPayable ? () => router.push(`/owner/${business.id}/qr`) : undefined}
           />
         )}
         {payments.map((payment) => (

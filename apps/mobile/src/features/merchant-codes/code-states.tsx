@@ -1,9 +1,12 @@
 import QrCode from 'lucide-react-native/icons/qr-code';
 import type { ReactNode } from 'react';
+import type { Query } from '../../data/queries.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { QueryPlaceholder } from '../../ui/query-view.tsx';
 import { goBack } from '../../ui/screen.tsx';
 import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { RADIUS } from '../../ui/theme.ts';
+import type { BusinessCodes } from './queries.ts';
 
 export function CodeSkeleton(): ReactNode {
   return (
@@ -14,7 +17,9 @@ export function CodeSkeleton(): ReactNode {
   );
 }
 
-export function RevokedCodeState(): ReactNode {
+/** For a code that is not in `query.data`. That proves a revocation only if the latest request succeeded. */
+export function MissingCodeState({ query }: { query: Query<BusinessCodes> }): ReactNode {
+  if (!query.data || query.error) return <QueryPlaceholder query={query} skeleton={<CodeSkeleton />} />;
   return (
     <EmptyState
       icon={QrCode}

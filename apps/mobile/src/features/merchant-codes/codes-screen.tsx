@@ -48,13 +48,13 @@ function FixedCodeList({ codes }: { codes: BusinessCodes }): ReactNode {
   );
 }
 
-function CodeSettings({
-  codes,
-  refreshCodes,
-}: {
+interface CodeSettingsProps {
   codes: BusinessCodes;
   refreshCodes: () => Promise<unknown>;
-}): ReactNode {
+  onRevoke: (code: string) => void;
+}
+
+function CodeSettings({ codes, refreshCodes, onRevoke }: CodeSettingsProps): ReactNode {
   const scope = useUserScope();
   const isOnline = useIsOnline();
   const { business, openAmountCode } = codes;
@@ -76,7 +76,8 @@ function CodeSettings({
     if (!isConfirmed) return;
     await revokeMerchantCode(scope.client, business.id, openAmountCode.code);
     await refreshCodes();
-    showToast(scope.services, 'Your new code is ready to print.');
+    onRevoke(openAmountCode.code);
+    showToast(scope.services, 'The old code no longer works. Print the new one.');
   });
 
   return (
@@ -107,15 +108,18 @@ function CodeSettings({
 export function CodesScreen(): ReactNode {
   const { businessId } = useLocalSearchParams<{ businessId: string }>();
   const query = useBusinessCodes(businessId);
+  const [revokedCode, setRevokedCode] = useState<string | null>(null);
+  // After a failed refresh the cached response still holds the revoked code, which must not be shown or printed.
+  const currentCodes = query.data?.openAmountCode.code === revokedCode ? undefined : query.data;
   return (
     <Screen title="QR code" onRefresh={query.refresh}>
-      <QueryView query={query} skeleton={<CodeSkeleton />}>
+      <QueryView query={{ ...query, data: currentCodes }} skeleton={<CodeSkeleton />}>
         {(codes) => (
           <>
             <AvailabilityNotice business={codes.business} />
             <CodeCard codes={codes} merchantCode={codes.openAmountCode} />
             <FixedCodeList codes={codes} />
-            <CodeSettings codes={codes} refreshCodes={query.refresh} />
+            <CodeSettings codes={codes} refreshCodes={query.refresh} onRevoke={setRevokedCode} />
           </>
         )}
       </QueryView>

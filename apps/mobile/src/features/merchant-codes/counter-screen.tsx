@@ -6,7 +6,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../../ui/button.tsx';
 import { Column } from '../../ui/layout.tsx';
-import { QueryPlaceholder, StaleNotice } from '../../ui/query-view.tsx';
+import { StaleNotice } from '../../ui/query-view.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
 import { StarPattern } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
@@ -15,7 +15,7 @@ import { NewPaymentsCard } from '../received-payments/new-payments-card.tsx';
 import { useLiveDashboard } from '../received-payments/use-live-dashboard.ts';
 import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeHeading } from './code-card.tsx';
-import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
+import { MissingCodeState } from './code-states.tsx';
 import { CounterDisplayMode } from './counter-display-mode.tsx';
 import { QR_HEIGHT_RATIO, QrImage } from './qr-image.tsx';
 import { findCode, useBusinessCodes, type BusinessCodes } from './queries.ts';
@@ -83,7 +83,7 @@ export function CounterScreen(): ReactNode {
 
   return (
     <Screen title="QR code">
-      {query.data ? <RevokedCodeState /> : <QueryPlaceholder query={query} skeleton={<CodeSkeleton />} />}
+      <MissingCodeState query={query} />
     </Screen>
   );
 }

@@ -3,13 +3,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
-import { QueryView } from '../../ui/query-view.tsx';
+import { StaleNotice } from '../../ui/query-view.tsx';
 import { goBack, Screen } from '../../ui/screen.tsx';
 import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeCard } from './code-card.tsx';
-import { CodeSkeleton, RevokedCodeState } from './code-states.tsx';
+import { MissingCodeState } from './code-states.tsx';
 import { findCode, useBusinessCodes } from './queries.ts';
 
 export function FixedCodeScreen(): ReactNode {
@@ -38,14 +38,15 @@ export function FixedCodeScreen(): ReactNode {
 
   return (
     <Screen title="Fixed-amount code" footer={footer}>
-      <QueryView query={query} skeleton={<CodeSkeleton />}>
-        {(codes) => (
-          <>
-            <AvailabilityNotice business={codes.business} />
-            {merchantCode ? <CodeCard codes={codes} merchantCode={merchantCode} /> : <RevokedCodeState />}
-          </>
-        )}
-      </QueryView>
+      {query.data && merchantCode ? (
+        <>
+          <StaleNotice query={query} />
+          <AvailabilityNotice business={query.data.business} />
+          <CodeCard codes={query.data} merchantCode={merchantCode} />
+        </>
+      ) : (
+        <MissingCodeState query={query} />
+      )}
     </Screen>
   );
 }

@@ -1,10 +1,11 @@
 import { createAmountLimitSchema, createAmountTextSchema, type PaymentSettings } from '@halal/contracts/amounts';
 import { createFixedCode, MAX_FIXED_CODE_COUNT, merchantCodeLabelSchema } from '@halal/contracts/merchant-codes';
-import { formatMoney } from '@halal/domain/money';
+import { formatDecimalAmount, formatMoney } from '@halal/domain/money';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useApiClient } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
@@ -13,6 +14,7 @@ import { ScreenBody, ScreenFrame } from '../../ui/screen.tsx';
 import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import { FormTextField } from '../../ui/text-field.tsx';
 import { Text } from '../../ui/text.tsx';
+import { FONT_FAMILIES } from '../../ui/theme.ts';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
 import { usePaymentSettings } from '../transactions/payment-settings.ts';
 import { useBusinessCodes } from './queries.ts';
@@ -51,8 +53,11 @@ function NewCodeForm({ businessId, settings }: { businessId: string; settings: P
         name="fixedAmountMinor"
         label={`Amount (${currency})`}
         hint={`From ${formatMoney(minAmountMinor, currency)} to ${formatMoney(maxAmountMinor, currency)}`}
+        placeholder={formatDecimalAmount(0, currency)}
         inputMode="decimal"
+        maxFontSizeMultiplier={1.2}
         autoFocus
+        style={styles.amount}
       />
       <FormTextField
         control={form.control}
@@ -83,3 +88,7 @@ export function NewCodeScreen(): ReactNode {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  amount: { minHeight: 84, fontFamily: FONT_FAMILIES.extraBold, fontSize: 40, textAlign: 'center' },
+});

@@ -22,6 +22,8 @@ import { SubmitFooter } from '../../ui/submit-footer.tsx';
 import type { TagProps } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { ConfirmationCode } from '../transactions/confirmation-code.tsx';
+import { formatDeduction } from '../transactions/descriptions.ts';
+import { ReceiptSkeleton } from '../transactions/receipt-skeleton.tsx';
 import { refundReceivedPayment, useReceivedPayment } from './queries.ts';
 
 const STATUS_STYLES: Record<ReceivedPayment['status'], Required<TagProps>> = {
@@ -54,7 +56,7 @@ function PaymentDetails({ payment }: { payment: ReceivedPayment }): ReactNode {
         </DetailRow>
         <DetailRow label="Paid">{formatDateTime(payment.paidAt, currentMinute, timeZone)}</DetailRow>
         <DetailRow label={`Fee (${formatFeeRate(payment.feeBasisPoints)})`}>
-          {formatMoney(feeMinor, currency)}
+          {formatDeduction(feeMinor, currency)}
         </DetailRow>
         <DetailRow label="Net">{net}</DetailRow>
         {payment.refundedAt && (
@@ -112,7 +114,9 @@ export function PaymentScreen(): ReactNode {
   );
   return (
     <Screen title="Payment" footer={footer} onRefresh={query.refresh}>
-      <QueryView query={query}>{(payment) => <PaymentDetails payment={payment} />}</QueryView>
+      <QueryView query={query} skeleton={<ReceiptSkeleton />}>
+        {(payment) => <PaymentDetails payment={payment} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { router, useLocalSearchParams } from 'expo-router';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useCurrentMinute } from '../../device/hooks.ts';
 import { EmptyState } from '../../ui/empty-state.tsx';
 import { formatDateTime } from '../../ui/format.ts';
@@ -43,12 +44,14 @@ export function PaymentsScreen(): ReactNode {
       <PagedList
         query={query}
         header={
-          <SearchField
-            placeholder="Find a confirmation code"
-            value={searchText}
-            onChange={setSearchText}
-            maxLength={MAX_CONFIRMATION_CODE_QUERY_LENGTH}
-          />
+          <View style={styles.search}>
+            <SearchField
+              placeholder="Find a confirmation code"
+              value={searchText}
+              onChange={setSearchText}
+              maxLength={MAX_CONFIRMATION_CODE_QUERY_LENGTH}
+            />
+          </View>
         }
         empty={confirmationCode ? noResults : noPayments}
         getKey={(payment) => payment.id}
@@ -65,3 +68,5 @@ export function PaymentsScreen(): ReactNode {
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({ search: { paddingBottom: 8 } });

@@ -7,17 +7,14 @@ import type { UserScope } from '../../data/scope.ts';
 
 export const POLL_INTERVAL_MS = 3 * SECOND_MS;
 
-/** An empty `confirmationCode` lists every payment. */
+/** An empty `confirmationCode` lists every payment. `isSuperseding` would show another code's result as this one's. */
 export function useReceivedPayments(businessId: string, confirmationCode: string): PagedQuery<ReceivedPayment> {
-  return usePagedQuery(
-    ['received-payments', businessId, confirmationCode],
-    (client, { cursor }) =>
-      listReceivedPayments(client, businessId, { cursor, confirmationCode: confirmationCode || undefined }),
-    { isSuperseding: true },
+  return usePagedQuery(['received-payments', businessId, confirmationCode], (client, { cursor }) =>
+    listReceivedPayments(client, businessId, { cursor, confirmationCode: confirmationCode || undefined }),
   );
 }
 
-function getRefundPollInterval(payment: ReceivedPayment | undefined): number {
+function getRefundPollIntervalMs(payment: ReceivedPayment | undefined): number {
   return payment?.status === 'refundPending' ? POLL_INTERVAL_MS : 0;
 }
 
@@ -26,7 +23,7 @@ export function useReceivedPayment(businessId: string, transactionId: string): Q
   return useApiQuery(
     ['received-payment', transactionId],
     (client) => getReceivedPayment(client, businessId, transactionId),
-    { pollIntervalMs: getRefundPollInterval },
+    { pollIntervalMs: getRefundPollIntervalMs },
   );
 }
 

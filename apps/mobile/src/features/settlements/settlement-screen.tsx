@@ -17,13 +17,23 @@ import { PagedList } from '../../ui/paged-list.tsx';
 import { QueryPlaceholder } from '../../ui/query-view.tsx';
 import { Screen, ScreenFrame } from '../../ui/screen.tsx';
 import { SectionHeader } from '../../ui/section-header.tsx';
+import { Skeleton, SkeletonBlock } from '../../ui/skeleton.tsx';
 import { Text } from '../../ui/text.tsx';
+import { RADIUS } from '../../ui/theme.ts';
 import { CodeRow } from '../received-payments/payment-row.tsx';
 import { useSettlement, useSettlementLines } from './queries.ts';
 import { SettlementSummary } from './settlement-summary.tsx';
 
 /** Reading the response as text drops the server's mark, without which spreadsheets misread non-ASCII names. */
 const BYTE_ORDER_MARK = '\uFEFF';
+
+const SKELETON = (
+  <Skeleton>
+    <SkeletonBlock height={132} radius={RADIUS.hero} />
+    <SkeletonBlock height={166} radius={RADIUS.card} />
+    <SkeletonBlock height={44} radius={RADIUS.pill} />
+  </Skeleton>
+);
 
 function LineRow({
   line,
@@ -113,7 +123,7 @@ export function SettlementScreen(): ReactNode {
 
   return (
     <Screen title="Settlement">
-      <QueryPlaceholder query={query} />
+      <QueryPlaceholder query={query} skeleton={SKELETON} />
     </Screen>
   );
 }

@@ -7,12 +7,12 @@ import { Banner } from '../../ui/banner.tsx';
 import { RowGroup } from '../../ui/card.tsx';
 import { formatQuantity } from '../../ui/format.ts';
 import { DetailRow } from '../../ui/rows.tsx';
+import { Text } from '../../ui/text.tsx';
+import { formatDeduction } from '../transactions/descriptions.ts';
 import { SettlementHero } from './settlement-hero.tsx';
 
 export function SettlementSummary({ settlement }: { settlement: Settlement }): ReactNode {
   const { grossMinor, refundedMinor, feeMinor, netMinor, paymentCount, refundCount, currency } = settlement;
-  // Subtracting from 0 avoids -0, which is formatted with its sign.
-  const formatDeduction = (amountMinor: number): string => formatMoney(0 - amountMinor, currency);
   return (
     <>
       <SettlementHero title={settlement.businessName} settlement={settlement} />
@@ -34,10 +34,16 @@ export function SettlementSummary({ settlement }: { settlement: Settlement }): R
           {formatMoney(grossMinor + refundedMinor, currency)}
         </DetailRow>
         {refundCount > 0 && (
-          <DetailRow label={formatQuantity(refundCount, 'refund')}>{formatDeduction(refundedMinor)}</DetailRow>
+          <DetailRow label={formatQuantity(refundCount, 'refund')}>
+            {formatDeduction(refundedMinor, currency)}
+          </DetailRow>
         )}
-        <DetailRow label={feeMinor < 0 ? 'Fees returned' : 'Fees'}>{formatDeduction(feeMinor)}</DetailRow>
-        <DetailRow label="Net">{formatMoney(netMinor, currency)}</DetailRow>
+        <DetailRow label={feeMinor < 0 ? 'Fees returned' : 'Fees'}>{formatDeduction(feeMinor, currency)}</DetailRow>
+        <DetailRow label="Net">
+          <Text variant="section" isTabular>
+            {formatMoney(netMinor, currency)}
+          </Text>
+        </DetailRow>
         {settlement.bankReference && <DetailRow label="Bank reference">{settlement.bankReference}</DetailRow>}
       </RowGroup>
     </>

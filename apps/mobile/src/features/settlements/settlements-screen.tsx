@@ -51,7 +51,7 @@ function PayoutTermsCard({
 export function SettlementsScreen(): ReactNode {
   const { businessId } = useLocalSearchParams<{ businessId: string }>();
   const query = useSettlements(businessId);
-  const terms = usePayoutTerms(businessId).data;
+  const termsQuery = usePayoutTerms(businessId);
   const latest = query.data?.[0];
 
   const header = (
@@ -59,7 +59,7 @@ export function SettlementsScreen(): ReactNode {
       {latest?.status === 'open' && (
         <SettlementHero title={latest.netMinor < 0 ? 'Balance' : 'Next payout so far'} settlement={latest} />
       )}
-      {terms && <PayoutTermsCard businessId={businessId} terms={terms} />}
+      {termsQuery.data && <PayoutTermsCard businessId={businessId} terms={termsQuery.data} />}
       {latest && <SectionHeader title="Weeks" />}
     </>
   );
@@ -67,7 +67,7 @@ export function SettlementsScreen(): ReactNode {
     <EmptyState
       icon={Landmark}
       title="No settlements yet"
-      message="Your first payment opens one. Each week closes on Monday and is paid to your bank account."
+      message="Your first payment opens one. Each week closes on Monday and is paid to your bank."
       action={{ label: 'Show QR code', onPress: () => router.push(`/owner/${businessId}/qr`) }}
     />
   );
@@ -75,7 +75,7 @@ export function SettlementsScreen(): ReactNode {
   return (
     <ScreenFrame title="Settlements">
       <PagedList
-        query={query}
+        query={{ ...query, refresh: () => Promise.all([query.refresh(), termsQuery.refresh()]) }}
         header={header}
         empty={empty}
         skeleton={SKELETON}

@@ -19,7 +19,7 @@ export function describeStatus({ status, netMinor, periodEnd, paidAt, timeZone }
   if (paidAt)
     return netMinor === 0 ? 'There was nothing to pay out.' : `Sent to your bank on ${formatDate(paidAt, timeZone)}.`;
   if (status === 'processing') return "We're preparing the transfer to your bank.";
-  if (status === 'failed') return "The transfer didn't go through. The money is still yours.";
+  if (status === 'failed') return 'The transfer failed. The money is still yours.';
   if (status === 'writtenOff') return 'This balance has been cancelled.';
   if (netMinor < 0) return 'Refunds are higher than payments. This carries over until new payments cover it.';
   return `Closes at the start of Monday ${formatLocalDay(periodEnd)}.`;
