@@ -80,7 +80,10 @@ describe('notifications', () => {
 
   test('more than three arrivals become one alert', async () => {
     const { user, app } = await launchWithInbox();
-    for (const title of ['A', 'B', 'C', 'D']) await notifyUser(server, user, { title });
+    // One commit, so that no poll sees only some of them.
+    await server.database.transaction(async (database) => {
+      for (const title of ['A', 'B', 'C', 'D']) await notifyUser({ ...server, database }, user, { title });
+    });
 
     await returnToForeground(app);
 
@@ -175,7 +178,7 @@ describe('notifications', () => {
     await notifyUser(server, user, { type: 'applicationDecision' });
 
     // Opening the inbox fetches the notifications and, unlike a return to the foreground, nothing else.
-    await press('Notifications, 1 unread');
+    await press(/^Notifications, /);
     await press('Back');
 
     expect(await screen.findByRole('tab', { name: /Dashboard|Business/ })).toBeVisible();

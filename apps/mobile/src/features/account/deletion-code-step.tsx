@@ -1,12 +1,10 @@
 import { deleteAccount, deleteAccountBodySchema } from '@halal/contracts/account';
 import { requestSignInCode } from '@halal/contracts/auth';
-import Mail from 'lucide-react-native/icons/mail';
 import { useState, type ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
 import { ErrorBanner } from '../../ui/banner.tsx';
 import { Button } from '../../ui/button.tsx';
-import { IconBadge } from '../../ui/icon.tsx';
 import { Screen } from '../../ui/screen.tsx';
 import { showToast } from '../../ui/toast.tsx';
 import { CodeField } from '../auth/code-field.tsx';
@@ -41,7 +39,6 @@ export function DeletionCodeStep({ email }: { email: string }): ReactNode {
       title="Delete account"
       footer={<Button label="Delete my account" variant="danger" isBusy={submit.isRunning} onPress={submit.run} />}
     >
-      <IconBadge source={Mail} tone="danger" size={56} />
       <StepHeading
         title="Confirm it's you"
         message={`Enter the code that we sent to ${email}. Your account is then deleted for good.`}

@@ -44,7 +44,7 @@ export function DeletionSummary({ user }: { user: User }): ReactNode {
         <ListRow
           icon={ReceiptText}
           title="Payment and donation amounts"
-          subtitle="For our accounts. You won't see the receipts again."
+          subtitle="For our accounts. Your receipts are gone."
         />
         <ListRow
           icon={Store}

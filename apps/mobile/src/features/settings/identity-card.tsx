@@ -33,7 +33,7 @@ export function IdentityCard(): ReactNode {
             <Text variant="section" color="onHero">
               {user.displayName}
             </Text>
-            <Text variant="caption" color="onHeroMuted">
+            <Text variant="caption" color="onHeroMuted" numberOfLines={1} adjustsFontSizeToFit>
               {user.email}
             </Text>
           </Column>
