@@ -3,7 +3,7 @@ import path from 'node:path';
 import type { Session } from '@halal/contracts/auth';
 import { createSession } from '@halal/server/features/auth/sessions';
 import { loadUserWithRoles, upsertUser } from '@halal/server/features/auth/users';
-import type { Browser, BrowserContext, Page } from 'playwright-core';
+import type { Browser, BrowserContext, Page, Request } from 'playwright-core';
 import { DEMO_EMAILS } from '../demo/accounts.ts';
 import type { LocalStack } from '../local-stack.ts';
 import { enlargeText } from './enlarge-text.ts';
@@ -46,21 +46,27 @@ async function createSceneSession({ context }: LocalStack, account: PhoneScene['
 
 /** Returns a function that waits until no request is in progress, or gives up: a loading scene never settles. */
 function trackRequests(page: Page): () => Promise<void> {
-  let openCount = 0;
+  const openRequests = new Set<Request>();
   let lastChangeTime = Date.now();
-  function countRequests(delta: number): void {
-    openCount += delta;
+  function addRequest(request: Request): void {
+    openRequests.add(request);
     lastChangeTime = Date.now();
   }
-  page.on('request', () => countRequests(1));
-  page.on('requestfinished', () => countRequests(-1));
-  page.on('requestfailed', () => countRequests(-1));
+  function removeRequest(request: Request): void {
+    openRequests.delete(request);
+    lastChangeTime = Date.now();
+  }
+  page.on('request', addRequest);
+  page.on('requestfinished', removeRequest);
+  page.on('requestfailed', removeRequest);
 
   return async () => {
     const deadline = Date.now() + MAX_SETTLE_MS;
     do {
       await page.waitForTimeout(QUIET_PERIOD_MS / 2);
-    } while (Date.now() < deadline && (openCount > 0 || Date.now() - lastChangeTime < QUIET_PERIOD_MS));
+    } while (Date.now() < deadline && (openRequests.size > 0 || Date.now() - lastChangeTime < QUIET_PERIOD_MS));
+    // Waiting again for a stalled request would reach the app's request timeout, which ends the loading state.
+    openRequests.clear();
   };
 }
 
@@ -104,7 +110,7 @@ export async function capturePhoneScene(
     await saveScreenshot('dark');
     if (scene.isMain) {
       await page.emulateMedia({ colorScheme: 'light' });
-      await page.setViewportSize(NARROW_SIZE);
+      await page.setViewportSize({ ...NARROW_SIZE, height: scene.height ?? NARROW_SIZE.height });
       await saveScreenshot('narrow');
       await page.evaluate(`previewSettings.fontScale = ${LARGE_FONT_SCALE}`);
       await page.setViewportSize(size);

@@ -1,3 +1,4 @@
+import { insertBusiness } from '@halal/server/features/businesses/writes';
 import type { Page } from 'playwright-core';
 import { DEMO_BUSINESS_NAMES } from '../../demo/directory/featured-businesses.ts';
 import {
@@ -13,6 +14,8 @@ import {
 
 const LIST_REQUESTS = /discover|nearby/;
 const OPEN_SEA = { lat: 55, lng: 3 };
+/** Far from the demo directory, so that no other scene shows its businesses. */
+const MARKET_HALL = { lat: 55.86, lng: -4.25 };
 
 async function zoomMap(page: Page, wheelPixels: number): Promise<void> {
   await page.getByTestId('map').dispatchEvent('wheel', { deltaY: wheelPixels });
@@ -44,6 +47,26 @@ async function openBusiness(context: SceneContext, name: string): Promise<void> 
   await context.page.getByText(name, { exact: true }).first().click();
 }
 
+async function insertMarketStalls({ stack: { context } }: SceneContext): Promise<void> {
+  const stalls = [
+    ['Amal Falafel', 'restaurant'],
+    ['Date Palm Coffee', 'cafe'],
+    ['Hall Butchers', 'grocery'],
+    ['Silk Road Scarves', 'fashion'],
+    ['Stitch in Time', 'services'],
+  ] as const;
+  for (const [name, category] of stalls) {
+    await insertBusiness(context.database, {
+      name,
+      category,
+      status: 'approved',
+      halal_status: 'declared',
+      created_at: context.clock.now(),
+      ...MARKET_HALL,
+    });
+  }
+}
+
 const discover = { account: 'member', path: '/' } as const;
 const oliveGrill: Omit<PhoneScene, 'name'> = {
   account: 'member',
@@ -57,6 +80,14 @@ export const scenes: PhoneScene[] = [
     name: 'discover-map-preview',
     isMain: true,
     act: selectCentralPin,
+  },
+  {
+    ...discover,
+    name: 'discover-map-stack',
+    isMain: true,
+    device: { position: MARKET_HALL },
+    prepare: insertMarketStalls,
+    act: ({ page }) => pressButton(page, /places at this address/),
   },
   { ...discover, name: 'discover-map-clusters', act: ({ page }) => zoomMap(page, 1200) },
   { ...discover, name: 'discover-map-filtered', act: ({ page }) => pressButton(page, 'Certified') },

@@ -6,6 +6,7 @@ import { formatCount } from './format.ts';
 import { Icon, type IconSource } from './icon.tsx';
 import { Row } from './layout.tsx';
 import { FONT_FAMILIES, RADIUS, useColors } from './theme.ts';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<ComponentRef<typeof TextInput>>;
@@ -26,6 +27,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactNode {
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? colors.brand : colors.border;
   const counter = characterLimit
@@ -38,7 +40,7 @@ export function TextField({
         gap={10}
         style={[styles.box, { backgroundColor: colors.surface, borderColor: error ? colors.danger : validBorderColor }]}
       >
-        {icon && <Icon source={icon} color="textMuted" />}
+        {icon && !isLargeText && <Icon source={icon} color="textMuted" />}
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useCurrentMinute } from '../../device/hooks.ts';
 import { formatDistance, WEEKDAY_NAMES } from '../../ui/format.ts';
 import { Text } from '../../ui/text.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { formatBusinessKind } from './categories.ts';
 
 /** A closing time before this minute of tomorrow reads as tonight's. */
@@ -39,13 +40,14 @@ export function BusinessFacts({
   isLarge,
 }: BusinessFactsProps): ReactNode {
   const state = getOpenState(business.isAvailable ? business.hours : null, business.timeZone, useCurrentMinute());
+  const isLargeText = useIsLargeText();
   const isOpen = state.status === 'open';
   return (
     <Text variant={isLarge ? 'body' : 'caption'} color="textMuted">
       {typeof distanceMeters === 'number' ? `${kind} · ${formatDistance(distanceMeters)}` : kind}
       {state.status !== 'unknown' && (
         <>
-          {isDetailed ? '\n' : ' · '}
+          {isDetailed || isLargeText ? '\n' : ' · '}
           <Text variant={isLarge ? 'bodyStrong' : 'captionStrong'} color={isOpen ? 'brand' : 'danger'}>
             {isOpen ? 'Open' : 'Closed'}
           </Text>

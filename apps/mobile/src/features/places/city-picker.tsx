@@ -5,6 +5,7 @@ import { useState, type ReactNode } from 'react';
 import { useApiQuery } from '../../data/queries.ts';
 import { RowGroup } from '../../ui/card.tsx';
 import { EmptyState } from '../../ui/empty-state.tsx';
+import { Column } from '../../ui/layout.tsx';
 import { QueryView } from '../../ui/query-view.tsx';
 import { ListRow } from '../../ui/rows.tsx';
 import { SearchField } from '../../ui/search-field.tsx';
@@ -15,12 +16,11 @@ const MAX_QUERY_LENGTH = 100;
 
 function CityList({ cities, onPick }: { cities: City[]; onPick: (city: City) => void }): ReactNode {
   if (cities.length === 0) {
+    // The column keeps it at the top, clear of the keyboard.
     return (
-      <EmptyState
-        icon={MapPinOff}
-        title="No city found"
-        message="Check the spelling, or try the nearest larger town."
-      />
+      <Column>
+        <EmptyState icon={MapPinOff} title="No city found" message="Check the spelling, or try a larger town." />
+      </Column>
     );
   }
   return (

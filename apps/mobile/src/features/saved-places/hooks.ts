@@ -9,7 +9,7 @@ import { SyncEngine, type PlaceEdit } from './sync/sync-engine.ts';
 
 function reportSyncedBatch(scope: UserScope, { pointsAwarded, rejections }: SyncResult): void {
   invalidateResources(scope, ['rewards']);
-  if (rejections.length > 0) showToast(scope.services, "One of your changes wasn't saved. The Saved tab says why.");
+  if (rejections.length > 0) showToast(scope.services, "A change to your saved places didn't go through.");
   else if (pointsAwarded > 0) showToast(scope.services, `You earned ${pointsAwarded} points for visiting.`);
 }
 
