@@ -81,7 +81,7 @@ function StageRow({ stage: { title, detail, state }, isLast }: { stage: Stage; i
 export function Timeline({ application }: { application: Application }): ReactNode {
   const stages = listStages(application);
   return (
-    <Column>
+    <Column style={styles.timeline}>
       {stages.map((stage, index) => (
         <StageRow key={stage.title} stage={stage} isLast={index === stages.length - 1} />
       ))}
@@ -90,6 +90,7 @@ export function Timeline({ application }: { application: Application }): ReactNo
 }
 
 const styles = StyleSheet.create({
+  timeline: { paddingVertical: 4 },
   stage: { alignItems: 'stretch' },
   track: { alignItems: 'center' },
   upcomingMarker: { width: MARKER_SIZE, height: MARKER_SIZE, borderRadius: MARKER_SIZE / 2, borderWidth: 2 },

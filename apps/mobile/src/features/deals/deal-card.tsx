@@ -18,6 +18,7 @@ import { Tag, type TagProps } from '../../ui/tag.tsx';
 import { Text } from '../../ui/text.tsx';
 import { RADIUS, useColors } from '../../ui/theme.ts';
 import { showToast } from '../../ui/toast.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { DEAL_ERROR_TEXTS, invalidateDeals } from './queries.ts';
 
 export const DEAL_COVER_SIZE = 76;
@@ -51,6 +52,7 @@ export function DealCard({ deal }: { deal: Deal }): ReactNode {
   const scope = useUserScope();
   const isOnline = useIsOnline();
   const { accentSoft } = useColors();
+  const actionStyle = useIsLargeText() ? styles.fullLineAction : styles.sharedLineAction;
   const isEnded = deal.state === 'ended';
   const publicationLabel = deal.isPublished ? 'Unpublish' : 'Publish';
   const editLabel = isEnded ? 'Run again' : 'Edit';
@@ -97,7 +99,7 @@ export function DealCard({ deal }: { deal: Deal }): ReactNode {
           isCompact
           label={editLabel}
           accessibilityLabel={`${editLabel}: ${deal.title}`}
-          style={styles.action}
+          style={actionStyle}
           onPress={() => router.push(isEnded ? `${dealsPath}/new?templateId=${deal.id}` : `${dealsPath}/${deal.id}`)}
         />
         {!isEnded && !deal.isTakenDown && (
@@ -108,7 +110,7 @@ export function DealCard({ deal }: { deal: Deal }): ReactNode {
             accessibilityLabel={`${publicationLabel}: ${deal.title}`}
             isBusy={publication.isRunning}
             isDisabled={!isOnline}
-            style={styles.action}
+            style={actionStyle}
             onPress={publication.run}
           />
         )}
@@ -128,5 +130,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  action: { flexGrow: 1, minWidth: '45%' },
+  sharedLineAction: { flex: 1 },
+  fullLineAction: { width: '100%' },
 });

@@ -198,7 +198,11 @@ function PayoutForm({ listing }: SectionProps): ReactNode {
     >
       {listing.maskedPayoutAccount !== null && (
         <RowGroup>
-          <ListRow icon={SECTION_HEADINGS.payout.icon} title="Current account" subtitle={listing.maskedPayoutAccount} />
+          <ListRow
+            icon={SECTION_HEADINGS.payout.icon}
+            title="Payouts now go to"
+            subtitle={listing.maskedPayoutAccount}
+          />
         </RowGroup>
       )}
       <PayoutFields />
