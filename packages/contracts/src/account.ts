@@ -13,7 +13,6 @@ export async function deleteAccount(client: ApiClient, body: DeleteAccountBody):
 }
 
 /** Resolves with the text of a JSON file, which the app saves without parsing. */
-export async function downloadPersonalData(client: ApiClient): Promise<string> {
-  const response = await client.send({ method: 'GET', path: '/me/export', timeoutMs: EXPORT_TIMEOUT_MS });
-  return response.text();
+export function downloadPersonalData(client: ApiClient): Promise<string> {
+  return client.requestText({ method: 'GET', path: '/me/export', timeoutMs: EXPORT_TIMEOUT_MS });
 }

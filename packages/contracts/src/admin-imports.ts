@@ -101,7 +101,7 @@ export function listImportResults(
 }
 
 /** Resolves with the per-row report as CSV. */
-export async function downloadImportReport(client: ApiClient, id: string): Promise<Blob> {
+export function downloadImportReport(client: ApiClient, id: string): Promise<Blob> {
   const path = `/admin/api/imports/${id}/report`;
-  return (await client.send({ method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS })).blob();
+  return client.requestBlob({ method: 'GET', path, timeoutMs: TRANSFER_TIMEOUT_MS });
 }

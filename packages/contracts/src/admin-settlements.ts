@@ -104,11 +104,10 @@ export function getPayoutSummary(client: ApiClient): Promise<PayoutSummary> {
 }
 
 /** Returns every payout due, with its bank details, as a CSV file. Each call is audited. */
-export async function exportPayoutsDue(client: ApiClient): Promise<Blob> {
+export function exportPayoutsDue(client: ApiClient): Promise<Blob> {
   const path = '/admin/api/payouts/export';
-  const response = await client.send({ method: 'POST', path, timeoutMs: CSV_EXPORT_TIMEOUT_MS });
-  // `text()` would drop the byte order mark, without which spreadsheets misread non-ASCII account holders.
-  return response.blob();
+  // Text would lack the byte order mark, without which spreadsheets misread non-ASCII account holders.
+  return client.requestBlob({ method: 'POST', path, timeoutMs: CSV_EXPORT_TIMEOUT_MS });
 }
 
 /** Each call is audited, so call it only when an administrator asks. Answers 404 without `hasPayoutDetails`. */

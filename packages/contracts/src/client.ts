@@ -41,6 +41,10 @@ export interface ApiClient {
   send: (request: ApiRequest) => Promise<Response>;
   /** Like `send`, and parses the JSON body with `responseSchema`. */
   request: <Body>(responseSchema: z.ZodType<Body>, request: ApiRequest) => Promise<Body>;
+  /** Like `send`, and reads the body within the request's timeout. The text has no byte order mark. */
+  requestText: (request: ApiRequest) => Promise<string>;
+  /** Like `requestText`, for a file whose bytes must stay unchanged. */
+  requestBlob: (request: ApiRequest) => Promise<Blob>;
   /** Returns the absolute URL of a server path, such as a photo's. */
   resolveUrl: (path: string) => string;
 }
@@ -112,5 +116,7 @@ export function createApiClient({ baseUrl, token, onUnauthenticated }: ApiClient
     send: (request) => fetchResult(request, (response) => Promise.resolve(response)),
     request: async (responseSchema, request) =>
       responseSchema.parse(await fetchResult(request, (response) => response.json())),
+    requestText: (request) => fetchResult(request, (response) => response.text()),
+    requestBlob: (request) => fetchResult(request, (response) => response.blob()),
   };
 }

@@ -93,8 +93,7 @@ export function listSettlementLines(
 }
 
 /** Returns the settlement's lines as CSV text. */
-export async function exportSettlement(client: ApiClient, settlementId: string): Promise<string> {
+export function exportSettlement(client: ApiClient, settlementId: string): Promise<string> {
   const path = `/owner/settlements/${settlementId}/export`;
-  const response = await client.send({ method: 'GET', path, timeoutMs: CSV_EXPORT_TIMEOUT_MS });
-  return response.text();
+  return client.requestText({ method: 'GET', path, timeoutMs: CSV_EXPORT_TIMEOUT_MS });
 }
