@@ -7,8 +7,8 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 
 Object.assign(globalThis, { FormData, Blob, AbortController });
 
-// Screens wait for a real server, possibly on a busy machine.
-configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? 15_000) });
+// Screens wait for a real server, and with a cold cache Jest transforms a route for about 15 s when it first opens.
+configure({ asyncUtilTimeout: Number(process.env.FIND_TIMEOUT_MS ?? 60_000) });
 
 // Responses arrive whenever the server answers, which is outside any `act` scope.
 const printError = console.error;
