@@ -1,6 +1,6 @@
 import { approveApplication } from '@halal/contracts/admin-applications';
 import { rejectRecommendation } from '@halal/contracts/admin-recommendations';
-import { getMyApplication } from '@halal/contracts/applications';
+import { getMyApplication, withdrawApplication } from '@halal/contracts/applications';
 import { getCurrentUser } from '@halal/contracts/auth';
 import { getBusinessDetail } from '@halal/contracts/discover';
 import { getListing, submitListingChange } from '@halal/contracts/listings';
@@ -78,6 +78,16 @@ describe('applications', () => {
     });
     expect(await listNotificationTypes(applicant)).toEqual(['applicationDecision']);
     expect((await readLatestMail(server, applicant)).text).toContain('The lease is unreadable.');
+  });
+
+  test('a withdrawn application is not labeled as rejected', async () => {
+    const applicant = await server.createMember();
+    const { id } = await createApplication(applicant);
+    await withdrawApplication(applicant.client, id);
+
+    const page = await openConsole(`applications/${id}`);
+
+    expect(await page.getByRole('note').textContent()).toMatch(/^Withdrawn on /);
   });
 
   test('the second administrator to decide is told, and changes nothing', async () => {

@@ -207,7 +207,7 @@ describe('deals', () => {
 
     await press('Publish deal');
 
-    await screen.findByText('Your deal is live.');
+    await screen.findByRole('button', { name: 'Unpublish: Free tea' });
     expect(await server.database('deals')).toHaveLength(1);
   });
 
