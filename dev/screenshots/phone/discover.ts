@@ -14,7 +14,7 @@ import {
 
 const LIST_REQUESTS = /discover|nearby/;
 const OPEN_SEA = { lat: 55, lng: 3 };
-/** Far from the demo directory, so that no other scene shows its businesses. */
+/** Far from the demo directory, so that the other scenes' maps and lists are unchanged. */
 const MARKET_HALL = { lat: 55.86, lng: -4.25 };
 
 async function zoomMap(page: Page, wheelPixels: number): Promise<void> {

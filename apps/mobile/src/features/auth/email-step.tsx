@@ -44,7 +44,7 @@ export function EmailStep({ cancelledEmail, onCodeSent, onBrowse }: EmailStepPro
         name="email"
         label="E-mail"
         icon={Mail}
-        placeholder="name@example.com"
+        placeholder="you@example.com"
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"

@@ -9,7 +9,7 @@ import { SyncEngine, type PlaceEdit } from './sync/sync-engine.ts';
 
 function reportSyncedBatch(scope: UserScope, { pointsAwarded, rejections }: SyncResult): void {
   invalidateResources(scope, ['rewards']);
-  if (rejections.length > 0) showToast(scope.services, "A change to your saved places didn't go through.");
+  if (rejections.length > 0) showToast(scope.services, "A saved place couldn't be updated.");
   else if (pointsAwarded > 0) showToast(scope.services, `You earned ${pointsAwarded} points for visiting.`);
 }
 

@@ -16,6 +16,7 @@ import { Icon, type IconSource } from '../../../ui/icon.tsx';
 import { Column, Row } from '../../../ui/layout.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { TONE_COLORS, useColors } from '../../../ui/theme.ts';
+import { useIsLargeText } from '../../../ui/use-is-large-text.ts';
 import { useMemberGate } from '../../auth/session.ts';
 import { getHalalTag } from '../../businesses/halal-tags.tsx';
 
@@ -61,6 +62,7 @@ export function HalalPanel({ business }: { business: BusinessProfile }): ReactNo
   const { label, tone, icon } = getHalalTag(business);
   const { foreground, background } = TONE_COLORS[tone];
   const details = listKnownDetails(business);
+  const detailWidth = useIsLargeText() ? '100%' : '48%';
 
   return (
     <Card tone={tone}>
@@ -80,7 +82,7 @@ export function HalalPanel({ business }: { business: BusinessProfile }): ReactNo
       {details.length > 0 && (
         <Row isWrapping>
           {details.map((detail) => (
-            <Row key={detail.label} gap={6} style={styles.detail}>
+            <Row key={detail.label} gap={6} style={{ width: detailWidth }}>
               <Icon source={detail.icon} size={16} color={foreground} />
               <Text variant="captionStrong" style={styles.shrinking}>
                 {detail.label}
@@ -104,7 +106,6 @@ export function HalalPanel({ business }: { business: BusinessProfile }): ReactNo
 
 const styles = StyleSheet.create({
   badge: { width: 42, height: 42, borderRadius: 21, alignItems: 'center', justifyContent: 'center' },
-  detail: { minWidth: '47%', maxWidth: '100%' },
   shrinking: { flexShrink: 1 },
   footer: { justifyContent: 'space-between', alignItems: 'flex-end' },
 });
