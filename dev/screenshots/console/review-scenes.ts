@@ -49,7 +49,7 @@ export const reviewScenes: ConsoleScene[] = [
       const path = await storeUpload(context, {
         userId: application.user_id,
         purpose: 'evidence',
-        content: await page.pdf(),
+        content: await page.pdf({ margin: { top: '2cm', left: '2cm' } }),
       });
       await context
         .database('applications')

@@ -5,6 +5,11 @@ import { getApiClient } from './session.ts';
 
 export type Query<Data> = SWRResponse<Data, unknown>;
 
+/** True when `query` has an error and no earlier data to show. */
+export function hasFailedToLoad({ data, error }: { data?: unknown; error?: unknown }): boolean {
+  return data === undefined && error !== undefined;
+}
+
 /** `key` must hold every value that `fetchData` depends on. With a null `key`, nothing is fetched. */
 export function useQuery<Data>(
   key: unknown[] | null,

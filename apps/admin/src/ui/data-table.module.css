@@ -126,6 +126,7 @@
       }
 
       &:not([data-label]) {
+        margin-top: 6px;
         justify-self: end;
       }
 

@@ -57,3 +57,11 @@ textarea {
   border-color: var(--color-border);
   background: transparent;
 }
+
+.mantine-Checkbox-input:not(:checked) {
+  border-color: var(--color-neutral);
+}
+
+.mantine-Alert-message .mantine-Anchor-root {
+  text-decoration: underline;
+}

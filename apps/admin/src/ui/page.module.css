@@ -40,5 +40,6 @@
 }
 
 .heading > :global(.mantine-Badge-root) {
+  margin-block: 4px;
   vertical-align: middle;
 }

@@ -3,8 +3,8 @@ import { Alert, Button, Group, Skeleton, Stack, Text } from '@mantine/core';
 import { CircleAlert, CloudOff, SearchX, type LucideIcon } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { getErrorMessage } from '../api/error-messages.ts';
-import type { Query } from '../api/use-query.ts';
-import { Card, Columns, Page, type PageProps } from './page.tsx';
+import { hasFailedToLoad, type Query } from '../api/use-query.ts';
+import { Card, CardRow, Columns, Page, type PageProps } from './page.tsx';
 import { StarIcon } from './star.tsx';
 import type { Tone } from './theme.ts';
 
@@ -56,6 +56,7 @@ export function ErrorAlert({ children }: { children: ReactNode }): ReactNode {
 }
 
 const SKELETON_LINE_WIDTHS = ['35%', '80%', '65%', '90%', '55%', '75%', '45%'];
+const SKELETON_ROW_COUNT = 3;
 
 export function LinesSkeleton(): ReactNode {
   return (
@@ -65,6 +66,15 @@ export function LinesSkeleton(): ReactNode {
       ))}
     </Stack>
   );
+}
+
+/** For the rows of a flush card. */
+export function RowsSkeleton(): ReactNode {
+  return SKELETON_LINE_WIDTHS.slice(0, SKELETON_ROW_COUNT).map((width) => (
+    <CardRow key={width} h={47}>
+      <Skeleton h={12} w={width} />
+    </CardRow>
+  ));
 }
 
 export function ColumnsSkeleton(): ReactNode {
@@ -162,7 +172,7 @@ type RecordViewProps<Data> = Pick<QueryViewProps<Data>, 'query' | 'children'> & 
 /** A `QueryView` for a whole page. `title` and `parent` head the page when its record cannot be loaded. */
 export function RecordView<Data>({ query, title, parent, children }: RecordViewProps<Data>): ReactNode {
   const view = <QueryView query={query}>{children}</QueryView>;
-  if (query.data !== undefined || query.error === undefined) return <Stack gap="lg">{view}</Stack>;
+  if (!hasFailedToLoad(query)) return <Stack gap="lg">{view}</Stack>;
   return (
     <Page title={title} parent={parent}>
       <Card>{view}</Card>

@@ -12,6 +12,7 @@ const COLOR_TOKENS = {
   surface: { light: '#FFFFFF', dark: '#18211E' },
   text: { light: '#14201C', dark: '#F1F4F1' },
   border: { light: '#E6E2D8', dark: '#29342F' },
+  overlay: { light: '#0E151373', dark: '#000000A6' },
   hero: { light: '#0B5D4B', dark: '#0B5D4B' },
   'on-fill': { light: '#FFFFFF', dark: '#06281F' },
   neutral: { light: '#59655F', dark: '#A3B0AA' },
@@ -76,7 +77,7 @@ const resolveVariantColors: VariantColorsResolver = (input) => {
   }
 };
 
-const OVERLAY_PROPS = { backgroundOpacity: 0.45, color: '#0E1513' };
+const OVERLAY_PROPS = { bg: 'var(--color-overlay)' };
 
 export const theme = createTheme({
   fontFamily: '"Plus Jakarta Sans Variable", system-ui, sans-serif',

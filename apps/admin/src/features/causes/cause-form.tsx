@@ -4,7 +4,7 @@ import type { Cause } from '@halal/contracts/causes';
 import { formatDecimalAmount } from '@halal/domain/money';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { Input } from '@mantine/core';
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { DialogForm } from '../../ui/dialogs.tsx';
 import { CheckboxField, TextField } from '../../ui/form/fields.tsx';
@@ -20,9 +20,7 @@ export function CauseForm({ cause, currency }: { cause?: Cause; currency: string
       ? { ...cause, goalMinor: formatDecimalAmount(cause.goalMinor, currency) }
       : { title: '', description: '', photo: null, goalMinor: '', isActive: true },
   });
-  const { control, setFocus } = form;
-  // The form of a new cause mounts once the currency has loaded, after its dialog has set the initial focus.
-  useEffect(() => setFocus('title'), [setFocus]);
+  const { control } = form;
 
   return (
     <DialogForm

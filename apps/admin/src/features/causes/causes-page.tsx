@@ -15,7 +15,7 @@ import { SegmentFilter } from '../../ui/filters.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { StarPattern } from '../../ui/star.tsx';
-import { EmptyState, LinesSkeleton, QueryView } from '../../ui/states.tsx';
+import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { CauseForm } from './cause-form.tsx';
 
@@ -35,7 +35,7 @@ function CauseThumbnail({ photo }: Cause): ReactNode {
 
 function CauseProgress({ title, raisedMinor, goalMinor, donationCount, currency }: Cause): ReactNode {
   return (
-    <Box w={{ base: 170, lg: 210 }}>
+    <Box w={{ base: 170, lg: 210 }} py={{ xs: 4 }}>
       <Text c="dimmed" mb={4}>
         <Text span fw={700} c="var(--color-text)">
           {formatMoney(raisedMinor, currency, { omitZeroFraction: true })}
@@ -103,11 +103,16 @@ const COLUMNS: Column<Cause>[] = [
   },
 ];
 
-function NewCauseForm(): ReactNode {
+function NewCauseButton(): ReactNode {
+  const currency = useQuery(['payment-settings'], getPaymentSettings).data?.currency;
   return (
-    <QueryView query={useQuery(['payment-settings'], getPaymentSettings)} skeleton={<LinesSkeleton />}>
-      {({ currency }) => <CauseForm currency={currency} />}
-    </QueryView>
+    <Button
+      leftSection={<Plus size={16} />}
+      disabled={!currency}
+      onClick={() => currency && openFormDialog('New cause', <CauseForm currency={currency} />, 'lg')}
+    >
+      New cause
+    </Button>
   );
 }
 
@@ -118,11 +123,7 @@ export function CausesPage(): ReactNode {
     <Page
       title="Causes"
       description="What members can donate to, and how much each has raised."
-      actions={
-        <Button leftSection={<Plus size={16} />} onClick={() => openFormDialog('New cause', <NewCauseForm />, 'lg')}>
-          New cause
-        </Button>
-      }
+      actions={<NewCauseButton />}
     >
       <PagedTable
         label="Causes"

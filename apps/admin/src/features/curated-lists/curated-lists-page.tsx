@@ -4,7 +4,7 @@ import { ListOrdered, Plus } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { Link, useParams } from 'react-router';
 import { useAction } from '../../api/use-action.ts';
-import { useQuery } from '../../api/use-query.ts';
+import { hasFailedToLoad, useQuery } from '../../api/use-query.ts';
 import { openFormDialog } from '../../ui/dialogs.tsx';
 import { formatCount } from '../../ui/format.ts';
 import { Card, CardRow, Page } from '../../ui/page.tsx';
@@ -70,6 +70,11 @@ export function CuratedListsPage(): ReactNode {
     );
   }
 
+  const view = (
+    <QueryView query={query} skeleton={<ColumnsSkeleton />}>
+      {renderLists}
+    </QueryView>
+  );
   return (
     <Page
       title="Curated lists"
@@ -80,9 +85,7 @@ export function CuratedListsPage(): ReactNode {
         </Button>
       }
     >
-      <QueryView query={query} skeleton={<ColumnsSkeleton />}>
-        {renderLists}
-      </QueryView>
+      {hasFailedToLoad(query) ? <Card>{view}</Card> : view}
     </Page>
   );
 }

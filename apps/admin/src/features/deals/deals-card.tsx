@@ -2,14 +2,14 @@ import { listBusinessDeals, takeDownDeal } from '@halal/contracts/admin-deals';
 import type { Deal } from '@halal/contracts/deals';
 import { getThumbnailPath } from '@halal/contracts/uploads';
 import type { DealState } from '@halal/domain/deals';
-import { Box, Button, Image, Skeleton, Stack, Text } from '@mantine/core';
+import { Box, Button, Image, Stack, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { openConfirmation } from '../../ui/dialogs.tsx';
 import { formatDateRange } from '../../ui/format.ts';
 import { Card, CardRow } from '../../ui/page.tsx';
 import { Pager } from '../../ui/pager.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { QueryView, RowsSkeleton } from '../../ui/states.tsx';
 import { StatusBadge, type StatusStyle } from '../../ui/status-badge.tsx';
 
 const STATE_STYLES: Record<DealState, StatusStyle> = {
@@ -61,7 +61,7 @@ export function DealsCard({ businessId }: { businessId: string }): ReactNode {
   );
   return (
     <Card title="Deals" isFlush>
-      <QueryView query={list.query} skeleton={<Skeleton h={80} radius={0} />} isSection>
+      <QueryView query={list.query} skeleton={<RowsSkeleton />} isSection>
         {({ items }) =>
           items.length > 0 ? (
             items.map((deal) => <DealRow key={deal.id} deal={deal} />)

@@ -1,9 +1,8 @@
 import { listFeedback } from '@halal/contracts/admin-feedback';
-import { Skeleton } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useQuery } from '../../api/use-query.ts';
 import { Card, CardRow } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { QueryView, RowsSkeleton } from '../../ui/states.tsx';
 import { FeedbackMessage, ResolveButton } from './feedback-parts.tsx';
 
 /** Shows the newest page of reports. Older ones move up as these are resolved. */
@@ -17,7 +16,7 @@ export function OpenReportsCard({ businessId }: { businessId: string }): ReactNo
       description={query.data?.nextCursor ? 'Resolve these to see older ones.' : undefined}
       isFlush
     >
-      <QueryView query={query} skeleton={<Skeleton h={80} radius={0} />} isSection>
+      <QueryView query={query} skeleton={<RowsSkeleton />} isSection>
         {({ items }) =>
           items.map((feedback) => (
             <CardRow key={feedback.id}>

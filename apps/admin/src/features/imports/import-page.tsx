@@ -22,6 +22,7 @@ import { StatusBadge } from '../../ui/status-badge.tsx';
 import { CATEGORY_STYLES, HALAL_STATUS_LABELS } from '../businesses/labels.ts';
 import { ImportResults } from './import-results.tsx';
 import { IMPORT_POLL_INTERVAL_MS, IMPORT_STATUS_STYLES, isImportRunning, OUTCOME_STYLES } from './labels.ts';
+import { openUploadDialog } from './upload-form.tsx';
 
 const PARENT_PAGE = { label: 'Imports', to: '/imports' };
 
@@ -138,6 +139,11 @@ function ImportView({ businessImport }: ImportProps): ReactNode {
             tone="danger"
             title="This file couldn't be imported"
             description={failureReason ?? 'Upload it again.'}
+            action={
+              <Button variant="default" onClick={openUploadDialog}>
+                Upload another file
+              </Button>
+            }
           />
         </Card>
       )}

@@ -4,13 +4,12 @@ import { FileUp } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { usePagedQuery } from '../../api/use-paged-query.ts';
 import { PagedTable, TitleCell, type Column } from '../../ui/data-table.tsx';
-import { openFormDialog } from '../../ui/dialogs.tsx';
 import { formatDateTime, formatNumber } from '../../ui/format.ts';
 import { Page } from '../../ui/page.tsx';
 import { EmptyState } from '../../ui/states.tsx';
 import { StatusBadge } from '../../ui/status-badge.tsx';
 import { IMPORT_POLL_INTERVAL_MS, IMPORT_STATUS_STYLES, isImportRunning, OUTCOME_STYLES } from './labels.ts';
-import { UploadForm } from './upload-form.tsx';
+import { openUploadDialog } from './upload-form.tsx';
 
 const LISTED_OUTCOMES = ['created', 'updated', 'rejected'] as const;
 
@@ -29,10 +28,6 @@ const COLUMNS: Column<BusinessImport>[] = [
   })),
   { header: 'Uploaded', kind: 'numeric', render: ({ createdAt }) => formatDateTime(createdAt) },
 ];
-
-function openUploadDialog(): void {
-  openFormDialog('Import businesses', <UploadForm />, 'lg');
-}
 
 export function ImportsPage(): ReactNode {
   const list = usePagedQuery(['imports'], (client, cursor) => listImports(client, { cursor }), {

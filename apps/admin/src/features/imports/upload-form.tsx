@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useNavigate } from 'react-router';
 import { z } from 'zod';
-import { DialogForm } from '../../ui/dialogs.tsx';
+import { DialogForm, openFormDialog } from '../../ui/dialogs.tsx';
 import { SelectField, TextField } from '../../ui/form/fields.tsx';
 import { FieldRow } from '../businesses/field-groups.tsx';
 import { CATEGORY_STYLES, HALAL_STATUS_LABELS } from '../businesses/labels.ts';
@@ -29,7 +29,7 @@ const uploadFormSchema = z.object({
   certifier: acceptNull(certifier),
 });
 
-export function UploadForm(): ReactNode {
+function UploadForm(): ReactNode {
   const navigate = useNavigate();
   const form = useForm({
     resolver: zodResolver(uploadFormSchema),
@@ -90,7 +90,17 @@ export function UploadForm(): ReactNode {
           options={HALAL_STATUS_LABELS}
         />
       </FieldRow>
-      <TextField control={control} name="certifier" label="Certifier" isOptional />
+      <TextField
+        control={control}
+        name="certifier"
+        label="Certifier"
+        description="Used only for certified listings."
+        isOptional
+      />
     </DialogForm>
   );
+}
+
+export function openUploadDialog(): void {
+  openFormDialog('Import businesses', <UploadForm />, 'lg');
 }

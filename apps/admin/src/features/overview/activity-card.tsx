@@ -77,6 +77,25 @@ function Metric({ activity, title, field, color, formatValue, countText }: Metri
   );
 }
 
+function MetricSkeleton(): ReactNode {
+  return (
+    <Stack gap="xs">
+      <Skeleton h={14} w="30%" />
+      <Skeleton h={28} w="50%" />
+      <Skeleton h={12} w="40%" />
+      <Skeleton h={CHART_HEIGHT} />
+    </Stack>
+  );
+}
+
+function MetricGrid({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="xl">
+      {children}
+    </SimpleGrid>
+  );
+}
+
 export function ActivityCard(): ReactNode {
   const { filters, setFilters } = useUrlFilters(filtersSchema);
   const query = useQuery(['activity', filters.days], (client) => getActivity(client, Number(filters.days)), {
@@ -91,13 +110,23 @@ export function ActivityCard(): ReactNode {
         <SegmentFilter label="Period" options={RANGES} value={filters.days} onChange={(days) => setFilters({ days })} />
       }
     >
-      <QueryView query={query} skeleton={<Skeleton h={CHART_HEIGHT + 86} />} isSection>
+      <QueryView
+        query={query}
+        skeleton={
+          <MetricGrid>
+            <MetricSkeleton />
+            <MetricSkeleton />
+            <MetricSkeleton />
+          </MetricGrid>
+        }
+        isSection
+      >
         {(activity) => {
           const { totals, currency } = activity;
           const formatAmount = (amountMinor: number): string =>
             formatMoney(amountMinor, currency, { omitZeroFraction: true });
           return (
-            <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="xl">
+            <MetricGrid>
               <Metric
                 activity={activity}
                 title="Payments"
@@ -121,7 +150,7 @@ export function ActivityCard(): ReactNode {
                 color="var(--color-info)"
                 formatValue={formatNumber}
               />
-            </SimpleGrid>
+            </MetricGrid>
           );
         }}
       </QueryView>

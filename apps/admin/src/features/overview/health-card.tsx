@@ -1,11 +1,11 @@
 import { getSystemHealth, type SystemHealth } from '@halal/contracts/admin-overview';
-import { Anchor, Box, Code, Skeleton, Text } from '@mantine/core';
+import { Anchor, Box, Code, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
 import { useQuery } from '../../api/use-query.ts';
 import { formatAge, formatCount, formatDateTime } from '../../ui/format.ts';
 import { Card, CardRow } from '../../ui/page.tsx';
-import { QueryView } from '../../ui/states.tsx';
+import { QueryView, RowsSkeleton } from '../../ui/states.tsx';
 import { StatusBadge, type StatusStyle } from '../../ui/status-badge.tsx';
 import { formatQueueCount, useQueues } from './queues.ts';
 
@@ -101,7 +101,7 @@ export function HealthCard(): ReactNode {
   const query = useQuery(['health'], getSystemHealth);
   return (
     <Card title="System health" isFlush>
-      <QueryView query={query} skeleton={<Skeleton h={138} radius={0} />} isSection>
+      <QueryView query={query} skeleton={<RowsSkeleton />} isSection>
         {({ ledger, failedJobs }) => (
           <>
             <LedgerRow ledger={ledger} />

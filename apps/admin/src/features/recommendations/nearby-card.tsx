@@ -40,11 +40,15 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
             <Anchor component={Link} to={`/businesses/${business.id}`}>
               {business.name}
             </Anchor>
-            <Text size="xs" c="dimmed" truncate>
+            <Text size="xs" c="dimmed">
               {[`${Math.round(business.distanceMeters)} m away`, business.address].filter(Boolean).join(' · ')}
             </Text>
+            {business.isSimilar && (
+              <Badge color="accent" mt={4}>
+                Similar name
+              </Badge>
+            )}
           </Box>
-          {business.isSimilar && <Badge color="accent">Similar name</Badge>}
           {!decidedAt && (
             <Button
               variant="default"
@@ -60,11 +64,7 @@ export function NearbyCard({ recommendation }: { recommendation: AdminRecommenda
       ))}
       {!decidedAt && (
         <CardRow grow>
-          <BusinessPicker
-            label="Duplicate of another listing? Search by name"
-            excludedIds={[]}
-            onPick={confirmDuplicate}
-          />
+          <BusinessPicker label="Find another duplicate by name" excludedIds={[]} onPick={confirmDuplicate} />
         </CardRow>
       )}
     </Card>

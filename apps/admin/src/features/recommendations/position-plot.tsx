@@ -23,7 +23,9 @@ export function PositionPlot({ recommendation }: { recommendation: AdminRecommen
     <svg
       role="img"
       aria-label="Listings within 300 m of the recommended position"
-      viewBox="-560 -340 1120 680"
+      viewBox="-340 -340 680 680"
+      width="100%"
+      height={330}
       display="block"
       fontSize={22}
       textAnchor="middle"

@@ -31,7 +31,7 @@ function renderNewValue({ oldText, newText }: ComparisonRow): ReactNode {
 }
 
 const COLUMNS: Column<ComparisonRow>[] = [
-  { header: 'Field', kind: 'compact', render: ({ id }) => <Text fw={600}>{id}</Text> },
+  { header: 'Field', render: ({ id }) => <Text fw={600}>{id}</Text> },
   {
     header: 'Old value',
     render: ({ oldText }) => <Text style={{ whiteSpace: 'pre-line', overflowWrap: 'anywhere' }}>{oldText}</Text>,

@@ -9,6 +9,7 @@ import { EmptyState, QueryView } from '../../ui/states.tsx';
 
 const VIEWER_HEIGHT = 520;
 const ENLARGED_WIDTH = 1100;
+const DOWNLOAD_TIMEOUT_MS = 120_000;
 
 export interface EvidenceDocument {
   path: string;
@@ -76,11 +77,15 @@ function DocumentContent({ path, label, content, isEnlarged }: DocumentContentPr
 
 function DocumentView(document: EvidenceDocument): ReactNode {
   const { path, label } = document;
-  const query = useQuery(['evidence', path], async (client) => (await client.send({ method: 'GET', path })).blob(), {
-    // A stored file never changes, and a new Blob would reset the reader's position in it.
-    compare: (first, second) => first?.size === second?.size,
-    revalidateOnFocus: false,
-  });
+  const query = useQuery(
+    ['evidence', path],
+    (client) => client.requestBlob({ method: 'GET', path, timeoutMs: DOWNLOAD_TIMEOUT_MS }),
+    {
+      // A stored file never changes, and a new Blob would reset the reader's position in it.
+      compare: (first, second) => first?.size === second?.size,
+      revalidateOnFocus: false,
+    },
+  );
   return (
     <QueryView query={query} skeleton={<Skeleton h={VIEWER_HEIGHT} />}>
       {(content) => (

@@ -10,7 +10,7 @@ export interface FieldProps<Values extends FieldValues, Output> {
   description?: string;
 }
 
-const INPUT_ORDER: ('label' | 'input' | 'description' | 'error')[] = ['label', 'input', 'description', 'error'];
+const INPUT_ORDER: ('label' | 'input' | 'description' | 'error')[] = ['label', 'input', 'error', 'description'];
 
 interface TextFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
   type?: 'text' | 'email' | 'tel' | 'url' | 'date' | 'multiline';
@@ -140,7 +140,7 @@ export function TagsField<Values extends FieldValues, Output>({
     <TagsInput
       {...inputProps}
       {...field}
-      styles={{ pill: { textTransform: 'capitalize' } }}
+      styles={{ pill: { textTransform: 'capitalize' }, inputField: { minWidth: 24 } }}
       inputWrapperOrder={INPUT_ORDER}
       error={error?.message}
     />
