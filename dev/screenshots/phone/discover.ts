@@ -139,7 +139,12 @@ export const scenes: PhoneScene[] = [
     isMain: true,
     act: (context) => openList(context, 'See all: Trending this week'),
   },
-  { ...discover, name: 'discover-limited-time', act: (context) => openList(context, 'See all: Limited time') },
+  {
+    ...discover,
+    name: 'discover-limited-time',
+    isMain: true,
+    act: (context) => openList(context, 'See all: Limited time'),
+  },
   {
     ...discover,
     name: 'discover-curated-list',

@@ -11,6 +11,7 @@ import { Tag } from '../../../ui/tag.tsx';
 import { Text } from '../../../ui/text.tsx';
 import { RADIUS, SCREEN_PADDING } from '../../../ui/theme.ts';
 import { Touchable } from '../../../ui/touchable.tsx';
+import { useIsLargeText } from '../../../ui/use-is-large-text.ts';
 import { BusinessCover } from '../../businesses/business-cover.tsx';
 import { BusinessFacts } from '../../businesses/business-facts.tsx';
 import { openBusiness } from '../../businesses/business-row.tsx';
@@ -58,10 +59,13 @@ export function DealCard({ deal, width }: { deal: LimitedTimeDeal; width?: numbe
   const { business } = deal;
   const distanceMeters = useDistanceMeters(business);
   const now = useCurrentMinute();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={() => openBusiness(business.id)} style={{ width }}>
       <Card tone="accent" style={styles.deal}>
-        <BusinessCover business={{ ...business, coverPhoto: deal.photo ?? business.coverPhoto }} height={64} />
+        {!isLargeText && (
+          <BusinessCover business={{ ...business, coverPhoto: deal.photo ?? business.coverPhoto }} height={64} />
+        )}
         <Column gap={1} isFlexible>
           <Text variant="rowTitle" numberOfLines={2} style={styles.dealTitle}>
             {deal.title}
