@@ -1,19 +1,30 @@
 import { normalizeName } from './names.ts';
 
 const CUISINE_SYNONYMS = new Map([
-  ['arabic', 'arab'],
   ['afghani', 'afghan'],
+  ['algerienne', 'algerian'],
+  ['arabian', 'arab'],
+  ['arabic', 'arab'],
   ['bbq', 'barbecue'],
   ['biriyani', 'biryani'],
   ['burgers', 'burger'],
   ['coffee shop', 'coffee'],
+  ['crepes', 'crepe'],
+  ['desserts', 'dessert'],
   ['doner', 'kebab'],
   ['doner kebab', 'kebab'],
+  ['frites', 'fries'],
+  ['gyro', 'gyros'],
   ['hamburger', 'burger'],
+  ['hotdog', 'hot dog'],
   ['iranian', 'persian'],
+  ['italian pizza', 'pizza'],
+  ['kabab', 'kebab'],
+  ['kabob', 'kebab'],
   ['kebap', 'kebab'],
   ['nepali', 'nepalese'],
   ['noodles', 'noodle'],
+  ['pakistan', 'pakistani'],
   ['snacks', 'snack'],
   ['steak house', 'steak'],
   ['steakhouse', 'steak'],
@@ -21,7 +32,22 @@ const CUISINE_SYNONYMS = new Map([
 ]);
 
 /** Values that data sources put in a cuisine field but that name no cuisine. */
-const IGNORED_CUISINES = new Set(['', 'halal', 'regional', 'local', 'other', 'yes', 'restaurant']);
+const IGNORED_CUISINES = new Set([
+  '',
+  'halal',
+  'regional',
+  'local',
+  'other',
+  'yes',
+  'restaurant',
+  'halal food',
+  'muslim',
+  'traditional',
+  'daerahregional',
+  'lunch',
+  'dinner',
+  'delivery',
+]);
 
 export function normalizeCuisine(cuisine: string): string {
   const name = normalizeName(cuisine);
