@@ -13,6 +13,12 @@ export const systemClock: Clock = { now: () => new Date() };
 /** A calendar date without a time zone, as `YYYY-MM-DD`. Two of them compare as strings. */
 export type LocalDate = string;
 
+/** Both dates are inclusive. */
+export interface DateRange {
+  startsOn: LocalDate;
+  endsOn: LocalDate;
+}
+
 export interface LocalTime {
   date: LocalDate;
   minuteOfDay: number;

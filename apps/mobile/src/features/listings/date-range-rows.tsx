@@ -1,4 +1,4 @@
-import { addDays, countDaysBetween, type LocalDate } from '@halal/domain/time';
+import { addDays, countDaysBetween, type DateRange } from '@halal/domain/time';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useServices } from '../../device/services.ts';
@@ -14,11 +14,6 @@ export function PickerRow({ label, children }: { label: string; children: ReactN
       {children}
     </Row>
   );
-}
-
-interface DateRange {
-  startsOn: LocalDate;
-  endsOn: LocalDate;
 }
 
 interface DateRangeRowsProps {

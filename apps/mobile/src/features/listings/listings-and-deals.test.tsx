@@ -2,6 +2,7 @@ import { takeDownDeal } from '@halal/contracts/admin-deals';
 import { listListingChanges, rejectListingChange } from '@halal/contracts/admin-listings';
 import { getBusinessDetail } from '@halal/contracts/discover';
 import { editListing, getListing, submitListingChange } from '@halal/contracts/listings';
+import { estimateNextEid } from '@halal/domain/islamic-dates';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPhoto } from '../../../../../test/factories/applications.ts';
 import { createBusiness, createDeal, getRelativeDate } from '../../../../../test/factories/businesses.ts';
@@ -59,6 +60,13 @@ describe('hours editor', () => {
       { opensAt: 540, closesAt: 1020 },
       { opensAt: 1080, closesAt: 1560 },
     ]);
+  });
+
+  test('the Eid preset is dated at the next Eid', async () => {
+    await press('Add Eid');
+    await saveSection();
+
+    expect((await getPublicListing()).hours.overrides).toMatchObject([estimateNextEid(getRelativeDate(server, 0))]);
   });
 
   test('special hours are saved with their dates', async () => {

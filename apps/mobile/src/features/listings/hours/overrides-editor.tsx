@@ -1,6 +1,7 @@
 import { MAX_OVERRIDE_COUNT } from '@halal/contracts/opening-hours';
+import { estimateNextDates, estimateNextEid, RAMADAN } from '@halal/domain/islamic-dates';
 import type { HoursOverride, OpeningInterval } from '@halal/domain/opening-hours';
-import { addDays, type LocalDate } from '@halal/domain/time';
+import { addDays, type DateRange, type LocalDate } from '@halal/domain/time';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -15,10 +16,16 @@ import { DateRangeRows } from '../date-range-rows.tsx';
 import { IntervalsEditor } from './intervals-editor.tsx';
 import { removeItem, replaceItem } from './lists.ts';
 
-const PRESETS = [
-  { label: 'Ramadan', dayCount: 30, isOpen: true },
-  { label: 'Eid', dayCount: 1, isOpen: false },
-  { label: 'Temporary closure', dayCount: 7, isOpen: false },
+interface Preset {
+  label: string;
+  isOpen: boolean;
+  getDates: (today: LocalDate) => DateRange;
+}
+
+const PRESETS: Preset[] = [
+  { label: 'Ramadan', isOpen: true, getDates: (today) => estimateNextDates(RAMADAN, today) },
+  { label: 'Eid', isOpen: false, getDates: estimateNextEid },
+  { label: 'Temporary closure', isOpen: false, getDates: (today) => ({ startsOn: today, endsOn: addDays(today, 6) }) },
 ];
 
 interface OverrideCardProps {
@@ -76,16 +83,19 @@ export function OverridesEditor({
   getLabelError,
   onChange,
 }: OverridesEditorProps): ReactNode {
-  function addOverride({ label, dayCount, isOpen }: (typeof PRESETS)[number]): void {
+  function addOverride({ label, isOpen, getDates }: Preset): void {
     const intervals = isOpen ? usualIntervals : [];
-    onChange([...overrides, { label, startsOn: today, endsOn: addDays(today, dayCount - 1), intervals }]);
+    onChange([...overrides, { label, ...getDates(today), intervals }]);
   }
 
   return (
     <Column gap={12}>
       <Column gap={4}>
         <SectionHeader title="Special hours" />
-        <Text color="textMuted">They replace your usual hours on some dates.</Text>
+        <Text color="textMuted">
+          They replace your usual hours on some dates. We suggest the expected dates of Ramadan and Eid; change them to
+          follow your local moon sighting.
+        </Text>
       </Column>
       {overrides.map((override, index) => (
         <OverrideCard
