@@ -45,7 +45,7 @@ export function CityPicker({ onPick }: { onPick: (city: City) => void }): ReactN
       <SearchField placeholder="Search for a city" value={text} onChange={setText} maxLength={MAX_QUERY_LENGTH} />
       <QueryView query={query}>{(page) => <CityList cities={page.items} onPick={onPick} />}</QueryView>
       <Text variant="caption" color="textMuted" isCentered>
-        City names: GeoNames, CC BY 4.0
+        City names: GeoNames, CC BY
       </Text>
     </>
   );

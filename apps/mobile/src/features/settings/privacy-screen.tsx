@@ -52,7 +52,11 @@ const CREDITS = [
     subtitle: 'Some listings, under the Open Database License. Each names its source.',
     url: 'https://www.openstreetmap.org/copyright',
   },
-  { title: 'GeoNames', subtitle: 'Towns and cities, under CC BY 4.0.', url: 'https://www.geonames.org/about.html' },
+  {
+    title: 'GeoNames',
+    subtitle: 'Towns and cities, under CC BY 4.0 and 3.0.',
+    url: 'https://www.geonames.org/about.html',
+  },
 ];
 
 export function PrivacyScreen(): ReactNode {
