@@ -135,6 +135,16 @@ test('with the camera denied, a typed code opens the merchant', async () => {
   expect(await screen.findByText('Olive Grill')).toBeVisible();
 });
 
+test('a half-typed code survives a lost connection', async () => {
+  const app = await launchApp({ user: member, path: '/scan', device: { cameraPermission: 'blocked' } });
+  await typeText('Merchant code', 'KEBA');
+
+  await setDeviceState(app, { isOnline: false });
+  await setDeviceState(app, { isOnline: true });
+
+  expect(await screen.findByLabelText('Merchant code')).toHaveDisplayValue('KEBA');
+});
+
 test('a fixed amount has no keypad', async () => {
   await server.database('merchant_codes').update({ fixed_amount_minor: 850 });
 

@@ -84,6 +84,7 @@ export const scenes: PhoneScene[] = [
   { name: 'pay-not-accepting', account: 'member', path: `/pay/${notAccepting.code}` },
   { name: 'pay-revoked-code', account: 'member', path: `/pay/${revoked.code}` },
   { ...createAmountScene('pay-sheet', '12.40'), isMain: true, act: ({ page }) => pressButton(page, /^Pay £/) },
+  { ...createAmountScene('pay-sheet-maximum', '5000'), isMain: true, act: ({ page }) => pressButton(page, /^Pay £/) },
   { ...createAmountScene('pay-result-success', '12.40'), isMain: true, act: confirmPayment },
   {
     ...createAmountScene('pay-result-sending', '12.40'),

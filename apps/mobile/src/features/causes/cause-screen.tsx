@@ -35,9 +35,9 @@ function CauseDetail({ cause }: { cause: Cause }): ReactNode {
           <Tag tone="brand" label={percent >= 100 ? 'Goal reached' : `${percent}%`} />
         </CauseProgress>
         <Text variant="caption" color="textMuted">
-          {cause.donationCount === 0
+          {cause.isActive && cause.donationCount === 0
             ? 'Be the first to give'
-            : `${formatQuantity(cause.donationCount, 'donation')} so far`}
+            : formatQuantity(cause.donationCount, 'donation')}
         </Text>
       </Card>
       <Text style={styles.description}>{cause.description}</Text>

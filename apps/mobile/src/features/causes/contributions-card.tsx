@@ -6,6 +6,7 @@ import { BarChart } from '../../ui/bar-chart.tsx';
 import { HeroCard } from '../../ui/card.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
 import { Text } from '../../ui/text.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { buildMonthBars, describeMonths, formatDonationCounts } from './contributions-chart.ts';
 
 const PREVIEW_MONTH_COUNT = 6;
@@ -17,6 +18,7 @@ interface ContributionsCardProps {
 }
 
 export function ContributionsCard({ title, contributions, hasChart }: ContributionsCardProps): ReactNode {
+  const isLargeText = useIsLargeText();
   const bars = buildMonthBars(contributions)
     .slice(-PREVIEW_MONTH_COUNT)
     .map((bar) => ({ ...bar, label: undefined }));
@@ -33,7 +35,7 @@ export function ContributionsCard({ title, contributions, hasChart }: Contributi
           </Text>
         </Column>
         {hasChart && bars.some((bar) => bar.value > 0) && (
-          <View style={styles.chart}>
+          <View style={isLargeText ? styles.fullWidthChart : styles.chart}>
             <BarChart
               bars={bars}
               height={60}
@@ -52,4 +54,5 @@ const styles = StyleSheet.create({
   content: { alignItems: 'flex-end', justifyContent: 'space-between' },
   total: { flexShrink: 1 },
   chart: { width: 96 },
+  fullWidthChart: { width: '100%' },
 });

@@ -3,7 +3,7 @@ import type { ErrorTexts } from '../../data/error-text.ts';
 
 export const OFFLINE_TEXTS: Record<TransactionType, string> = {
   payment: "You're offline. A connection is needed to pay.",
-  donation: "You're offline. A connection is needed to donate.",
+  donation: "You're offline. Connect to donate.",
 };
 
 export const INACTIVE_CAUSE_TEXT = 'This cause is no longer taking donations.';

@@ -2,6 +2,7 @@ import { formatMoney } from '@halal/domain/money';
 import { router } from 'expo-router';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import { useRef, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
 import { useIsOnline } from '../../device/hooks.ts';
@@ -58,7 +59,9 @@ export function PaymentSheet({ charge, points, onClose }: PaymentSheetProps): Re
           subtitle={payee.business?.address ?? undefined}
         />
         <DetailRow label="Amount">
-          <Text variant="title">{amountText}</Text>
+          <Text variant="title" numberOfLines={1} adjustsFontSizeToFit style={styles.amount}>
+            {amountText}
+          </Text>
         </DetailRow>
         <PointsRow points={points} />
       </RowGroup>
@@ -71,3 +74,5 @@ export function PaymentSheet({ charge, points, onClose }: PaymentSheetProps): Re
     </BottomSheet>
   );
 }
+
+const styles = StyleSheet.create({ amount: { flexShrink: 1 } });

@@ -1,14 +1,13 @@
 import { updateProfile, updateProfileBodySchema, type UpdateProfileBody } from '@halal/contracts/auth';
 import { zodResolver } from '@hookform/resolvers/zod';
-import UserRound from 'lucide-react-native/icons/user-round';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useUserScope } from '../../data/scope.ts';
 import { useAction } from '../../data/use-action.ts';
 import { goBack, Screen } from '../../ui/screen.tsx';
 import { SubmitFooter } from '../../ui/submit-footer.tsx';
-import { FormTextField } from '../../ui/text-field.tsx';
 import { useDiscardGuard } from '../../ui/use-discard-guard.ts';
+import { DisplayNameField } from '../auth/display-name-field.tsx';
 import { setSessionUser, useCurrentUser } from '../auth/session.ts';
 
 export function DisplayNameScreen(): ReactNode {
@@ -25,16 +24,10 @@ export function DisplayNameScreen(): ReactNode {
 
   return (
     <Screen title="Your name" footer={<SubmitFooter label="Save" action={submit} offlinePurpose="save" />}>
-      <FormTextField
+      <DisplayNameField
         control={form.control}
-        name="displayName"
         label="Display name"
         hint="Only you and our team see it. Businesses never do."
-        icon={UserRound}
-        autoComplete="given-name"
-        autoCapitalize="words"
-        enterKeyHint="done"
-        autoFocus
         onSubmitEditing={() => submit.run()}
       />
     </Screen>

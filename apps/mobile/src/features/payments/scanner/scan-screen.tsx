@@ -9,7 +9,7 @@ import { useIsSignedIn } from '../../auth/session.ts';
 import { useIsAppCovered } from '../../lock/use-lock-cover.ts';
 import { GuestPaymentScreen } from '../guest-payment-screen.tsx';
 import { OfflinePaymentScreen } from '../offline-payment-screen.tsx';
-import { TypedCodeForm } from './typed-code-form.tsx';
+import { TypedCodeForm, useCodeForm } from './typed-code-form.tsx';
 import { Viewfinder } from './viewfinder.tsx';
 
 function openAmountScreen(code: string): void {
@@ -20,22 +20,25 @@ function Scanner(): ReactNode {
   const { scanner, links } = useServices();
   const { status, request } = usePermission(scanner);
   const [isTyping, setIsTyping] = useState(false);
+  const form = useCodeForm();
+  const isOnline = useIsOnline();
   const isFocused = useIsFocused();
   const isCovered = useIsAppCovered();
   const isVisible = useAppStatus() !== 'background' && isFocused && !isCovered;
 
   const requestPermission = useEffectEvent(request);
   useEffect(() => {
-    if (status === 'undetermined' && !isCovered) void requestPermission();
-  }, [status, isCovered]);
+    if (status === 'undetermined' && isOnline && !isCovered) void requestPermission();
+  }, [status, isOnline, isCovered]);
 
+  if (!isOnline) return <OfflinePaymentScreen />;
   if (status === 'denied' || status === 'blocked') {
     const action =
       status === 'blocked'
         ? { label: 'Open Settings', onPress: links.openSettings }
         : { label: 'Allow the camera', onPress: request };
     return (
-      <TypedCodeForm onCode={openAmountScreen}>
+      <TypedCodeForm form={form} onCode={openAmountScreen}>
         <Banner
           icon={CameraOff}
           message="The camera is off, so we can't scan. We use it only to read payment codes."
@@ -44,7 +47,7 @@ function Scanner(): ReactNode {
       </TypedCodeForm>
     );
   }
-  if (isTyping) return <TypedCodeForm onCode={openAmountScreen} onBack={() => setIsTyping(false)} />;
+  if (isTyping) return <TypedCodeForm form={form} onCode={openAmountScreen} onBack={() => setIsTyping(false)} />;
   return (
     <Viewfinder
       isCameraOn={status === 'granted' && isVisible}
@@ -55,8 +58,5 @@ function Scanner(): ReactNode {
 }
 
 export function ScanScreen(): ReactNode {
-  const isSignedIn = useIsSignedIn();
-  const isOnline = useIsOnline();
-  if (!isOnline) return <OfflinePaymentScreen />;
-  return isSignedIn ? <Scanner /> : <GuestPaymentScreen />;
+  return useIsSignedIn() ? <Scanner /> : <GuestPaymentScreen />;
 }
