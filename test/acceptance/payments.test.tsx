@@ -42,7 +42,7 @@ async function payAmount(amountText, options) {
 }
 
 function listStatuses() {
-  return server.database('transactions').orderBy('created_at').pluck('status');
+  return server.database('transactions').orderBy('status').pluck('status');
 }
 
 async function confirmSlowPayment() {
