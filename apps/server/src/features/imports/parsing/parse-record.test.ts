@@ -33,6 +33,12 @@ describe('CSV', () => {
     expect(parseRows(text)).toMatchObject([{ name: 'Olive Grill', lat: 51.5, lng: -0.07, isHalal: true }]);
   });
 
+  test('an id and a postcode that are written as 12.0 are whole numbers', () => {
+    const [row] = parseRows('id,name,lat,lng,halal,address,zip\n101.0,Olive Grill,40.7,-74,yes,1 Main St,10001.0');
+
+    expect(row).toMatchObject({ sourceKey: { source_id: '101' }, columns: { address: '1 Main St, 10001' } });
+  });
+
   test('row numbers are those of the spreadsheet', () => {
     const records = readRecords('Title\nname,lat,lng,address\nA,1,1,"1 High St\nLondon"\n\nB,2,2,');
 
@@ -59,6 +65,7 @@ describe('CSV', () => {
     ['a workbook', Buffer.from('504b030414000600', 'hex'), 'workbook'],
     ['an empty file', Buffer.from(''), 'empty'],
     ['a header without a position', Buffer.from('name,address\nOlive Grill,1 High St'), 'columns: lat, lng'],
+    ['GeoJSON after a comment', Buffer.from('// Export\n{"type": "FeatureCollection"}'), 'not valid JSON'],
     ['truncated JSON', Buffer.from('{"features": ['), 'not valid JSON'],
   ])('%s gets a message that names the cause', (_, content, cause) => {
     expect(() => readSourceFile(content)).toThrow(cause);
@@ -99,6 +106,12 @@ describe('GeoJSON', () => {
     });
   });
 
+  test('the rejection of a feature without numeric coordinates names its geometry', () => {
+    const feature = { properties: { name: 'Olive Grill' }, geometry: { type: 'Point', coordinates: ['N/A', 51.5] } };
+
+    expect(() => parseRows(JSON.stringify({ features: [feature] }))).toThrow('geometry.coordinates');
+  });
+
   test('an entry that is not a feature affects only its own row', () => {
     const records = readRecords(JSON.stringify({ features: [null, { properties: { name: 'Second' } }] }));
 
@@ -116,6 +129,12 @@ describe('values', () => {
     [{ certificateExpiresOn: '01/02/2028' }, 'ambiguous (2028-02-01 or 2028-01-02)'],
   ])('%o rejects the row', (fields, reason) => {
     expect(() => parseFields(fields)).toThrow(reason);
+  });
+
+  test('diet:halal=yes is declared, and says nothing about the menu', () => {
+    const [row] = parseRows('name,lat,lng,diet:halal\nOlive Grill,51.5,-0.07,yes');
+
+    expect(row.columns).toMatchObject({ halal_status: 'declared', menu_scope: undefined });
   });
 
   test('an invalid optional value is left out and reported', () => {

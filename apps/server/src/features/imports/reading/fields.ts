@@ -100,12 +100,21 @@ function cleanText(text: string): string {
 /** Line breaks in a cell separate the parts of these fields. */
 const LINE_SEPARATORS: FieldValues = { address: ', ', hours: '; ', cuisines: ';', phone: ';' };
 
+/** Fields whose digits are text. Tools such as pandas write `12` as `12.0` in a column that has a blank cell. */
+const IDENTIFIER_FIELDS = new Set<FieldName>(['id', 'houseNumber', 'postcode', 'phone']);
+const ZERO_FRACTION_PATTERN = /(?<=^\d+)\.0$/;
+
+function readCell(field: FieldName, cell: string): string {
+  const text = cleanText(cell.trim().replace(/[,;]?[\r\n]+/g, LINE_SEPARATORS[field] ?? ' '));
+  return IDENTIFIER_FIELDS.has(field) ? text.replace(ZERO_FRACTION_PATTERN, '') : text;
+}
+
 export function readFields(mapping: ColumnMapping, getCell: (columnIndex: number) => string | undefined): FieldValues {
   const fields: FieldValues = {};
   for (const { field, columnIndex } of mapping) {
     const cell = getCell(columnIndex);
     if (!cell || fields[field] !== undefined) continue;
-    const text = cleanText(cell.trim().replace(/[,;]?[\r\n]+/g, LINE_SEPARATORS[field] ?? ' '));
+    const text = readCell(field, cell);
     // "n/a" must not receive the default halal status.
     if (text !== '' && (field === 'halalStatus' || !PLACEHOLDER_PATTERN.test(text))) fields[field] = text;
   }

@@ -77,10 +77,13 @@ export function readGeoJsonFile(text: string): SourceFile {
   // The geometry takes precedence over properties that repeat it.
   const columnNames = [...new Set(['id', 'lat', 'lng', ...propertyNames])].filter((name) => name !== '@id');
   const mapping = mapColumns(columnNames);
-  const records = features.values().map((feature, index): SourceRecord => ({
-    rowNumber: index + 1,
-    fields: readFields(mapping, (columnIndex) => toText(feature?.get(columnNames[columnIndex] ?? ''))),
-    syntaxError: feature ? undefined : 'not a GeoJSON feature',
-  }));
+  const records = features.values().map((feature, index): SourceRecord => {
+    const rowNumber = index + 1;
+    if (!feature) return { rowNumber, fields: {}, syntaxError: 'not a GeoJSON feature' };
+
+    const fields = readFields(mapping, (columnIndex) => toText(feature.get(columnNames[columnIndex] ?? '')));
+    const syntaxError = fields.lat === undefined ? 'geometry.coordinates is missing or not numeric' : undefined;
+    return { rowNumber, fields, syntaxError };
+  });
   return { columnNames, records };
 }
