@@ -12,6 +12,21 @@ async function createSecondDeviceClient(member) {
   return createApiClient({ baseUrl: server.apiUrl, token: await createSession(server.context, member.id, 'app') });
 }
 
+test('a token has 256 bits', async () => {
+  const { token } = await server.createMember();
+
+  expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+});
+
+test('the database does not hold the token', async () => {
+  const { token } = await server.createMember();
+
+  const sessions = await server.database('sessions');
+
+  expect(sessions).toHaveLength(1);
+  expect(JSON.stringify(sessions)).not.toContain(token);
+});
+
 test('an app session expires after 30 days without use', async () => {
   const member = await server.createMember();
 
@@ -62,6 +77,15 @@ test('a user who owns a business has the owner role', async () => {
   await createBusiness(server, { owner_id: owner.id });
 
   expect((await getCurrentUser(owner.client)).roles).toEqual(['member', 'owner']);
+});
+
+test('a member cannot give themselves the admin role', async () => {
+  const member = await server.createMember();
+  const body = { displayName: 'Amina', roles: ['admin'], is_admin: true };
+
+  await member.client.send({ method: 'PATCH', path: '/me', body });
+
+  expect((await getCurrentUser(member.client)).roles).toEqual(['member']);
 });
 
 test('a displayName with a NUL character answers 400', async () => {

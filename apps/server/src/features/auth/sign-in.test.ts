@@ -2,6 +2,7 @@ import { requestSignInCode, verifySignInCode } from '@halal/contracts/auth';
 import { MINUTE_MS } from '@halal/domain/time';
 import { expect, test, vi } from 'vitest';
 import { setUpTestServer } from '../../../../../test/harness/vitest-server.ts';
+import { computeKeyedHash } from '../../infrastructure/secrets.ts';
 
 const server = await setUpTestServer();
 const email = 'amina@example.com';
@@ -13,6 +14,11 @@ async function requestCode(address = email) {
 
 function verifyCode(code, fields = {}) {
   return verifySignInCode(server.guestClient, { email, code, ...fields });
+}
+
+async function getCodeRequestReply(address) {
+  const response = await server.guestClient.send({ method: 'POST', path: '/auth/code', body: { email: address } });
+  return { status: response.status, body: await response.text() };
 }
 
 function getWrongCode(code) {
@@ -63,6 +69,23 @@ test('a code expires after 10 minutes', async () => {
   server.clock.advanceTime(10 * MINUTE_MS);
 
   await expect(verifyCode(code)).rejects.toMatchObject({ code: 'code_expired' });
+});
+
+test('a code is stored only as a hash', async () => {
+  const code = await requestCode();
+
+  const { code_hash: codeHash } = await server.database('sign_in_codes').first();
+
+  expect(codeHash).toBe(computeKeyedHash(server.context.config.SECRET_KEY, 'sign-in-code', `${email} ${code}`));
+});
+
+test('the reply to a request for a code does not reveal whether the account exists', async () => {
+  await server.createMember({ email });
+
+  const memberReply = await getCodeRequestReply(email);
+  const unknownAddressReply = await getCodeRequestReply('unknown@example.com');
+
+  expect(unknownAddressReply).toEqual(memberReply);
 });
 
 test('concurrent wrong codes get 5 attempts in total', async () => {
