@@ -130,6 +130,14 @@ describe('approval', () => {
     expect(await getBusinessDetail(server.guestClient, businessId)).toMatchObject(decision);
   });
 
+  test('as declared audits no certifier', async () => {
+    const { id } = await createApplication(applicant);
+
+    await approveApplication(admin.client, id, { ...DECLARED_DECISION, certifier: 'Sample Halal Board' });
+
+    expect(await server.database('audit_entries').pluck('details')).toMatchObject([{ certifier: null }]);
+  });
+
   test('is refused with a certificate that has expired', async () => {
     const { id } = await createApplication(applicant);
     const certificate = { certifier: 'Sample Halal Board', certificateExpiresOn: getRelativeDate(server, -1) };

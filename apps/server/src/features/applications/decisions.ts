@@ -6,7 +6,12 @@ import { ConflictError } from '../../infrastructure/http-errors.ts';
 import { enqueueUserMail } from '../../infrastructure/mailer.ts';
 import { recordAuditEntry } from '../audit/service.ts';
 import { editBusiness } from '../businesses/writes.ts';
-import { assertAwaitingDecision, readPayoutDetails, toHalalColumns } from '../listings/reviews.ts';
+import {
+  assertAwaitingDecision,
+  normalizeHalalDecision,
+  readPayoutDetails,
+  toHalalColumns,
+} from '../listings/reviews.ts';
 import { ensureMerchantCode } from '../merchant-codes/codes.ts';
 import { createNotification } from '../notifications/service.ts';
 import { setPayoutAccount } from '../settlements/payees.ts';
@@ -98,7 +103,7 @@ export async function approveApplication(
     for (const claim of await findCompetingClaims(transaction, application)) {
       await recordDecision(context, transaction, claim, COMPETING_CLAIM_NOTE);
     }
-    const details = { businessId: business.id, ...decision };
+    const details = { businessId: business.id, ...normalizeHalalDecision(decision) };
     await recordAuditEntry(context, transaction, { adminId, action: 'application.approve', subjectId: id, details });
   });
 }

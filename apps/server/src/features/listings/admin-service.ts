@@ -14,7 +14,13 @@ import type { BusinessRow } from '../businesses/rows.ts';
 import { editBusiness } from '../businesses/writes.ts';
 import { createNotification } from '../notifications/service.ts';
 import { setPayoutAccount } from '../settlements/payees.ts';
-import { assertAwaitingDecision, filterByReviewStatus, readPayoutDetails, toHalalColumns } from './reviews.ts';
+import {
+  assertAwaitingDecision,
+  filterByReviewStatus,
+  normalizeHalalDecision,
+  readPayoutDetails,
+  toHalalColumns,
+} from './reviews.ts';
 import { loadCurrentValues, toListingChange, type ListingChangeRow } from './rows.ts';
 
 const KIND_LABELS: Record<ListingChangeKind, string> = {
@@ -162,7 +168,9 @@ export async function approveChange(
     // The decision comes first, because it records the values that the change replaces.
     await recordDecision(context, transaction, lockedChange, null);
     await applyChange(context, transaction, lockedChange, body);
-    const details = { businessId: lockedChange.business.id, kind: lockedChange.change.kind, ...body.halal };
+    const { kind } = lockedChange.change;
+    const halalDecision = kind === 'halal' && body.halal ? normalizeHalalDecision(body.halal) : {};
+    const details = { businessId: lockedChange.business.id, kind, ...halalDecision };
     await recordAuditEntry(context, transaction, { adminId, action: 'listingChange.approve', subjectId: id, details });
   });
 }

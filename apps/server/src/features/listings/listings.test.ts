@@ -139,6 +139,24 @@ describe('reviewed changes', () => {
     expect(await getPublicListing()).toMatchObject({ halalStatus: 'declared', certifier: null });
   });
 
+  test('an approval as declared audits no certifier', async () => {
+    const { id } = await submitChange(HALAL_CHANGE);
+
+    await approveListingChange(admin.client, id, { halal: { ...DECLARED_DECISION, certifier: 'Sample Halal Board' } });
+
+    const { details } = await server.database('audit_entries').where({ subject_id: id }).first();
+    expect(details).toMatchObject({ halalStatus: 'declared', certifier: null });
+  });
+
+  test('the approval of a name change audits no halal status', async () => {
+    const { id } = await submitChange(NAME_CHANGE);
+
+    await approveListingChange(admin.client, id, { halal: DECLARED_DECISION });
+
+    const { details } = await server.database('audit_entries').where({ subject_id: id }).first();
+    expect(details).not.toHaveProperty('halalStatus');
+  });
+
   test('a halal change stays open when the approval lacks a halal status', async () => {
     const { id } = await submitChange(HALAL_CHANGE);
 

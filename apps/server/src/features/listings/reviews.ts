@@ -55,6 +55,13 @@ export async function revealPayoutDetails(
   return details;
 }
 
+/** Returns `decision` as it is stored and audited: only the status `certified` keeps its certificate. */
+export function normalizeHalalDecision(decision: HalalDecision): HalalDecision {
+  const { halalStatus } = decision;
+  if (halalStatus === 'certified') return decision;
+  return { halalStatus, certifier: null, certificateNumber: null, certificateExpiresOn: null };
+}
+
 /** Combines an owner's claim with the administrator's decision, which alone sets the status and certificate. */
 export function toHalalColumns(
   context: Context,
@@ -63,8 +70,8 @@ export function toHalalColumns(
   decision: HalalDecision,
 ): BusinessChanges {
   const today = getLocalDate(context.clock.now(), business.time_zone);
-  const certificate = decision.halalStatus === 'certified' ? decision : null;
-  if (certificate?.certificateExpiresOn && certificate.certificateExpiresOn < today) {
+  const certificate = normalizeHalalDecision(decision);
+  if (certificate.certificateExpiresOn && certificate.certificateExpiresOn < today) {
     throw new BadRequestError(
       'certificate_expired',
       `certificateExpiresOn=${certificate.certificateExpiresOn} is before ${today}`,
@@ -75,9 +82,9 @@ export function toHalalColumns(
   const foodClaim = decision.halalStatus === 'muslimOwned' ? null : claim;
   return {
     halal_status: decision.halalStatus,
-    certifier: certificate?.certifier ?? null,
-    certificate_number: certificate?.certificateNumber ?? null,
-    certificate_expires_on: certificate?.certificateExpiresOn ?? null,
+    certifier: certificate.certifier,
+    certificate_number: certificate.certificateNumber,
+    certificate_expires_on: certificate.certificateExpiresOn,
     is_declared_by_owner: claim.halalStatus === 'declared',
     is_muslim_owned: claim.isMuslimOwned || claim.halalStatus === 'muslimOwned',
     menu_scope: foodClaim?.menuScope ?? null,
