@@ -23,9 +23,10 @@ interface ListRowProps {
 export function ListRow({ title, subtitle, icon, leading, trailing, isDestructive, onPress }: ListRowProps): ReactNode {
   // Between a thumbnail and an amount, large text would have room for one word a line.
   const isLeadingHidden = useIsLargeText() && trailing !== undefined;
+  const iconElement = icon && <Icon source={icon} color={isDestructive ? 'danger' : 'brand'} />;
   const content = (
     <Row gap={12} style={styles.row}>
-      {!isLeadingHidden && (leading ?? (icon && <Icon source={icon} color={isDestructive ? 'danger' : 'brand'} />))}
+      {leading ? !isLeadingHidden && leading : iconElement}
       <Column gap={2} isFlexible>
         <Text variant="bodyStrong" color={isDestructive ? 'danger' : 'text'}>
           {title}

@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Choice } from './choice-field.tsx';
 import { Row } from './layout.tsx';
-import { COMPACT_MAX_FONT_SCALE, Text } from './text.tsx';
+import { Text } from './text.tsx';
 import { MIN_TOUCH_SIZE, RADIUS, useColors } from './theme.ts';
 import { Touchable } from './touchable.tsx';
+import { useIsLargeText } from './use-is-large-text.ts';
 
 interface SegmentedControlProps<Value> {
   choices: Choice<Value>[];
@@ -14,6 +15,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ choices, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
+  const widthStyle = useIsLargeText() && styles.fullWidth;
   return (
     <Row gap={0} role="tablist" isWrapping style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {choices.map((choice) => {
@@ -25,15 +27,9 @@ export function SegmentedControl<Value>({ choices, value, onChange }: SegmentedC
             aria-selected={isSelected}
             hitSlop={3}
             onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && { backgroundColor: colors.surfaceRaised }]}
+            style={[styles.segment, widthStyle, isSelected && { backgroundColor: colors.surfaceRaised }]}
           >
-            <Text
-              variant="bodyStrong"
-              color={isSelected ? 'text' : 'textMuted'}
-              isCentered
-              maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-              style={styles.label}
-            >
+            <Text variant="bodyStrong" color={isSelected ? 'text' : 'textMuted'} isCentered style={styles.label}>
               {choice.label}
             </Text>
           </Touchable>
@@ -53,5 +49,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input - 3,
     justifyContent: 'center',
   },
+  fullWidth: { width: '100%', minHeight: MIN_TOUCH_SIZE },
   label: { fontSize: 14 },
 });

@@ -11,7 +11,12 @@ export interface TagProps {
   icon?: IconSource;
 }
 
-export function Tag({ label, tone, icon, isIconOnly }: TagProps & { isIconOnly?: boolean }): ReactNode {
+interface TagLayoutProps {
+  isIconOnly?: boolean;
+  maxFontSizeMultiplier?: number;
+}
+
+export function Tag({ label, tone, icon, isIconOnly, ...textProps }: TagProps & TagLayoutProps): ReactNode {
   const { foreground, background } = TONE_COLORS[tone];
   const backgroundColor = useColors()[background];
   if (icon && isIconOnly) {
@@ -24,7 +29,7 @@ export function Tag({ label, tone, icon, isIconOnly }: TagProps & { isIconOnly?:
   return (
     <Row gap={4} style={[styles.tag, { backgroundColor }]}>
       {icon && <Icon source={icon} size={13} color={foreground} />}
-      <Text variant="tag" color={foreground} style={styles.label}>
+      <Text variant="tag" color={foreground} style={styles.label} {...textProps}>
         {label}
       </Text>
     </Row>

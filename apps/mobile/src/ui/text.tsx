@@ -18,7 +18,7 @@ const variants = StyleSheet.create({
 
 export type TextVariant = keyof typeof variants;
 
-/** For a label that must stay on one line, such as that of a tag or a segment. */
+/** For a label that cannot wrap and whose container cannot widen. Other small text must scale to 200%. */
 export const COMPACT_MAX_FONT_SCALE = 1.4;
 
 /** Text that is already large grows less with the system's text size. */
@@ -28,7 +28,6 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: 1.3,
   title: 1.5,
   section: 1.5,
-  tag: COMPACT_MAX_FONT_SCALE,
 };
 
 export interface TextProps extends NativeTextProps {

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '../../ui/layout.tsx';
 import { Tag } from '../../ui/tag.tsx';
-import { Text } from '../../ui/text.tsx';
+import { COMPACT_MAX_FONT_SCALE, Text } from '../../ui/text.tsx';
 import { MIN_TOUCH_SIZE } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
 import { BusinessCover } from './business-cover.tsx';
@@ -45,7 +45,7 @@ export function BusinessRow({
           <BusinessCover business={business} height={BUSINESS_ROW_COVER_SIZE} />
           {rank !== undefined && (
             <View style={styles.rank}>
-              <Tag label={`No. ${rank}`} tone="accent" />
+              <Tag label={`No. ${rank}`} tone="accent" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} />
             </View>
           )}
         </View>

@@ -5,7 +5,7 @@ import { HeroCard } from '../../ui/card.tsx';
 import { formatCount, formatQuantity } from '../../ui/format.ts';
 import { Icon } from '../../ui/icon.tsx';
 import { Column, Row } from '../../ui/layout.tsx';
-import { COMPACT_MAX_FONT_SCALE, Text } from '../../ui/text.tsx';
+import { Text } from '../../ui/text.tsx';
 import { Touchable } from '../../ui/touchable.tsx';
 
 interface PointsCardProps {
@@ -26,7 +26,7 @@ export function PointsCard({ pointsBalance, linkLabel, onPress }: PointsCardProp
             </Text>
           </Column>
           <Row gap={2}>
-            <Text variant="bodyStrong" color="onHero" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+            <Text variant="bodyStrong" color="onHero">
               {linkLabel}
             </Text>
             <Icon source={ChevronRight} size={18} color="onHero" />

@@ -8,15 +8,22 @@ import { Star } from '../../ui/star.tsx';
 import { Text } from '../../ui/text.tsx';
 import { useColors } from '../../ui/theme.ts';
 import { Touchable } from '../../ui/touchable.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 import { useCurrentUser } from '../auth/session.ts';
 
 export function IdentityCard(): ReactNode {
   const user = useCurrentUser();
   const colors = useColors();
+  const isLargeText = useIsLargeText();
   if (!user?.displayName) return null;
 
   // Destructuring takes a whole code point, where an index would split an emoji.
   const [initial] = user.displayName.toUpperCase();
+  const emailText = (
+    <Text variant="caption" color="onHeroMuted">
+      {user.email}
+    </Text>
+  );
   return (
     <Touchable
       aria-label={`${user.displayName}, ${user.email}. Change your name`}
@@ -33,12 +40,11 @@ export function IdentityCard(): ReactNode {
             <Text variant="section" color="onHero">
               {user.displayName}
             </Text>
-            <Text variant="caption" color="onHeroMuted" numberOfLines={1} adjustsFontSizeToFit>
-              {user.email}
-            </Text>
+            {!isLargeText && emailText}
           </Column>
           <Icon source={Pencil} size={18} color="onHero" />
         </Row>
+        {isLargeText && emailText}
       </HeroCard>
     </Touchable>
   );

@@ -48,7 +48,7 @@ function PayeeHeading({ payee, caption }: Pick<AmountFormProps, 'payee' | 'capti
         <Text variant="section" role="heading" isCentered>
           {getPayeeName(payee)}
         </Text>
-        <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1.5} isCentered>
+        <Text variant="caption" color="textMuted" isCentered>
           {caption}
         </Text>
       </Column>
