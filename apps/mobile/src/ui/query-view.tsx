@@ -6,11 +6,17 @@ import { ErrorBanner, OfflineBanner } from './banner.tsx';
 import { ErrorState } from './empty-state.tsx';
 import { ListSkeleton } from './skeleton.tsx';
 
+interface StaleNoticeProps {
+  query: Query<unknown>;
+  /** For a screen whose `SubmitFooter` already has an offline banner. */
+  isOfflineBannerHidden?: boolean;
+}
+
 /** Says why content that is on screen may be out of date: the phone is offline, or a refresh failed. */
-export function StaleNotice({ query }: { query: Query<unknown> }): ReactNode {
+export function StaleNotice({ query, isOfflineBannerHidden }: StaleNoticeProps): ReactNode {
   const isOnline = useIsOnline();
   if (query.data === undefined) return null;
-  if (!isOnline) return <OfflineBanner />;
+  if (!isOnline) return isOfflineBannerHidden ? null : <OfflineBanner />;
   if (!query.error) return null;
   return <ErrorBanner message={getErrorText(query.error)} actions={[{ label: 'Retry', onPress: query.refresh }]} />;
 }
@@ -26,18 +32,18 @@ export function QueryPlaceholder({ query, skeleton = <ListSkeleton />, errorText
   return query.error ? <ErrorState error={query.error} errorTexts={errorTexts} onRetry={query.refresh} /> : skeleton;
 }
 
-interface QueryViewProps<Data> extends QueryPlaceholderProps {
+interface QueryViewProps<Data> extends QueryPlaceholderProps, StaleNoticeProps {
   query: Query<Data>;
   children: (data: Data) => ReactNode;
 }
 
 /** Renders the loading, error, offline and loaded states of `query`. */
-export function QueryView<Data>({ children, ...props }: QueryViewProps<Data>): ReactNode {
+export function QueryView<Data>({ isOfflineBannerHidden, children, ...props }: QueryViewProps<Data>): ReactNode {
   const { query } = props;
   if (query.data === undefined) return <QueryPlaceholder {...props} />;
   return (
     <>
-      <StaleNotice query={query} />
+      <StaleNotice query={query} isOfflineBannerHidden={isOfflineBannerHidden} />
       {children(query.data)}
     </>
   );

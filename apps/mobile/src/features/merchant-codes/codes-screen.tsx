@@ -1,4 +1,3 @@
-import { revokeMerchantCode } from '@halal/contracts/merchant-codes';
 import { formatMerchantCode } from '@halal/domain/merchant-codes';
 import { router, useLocalSearchParams } from 'expo-router';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
@@ -20,7 +19,7 @@ import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeCard } from './code-card.tsx';
 import { CodeSkeleton } from './code-states.tsx';
 import { describeFixedAmount } from './counter-card.ts';
-import { changeAcceptsPayments, useBusinessCodes, type BusinessCodes } from './queries.ts';
+import { changeAcceptsPayments, revokeCode, useBusinessCodes, type BusinessCodes } from './queries.ts';
 
 function FixedCodeList({ codes }: { codes: BusinessCodes }): ReactNode {
   const codesPath = `/owner/${codes.business.id}/qr`;
@@ -51,10 +50,9 @@ function FixedCodeList({ codes }: { codes: BusinessCodes }): ReactNode {
 interface CodeSettingsProps {
   codes: BusinessCodes;
   refreshCodes: () => Promise<unknown>;
-  onRevoke: (code: string) => void;
 }
 
-function CodeSettings({ codes, refreshCodes, onRevoke }: CodeSettingsProps): ReactNode {
+function CodeSettings({ codes, refreshCodes }: CodeSettingsProps): ReactNode {
   const scope = useUserScope();
   const isOnline = useIsOnline();
   const { business, openAmountCode } = codes;
@@ -74,9 +72,7 @@ function CodeSettings({ codes, refreshCodes, onRevoke }: CodeSettingsProps): Rea
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await revokeMerchantCode(scope.client, business.id, openAmountCode.code);
-    await refreshCodes();
-    onRevoke(openAmountCode.code);
+    await revokeCode(scope, business.id, openAmountCode.code);
     showToast(scope.services, 'The old code no longer works. Print the new one.');
   });
 
@@ -108,18 +104,15 @@ function CodeSettings({ codes, refreshCodes, onRevoke }: CodeSettingsProps): Rea
 export function CodesScreen(): ReactNode {
   const { businessId } = useLocalSearchParams<{ businessId: string }>();
   const query = useBusinessCodes(businessId);
-  const [revokedCode, setRevokedCode] = useState<string | null>(null);
-  // After a failed refresh the cached response still holds the revoked code, which must not be shown or printed.
-  const currentCodes = query.data?.openAmountCode.code === revokedCode ? undefined : query.data;
   return (
     <Screen title="QR code" onRefresh={query.refresh}>
-      <QueryView query={{ ...query, data: currentCodes }} skeleton={<CodeSkeleton />}>
+      <QueryView query={query} skeleton={<CodeSkeleton />}>
         {(codes) => (
           <>
             <AvailabilityNotice business={codes.business} />
             <CodeCard codes={codes} merchantCode={codes.openAmountCode} />
             <FixedCodeList codes={codes} />
-            <CodeSettings codes={codes} refreshCodes={query.refresh} onRevoke={setRevokedCode} />
+            <CodeSettings codes={codes} refreshCodes={query.refresh} />
           </>
         )}
       </QueryView>

@@ -1,4 +1,3 @@
-import { revokeMerchantCode } from '@halal/contracts/merchant-codes';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useUserScope } from '../../data/scope.ts';
@@ -10,7 +9,7 @@ import { showToast } from '../../ui/toast.tsx';
 import { AvailabilityNotice } from './availability-notice.tsx';
 import { CodeCard } from './code-card.tsx';
 import { MissingCodeState } from './code-states.tsx';
-import { findCode, useBusinessCodes } from './queries.ts';
+import { findCode, revokeCode, useBusinessCodes } from './queries.ts';
 
 export function FixedCodeScreen(): ReactNode {
   const { businessId, code } = useLocalSearchParams<{ businessId: string; code: string }>();
@@ -26,8 +25,7 @@ export function FixedCodeScreen(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await revokeMerchantCode(scope.client, businessId, code);
-    await query.refresh();
+    await revokeCode(scope, businessId, code);
     showToast(scope.services, 'The code is revoked.');
     goBack();
   });
@@ -40,7 +38,7 @@ export function FixedCodeScreen(): ReactNode {
     <Screen title="Fixed-amount code" footer={footer}>
       {query.data && merchantCode ? (
         <>
-          <StaleNotice query={query} />
+          <StaleNotice query={query} isOfflineBannerHidden />
           <AvailabilityNotice business={query.data.business} />
           <CodeCard codes={query.data} merchantCode={merchantCode} />
         </>

@@ -114,7 +114,7 @@ export function PaymentScreen(): ReactNode {
   );
   return (
     <Screen title="Payment" footer={footer} onRefresh={query.refresh}>
-      <QueryView query={query} skeleton={<ReceiptSkeleton />}>
+      <QueryView query={query} skeleton={<ReceiptSkeleton />} isOfflineBannerHidden={Boolean(footer)}>
         {(payment) => <PaymentDetails payment={payment} />}
       </QueryView>
     </Screen>
