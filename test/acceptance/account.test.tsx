@@ -4,7 +4,15 @@ import { getSessionStore } from '@halal/mobile/src/features/auth/session-store.t
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createBusiness } from '../factories/businesses.ts';
 import { notifyUser } from '../factories/notifications.ts';
-import { createPhone, launchApp, press, server, setDeviceState, typeText } from '../harness/phone/launch-app.tsx';
+import {
+  createPhone,
+  launchApp,
+  press,
+  server,
+  setDeviceState,
+  typeText,
+  waitForSharedFile,
+} from '../harness/phone/launch-app.tsx';
 import { setSwitchValue } from '../harness/phone/switches.ts';
 
 const POLL_INTERVAL_MS = 20 * SECOND_MS;
@@ -216,8 +224,8 @@ describe('settings', () => {
 
     await press(/Export my data/);
 
-    await waitFor(() => expect(app.device.getState().sharedFiles).toHaveLength(1));
-    expect(JSON.parse(app.device.getState().sharedFiles[0].content).profile.email).toBe(user.email);
+    const file = await waitForSharedFile(app);
+    expect(JSON.parse(file.content).profile.email).toBe(user.email);
   });
 
   test('signing out with an unsynced change asks first', async () => {

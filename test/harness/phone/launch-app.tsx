@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { getCurrentUser } from '@halal/contracts/auth';
 import { ServicesContext } from '@halal/mobile/src/device/services.ts';
 import { getSessionStore } from '@halal/mobile/src/features/auth/session-store.ts';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 import { createDeviceFetch, createFakeDevice } from '../../../dev/preview/fakes/fake-device.ts';
 import { createFakeServices } from '../../../dev/preview/fakes/fake-services.tsx';
@@ -98,4 +98,10 @@ export async function press(name) {
 /** Waits for the input with the accessible `label`, and replaces its text. */
 export async function typeText(label, text) {
   await fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Resolves with the one file that the app has passed to the share sheet. */
+export async function waitForSharedFile(phone) {
+  await waitFor(() => expect(phone.device.getState().sharedFiles).toHaveLength(1));
+  return phone.device.getState().sharedFiles[0];
 }
