@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createMerchant, payMerchant } from '../factories/payments.ts';
 import { launchApp, press, server, setDeviceState } from '../harness/phone/launch-app.tsx';
 
@@ -41,4 +41,18 @@ test('a filter of Transactions that was opened before shows a payment made since
   await press('Payments');
 
   expect(await screen.findByText('Olive Grill')).toBeVisible();
+});
+
+test('signing out erases the persisted transactions', async () => {
+  const payment = await payMerchant(member, merchant);
+  const phone = await launchApp({ user: member, path: '/transactions' });
+  const readStorage = () => phone.storage.listKeys().map(phone.storage.getItem).join();
+  await screen.findByText('Olive Grill');
+  expect(readStorage()).toContain(payment.id);
+  await phone.close();
+  await launchApp({ phone, path: '/settings' });
+
+  await press('Sign out');
+
+  await waitFor(() => expect(readStorage()).not.toContain(payment.id));
 });
