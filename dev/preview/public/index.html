@@ -43,18 +43,46 @@
         #root {
           width: 390px;
           max-height: 844px;
-          border-radius: 28px;
+          border-radius: 20px;
           overflow: hidden;
+          box-shadow: 0 0 0 8px light-dark(#14201c, #29342f);
         }
         #device-controls {
           display: grid;
-          gap: 12px;
-          width: 240px;
+          gap: 8px;
+          box-sizing: border-box;
+          width: 300px;
+          max-height: 100%;
+          padding: 8px 20px 20px;
+          overflow: auto;
+          border-radius: 18px;
+          background: light-dark(#ffffff, #18211e);
+        }
+        #device-controls strong {
+          padding: 12px 0 4px;
         }
         #device-controls label {
           display: flex;
+          align-items: center;
           justify-content: space-between;
-          gap: 12px;
+        }
+        #device-controls :is(select, button) {
+          padding: 8px 12px;
+          border: 0;
+          border-radius: 10px;
+          background: light-dark(#efece4, #232e2a);
+          color: inherit;
+          font: inherit;
+          cursor: pointer;
+        }
+        #device-controls select {
+          width: 144px;
+        }
+        #device-controls button {
+          text-align: start;
+        }
+        #device-controls button:active {
+          opacity: 0.7;
         }
       }
     </style>
