@@ -2,6 +2,9 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
+// The app shows dates in the phone's time zone, which must not depend on the developer's.
+process.env.TZ = 'UTC';
+
 const TRANSFORMED_PACKAGES =
   'react-native|@react-native|expo|@expo|standard-navigation|lucide-react-native|@shopify/flash-list';
 
