@@ -15,7 +15,7 @@ interface SegmentedControlProps<Value> {
 
 export function SegmentedControl<Value>({ choices, value, onChange }: SegmentedControlProps<Value>): ReactNode {
   const colors = useColors();
-  const widthStyle = useIsLargeText() && styles.fullWidth;
+  const widthStyle = useIsLargeText() && styles.largeTextSegment;
   return (
     <Row gap={0} role="tablist" isWrapping style={[styles.track, { backgroundColor: colors.surfaceMuted }]}>
       {choices.map((choice) => {
@@ -49,6 +49,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.input - 3,
     justifyContent: 'center',
   },
-  fullWidth: { width: '100%', minHeight: MIN_TOUCH_SIZE },
+  // At most three to a line, so that wrapped lines are evenly filled.
+  largeTextSegment: { minWidth: '33%', minHeight: MIN_TOUCH_SIZE },
   label: { fontSize: 14 },
 });

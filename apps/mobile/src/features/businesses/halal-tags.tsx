@@ -7,6 +7,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactNode } from 'react';
 import { Row } from '../../ui/layout.tsx';
 import { Tag, type TagProps } from '../../ui/tag.tsx';
+import { useIsLargeText } from '../../ui/use-is-large-text.ts';
 
 const MUSLIM_OWNED_TAG: Required<TagProps> = { label: 'Muslim-owned', tone: 'info', icon: MoonStar };
 
@@ -19,6 +20,7 @@ export function getHalalTag(business: BusinessSummary): Required<TagProps> {
 }
 
 export function HalalTags({ business }: { business: BusinessSummary }): ReactNode {
+  const isLargeText = useIsLargeText();
   if (!business.isAvailable) {
     return (
       <Row>
@@ -26,13 +28,13 @@ export function HalalTags({ business }: { business: BusinessSummary }): ReactNod
       </Row>
     );
   }
-  // Beside the longer labels, a second one would not fit on the line.
-  const hasLongLabel = business.halalStatus === 'declared';
+  // Beside the longer labels, a second one would not fit on the line. At large text it has a line of its own.
+  const isIconOnly = business.halalStatus === 'declared' && !isLargeText;
   return (
     <Row gap={4} isWrapping>
       <Tag {...getHalalTag(business)} />
       {business.isMuslimOwned && business.halalStatus !== 'muslimOwned' && (
-        <Tag {...MUSLIM_OWNED_TAG} isIconOnly={hasLongLabel} />
+        <Tag {...MUSLIM_OWNED_TAG} isIconOnly={isIconOnly} />
       )}
     </Row>
   );

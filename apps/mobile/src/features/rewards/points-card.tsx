@@ -37,4 +37,4 @@ export function PointsCard({ pointsBalance, linkLabel, onPress }: PointsCardProp
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'space-between' } });
+const styles = StyleSheet.create({ content: { justifyContent: 'space-between', columnGap: 24 } });
