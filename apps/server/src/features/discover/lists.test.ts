@@ -79,6 +79,14 @@ test.each([
   expect((await listLimitedTimeDeals(server.guestClient, REQUEST)).items).toHaveLength(count);
 });
 
+test('a deal is limited time from 14 local days before its end, also where the date is ahead of UTC', async () => {
+  const auckland = { lat: -36.848, lng: 174.763 };
+  await createDeal(server, await createOwnedBusiness(auckland), { starts_on: '2027-02-01', ends_on: '2027-03-16' });
+  server.clock.setTime('2027-03-01T11:00:00Z');
+
+  expect((await listLimitedTimeDeals(server.guestClient, { origin: auckland, filters: {} })).items).toHaveLength(1);
+});
+
 test('a deal runs through its end date in the time zone of its business', async () => {
   const honolulu = { lat: 21.307, lng: -157.858 };
   await createDeal(server, await createOwnedBusiness(honolulu), { starts_on: '2027-03-01', ends_on: '2027-03-01' });

@@ -12,8 +12,9 @@ import { buildAreaBindings, buildListingCondition, LOCAL_DATE_SQL } from './cond
 import { SUMMARY_COLUMNS_SQL, toNearbyBusiness } from './rows.ts';
 
 const DEAL_COLUMNS_SQL = 'deals.id as deal_id, title, description, starts_on, ends_on, code, photo';
-const IS_LIVE_SQL = `
-  status = 'approved' and owner_id is not null and is_published and ${LOCAL_DATE_SQL} between starts_on and ends_on`;
+const IS_PUBLIC_SQL = "status = 'approved' and owner_id is not null and is_published";
+/** The dates on which a deal is live and ends within `LIMITED_TIME_DAY_COUNT` days. */
+const LIMITED_TIME_DATES_SQL = `daterange(greatest(starts_on, ends_on - ${LIMITED_TIME_DAY_COUNT}), ends_on, '[]')`;
 
 const dealKeySchema = z.tuple([localDateSchema, idSchema]);
 
@@ -42,7 +43,7 @@ export async function listLiveDeals({ database, clock }: Context, business: Busi
     database,
     `select ${DEAL_COLUMNS_SQL}
      from deals join businesses on businesses.id = business_id
-     where business_id = :businessId and ${IS_LIVE_SQL}
+     where business_id = :businessId and ${IS_PUBLIC_SQL} and ${LOCAL_DATE_SQL} between starts_on and ends_on
      order by ends_on, deals.id`,
     { businessId: business.id, now: clock.now() },
   );
@@ -52,14 +53,15 @@ export async function listLiveDeals({ database, clock }: Context, business: Busi
 /** Pages the live deals within the radius that end within `LIMITED_TIME_DAY_COUNT` days, the soonest to end first. */
 export async function listLimitedTimeDeals(context: Context, query: AreaQuery): Promise<Page<LimitedTimeDeal>> {
   const now = context.clock.now();
+  const utcDate = getLocalDate(now, 'UTC');
   const after = query.cursor === undefined ? undefined : decodeCursor(dealKeySchema, query.cursor);
   const rows = await queryRows<BusinessSummaryRow & LiveDealRow>(
     context.database,
     `select ${DEAL_COLUMNS_SQL}, ${SUMMARY_COLUMNS_SQL}
      from deals join businesses on businesses.id = business_id
      where :listingCondition and position <@ :areaBounds and position <-> :origin <= :radius
-       and ${IS_LIVE_SQL} and ends_on <= ${LOCAL_DATE_SQL} + ${LIMITED_TIME_DAY_COUNT}
-       and ends_on >= :earliestLocalDate
+       and ${IS_PUBLIC_SQL} and ends_on between :minEndsOn and :maxEndsOn
+       and ${LOCAL_DATE_SQL} <@ ${LIMITED_TIME_DATES_SQL}
        ${after ? 'and (ends_on, deals.id) > (:afterEndsOn, :afterId)' : ''}
      order by ends_on, deals.id
      limit ${PAGE_SIZE + 1}`,
@@ -67,8 +69,9 @@ export async function listLimitedTimeDeals(context: Context, query: AreaQuery): 
       ...buildAreaBindings(context.database, query),
       listingCondition: buildListingCondition(context, query),
       now,
-      // Unlike the local date, this bound is the same for every row, so the index on ends_on can skip ended deals.
-      earliestLocalDate: addDays(getLocalDate(now, 'UTC'), -1),
+      // These bounds hold in every time zone, so the costly local date is computed only for the deals within them.
+      minEndsOn: addDays(utcDate, -1),
+      maxEndsOn: addDays(utcDate, LIMITED_TIME_DAY_COUNT + 1),
       afterEndsOn: after?.[0] ?? null,
       afterId: after?.[1] ?? null,
     },
