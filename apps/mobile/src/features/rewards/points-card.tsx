@@ -18,7 +18,7 @@ export function PointsCard({ pointsBalance, linkLabel, onPress }: PointsCardProp
   return (
     <Touchable aria-label={`${formatQuantity(pointsBalance, 'point')}. ${linkLabel}`} onPress={onPress}>
       <HeroCard>
-        <Row isWrapping style={styles.content}>
+        <Row gap={16} isWrapping style={styles.content}>
           <Column>
             <Text color="onHeroMuted">Points</Text>
             <Text variant="amount" color="onHeroAccent">
@@ -37,4 +37,4 @@ export function PointsCard({ pointsBalance, linkLabel, onPress }: PointsCardProp
   );
 }
 
-const styles = StyleSheet.create({ content: { justifyContent: 'space-between', columnGap: 24 } });
+const styles = StyleSheet.create({ content: { justifyContent: 'space-between' } });
