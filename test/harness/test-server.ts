@@ -80,5 +80,7 @@ async function deleteAllRows(database) {
     .pluck('tablename');
   // DELETE is several times faster than TRUNCATE on small tables. The replica role skips foreign keys and triggers.
   const statements = [...tableNames, 'pgboss.job'].map((name) => database.raw('delete from ??', [name]).toString());
-  await database.raw(`set local session_replication_role = replica; ${statements.join('; ')}`);
+  // A request of the previous test may still hold row locks. In a deadlock, PostgreSQL must abort that request instead.
+  const settings = "set local session_replication_role = replica; set local deadlock_timeout = '30s'";
+  await database.raw(`${settings}; ${statements.join('; ')}`);
 }
