@@ -1,6 +1,6 @@
 import { Drawer } from '@mantine/core';
 import { useModals } from '@mantine/modals';
-import { useDeferredValue, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useDrawerState } from '../api/use-url-state.ts';
 
 interface DetailDrawerProps {
@@ -8,17 +8,28 @@ interface DetailDrawerProps {
   children: (id: string) => ReactNode;
 }
 
+/** Stays true until the event that closed the last dialog has been dispatched, so that one Escape closes one layer. */
+function useIsBehindDialog(): boolean {
+  const hasOpenDialog = useModals().modals.length > 0;
+  const [isBehindDialog, setIsBehindDialog] = useState(false);
+  if (hasOpenDialog && !isBehindDialog) setIsBehindDialog(true);
+  useEffect(() => {
+    if (hasOpenDialog) return undefined;
+    const timer = setTimeout(() => setIsBehindDialog(false));
+    return () => clearTimeout(timer);
+  }, [hasOpenDialog]);
+  return isBehindDialog;
+}
+
 /** Shows the row that the query string's `open` names beside its table. */
 export function DetailDrawer({ title, children }: DetailDrawerProps): ReactNode {
   const { openId, closeDrawer } = useDrawerState();
-  const hasOpenDialog = useModals().modals.length > 0;
-  // Deferred, because the key press that closes a dialog would otherwise go on to close the drawer beneath it.
-  const hadOpenDialog = useDeferredValue(hasOpenDialog);
+  const isBehindDialog = useIsBehindDialog();
   return (
     <Drawer
       opened={openId !== null}
       onClose={closeDrawer}
-      closeOnEscape={!hasOpenDialog && !hadOpenDialog}
+      closeOnEscape={!isBehindDialog}
       title={title}
       size={560}
       zIndex={150}
